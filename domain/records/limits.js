@@ -1,0 +1,18 @@
+/** Limits that the phone and the server both enforce. */
+
+/** Characters in one text answer or note. */
+export const MAX_TEXT_LENGTH = 10_000;
+
+/** Vertices in one ring or line. */
+export const MAX_VERTEX_COUNT = 10_000;
+
+export const MAX_PUSH_ITEM_COUNT = 500;
+
+/** Bytes in a JSON request body, after decompression. */
+export const MAX_REQUEST_BYTES = 8 * 1024 * 1024;
+
+export const MAX_PULL_PAGE_SIZE = 1000;
+
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
+export const MAX_MAP_LAYER_BYTES = 200 * 1024 * 1024;
