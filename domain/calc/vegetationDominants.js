@@ -1,0 +1,88 @@
+/**
+ * The 50/20 rule. In each stratum, the dominants are the most abundant species that together have more than 50% of its
+ * total cover, plus every species that has 20% or more by itself.
+ *
+ * `cover` is an integer count of thousandths of a percent, so that sums and threshold comparisons are exact.
+ */
+import { sumBy } from 'es-toolkit';
+
+export const COVER_UNITS_PER_PERCENT = 1000;
+
+/** A stratum with less total cover than this has no dominants of its own. */
+export const SPARSE_STRATUM_PERCENT = 5;
+
+/**
+ * @param {Array<{cover: number}>} entries
+ * @returns {number} total cover, in thousandths of a percent
+ */
+export function sumCover(entries) {
+  return sumBy(entries, (entry) => entry.cover);
+}
+
+function isSparse(entries) {
+  return sumCover(entries) < SPARSE_STRATUM_PERCENT * COVER_UNITS_PER_PERCENT;
+}
+
+/**
+ * Groups entries by stratum, and sums the entries of one species within a stratum.
+ *
+ * @param {Array<{stratum: string, species: string, cover: number}>} entries
+ * @returns {Map<string, object[]>} one entry per species, by stratum
+ */
+export function groupByStratum(entries) {
+  const strata = new Map();
+  for (const entry of entries) {
+    if (!strata.has(entry.stratum)) strata.set(entry.stratum, new Map());
+    const entriesBySpecies = strata.get(entry.stratum);
+    const duplicate = entriesBySpecies.get(entry.species);
+    entriesBySpecies.set(entry.species, duplicate ? { ...duplicate, cover: duplicate.cover + entry.cover } : entry);
+  }
+  return new Map([...strata].map(([stratum, entriesBySpecies]) => [stratum, [...entriesBySpecies.values()]]));
+}
+
+function selectStratumDominants(entries) {
+  const totalCover = sumCover(entries);
+  const dominants = [];
+  let runningCover = 0;
+
+  for (const entry of [...entries].sort((first, second) => second.cover - first.cover)) {
+    const isNeededForHalf = 2 * runningCover <= totalCover;
+    const isTied = entry.cover === dominants.at(-1)?.cover;
+    const hasTwentyPercent = 5 * entry.cover >= totalCover;
+    if (!isNeededForHalf && !isTied && !hasTwentyPercent) break;
+    dominants.push(entry);
+    runningCover += entry.cover;
+  }
+  return dominants;
+}
+
+function mergeSparseStrata(strata, mergedStrata) {
+  const entries = [...strata].flatMap(([stratum, stratumEntries]) => {
+    const targetStratum = mergedStrata[stratum];
+    if (!strata.has(targetStratum) || !isSparse(stratumEntries)) return stratumEntries;
+    return stratumEntries.map((entry) => ({ ...entry, stratum: targetStratum }));
+  });
+  return groupByStratum(entries);
+}
+
+/**
+ * Selects the dominants of every stratum. A sparse stratum is skipped unless it is the only one.
+ *
+ * @param {Map<string, object[]>} strata - from groupByStratum
+ * @param {object} options
+ * @param {string[]} [options.includedStrata] - sparse strata that get dominants anyway
+ * @param {Object<string, string>} [options.mergedStrata] - for a sparse stratum, the stratum that it is ranked with
+ * @returns {{dominants: object[], excludedStrata: string[]}}
+ */
+export function selectDominants(strata, { includedStrata = [], mergedStrata }) {
+  const rankedStrata = mergedStrata ? mergeSparseStrata(strata, mergedStrata) : strata;
+  const dominants = [];
+  const excludedStrata = [];
+
+  for (const [stratum, entries] of rankedStrata) {
+    const isExcluded = rankedStrata.size > 1 && isSparse(entries) && !includedStrata.includes(stratum);
+    if (isExcluded) excludedStrata.push(stratum);
+    else dominants.push(selectStratumDominants(entries));
+  }
+  return { dominants: dominants.flat(), excludedStrata };
+}
