@@ -1,0 +1,23 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../hooks/useColors.js';
+import Card from './Card.js';
+
+/** A card of rows, with a divider between each two. */
+export default function RowGroup({ children, style }) {
+  const colors = useColors();
+
+  return (
+    <Card style={[styles.group, style]}>
+      {Children.toArray(children).map((row, index) => (
+        <View key={row.key} style={index > 0 && { borderTopWidth: 1, borderTopColor: colors.border }}>
+          {row}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 0, paddingVertical: 0 },
+});

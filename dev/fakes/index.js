@@ -1,0 +1,34 @@
+import { createFakeAppState } from './appState.js';
+import { createFakeFileSystem } from './fileSystem.js';
+import { createFakeKeyValueStore } from './keyValueStore.js';
+import { createFakeNetwork } from './network.js';
+
+/**
+ * Creates one simulated phone's services, other than its views and its database. They load in Node, Jest and a browser.
+ *
+ * @param {object} options
+ * @param {string} options.apiBaseUrl
+ * @param {Function} options.fetch - the host's own
+ * @param {Map<string, Uint8Array>} [options.files] - the file system's contents
+ * @returns {{services: object, controls: object}} `controls` changes what the fakes report
+ */
+export function createFakeServices({ apiBaseUrl, fetch, files }) {
+  const appState = createFakeAppState();
+  const fileSystem = createFakeFileSystem(files);
+  const network = createFakeNetwork(fetch);
+
+  return {
+    controls: { appState, fileSystem, network },
+    services: {
+      apiBaseUrl,
+      appState,
+      appVersion: 'development',
+      createId: () => crypto.randomUUID(),
+      fetch: network.fetch,
+      fileSystem,
+      networkMonitor: network.networkMonitor,
+      secureStore: createFakeKeyValueStore(),
+      settingsStore: createFakeKeyValueStore(),
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import FakeDatePicker from './FakeDatePicker.js';
+
+/** Fakes of the native views. They are apart from the other fakes because they need React Native. */
+export const FAKE_VIEWS = {
+  DatePicker: FakeDatePicker,
+};

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fetch } from 'expo/fetch';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { appState } from './appState.js';
+import DatePicker from './DatePicker.js';
+import { fileSystem } from './fileSystem.js';
+import { loadAssetFile } from './loadAssetFile.js';
+import { networkMonitor } from './networkMonitor.js';
+import { pickDocument } from './pickDocument.js';
+import { secureStore } from './secureStore.js';
+import { shareFile } from './shareFile.js';
+
+/** @returns {object} the phone's services, for App */
+export function createDeviceServices() {
+  return {
+    apiBaseUrl: Constants.expoConfig.extra.apiBaseUrl,
+    appVersion: Constants.expoConfig.version,
+    appState,
+    createId: randomUUID,
+    DatePicker,
+    fetch,
+    fileSystem,
+    loadAssetFile,
+    networkMonitor,
+    openDatabase: openDatabaseAsync,
+    pickDocument,
+    secureStore,
+    settingsStore: AsyncStorage,
+    shareFile,
+  };
+}
