@@ -1,0 +1,20 @@
+// Shared by the search and by the tool that builds its index, so that both split a name into the same words.
+import { deburr } from 'es-toolkit';
+
+/** How a searchable name relates to its plant. An `ambiguous` synonym can also mean another plant. */
+export const NAME_KINDS = { scientific: 0, common: 1, synonym: 2, ambiguous: 3 };
+
+const RANK_AND_HYBRID_MARKERS = new Set(['x', 'sp', 'spp', 'ssp', 'subsp', 'var']);
+
+/**
+ * @param {string} text - a name or a query
+ * @returns {string[]} lower-case words without accents, apostrophes or punctuation
+ */
+export function splitWords(text) {
+  const words = deburr(text)
+    .toLowerCase()
+    .replace(/['‘’ʻ`]/g, '')
+    .match(/[a-z0-9]+/g);
+  // The last word may be half typed: "Eleocharis var" is on its way to a species, not to a variety.
+  return (words ?? []).filter((word, index) => index === words.length - 1 || !RANK_AND_HYBRID_MARKERS.has(word));
+}

@@ -1,0 +1,28 @@
+// `npm run assets`: writes assets/generated/<name>/ for each builder whose inputs have changed.
+import path from 'node:path';
+import { runBuilders } from './assets/runBuilders.js';
+
+// A builder's module exports `buildAsset({ outputDirectory, agencyDirectory, rootDirectory })`. It is imported only
+// when one of its `inputPaths` (files or directories) has changed, so a run with nothing to do is quick.
+const BUILDERS = [
+  {
+    name: 'plants',
+    inputPaths: ['tools/assets/plants', 'assets/data/commonPlants.csv', 'reference/plantNames.js', 'domain/regions.js'],
+    usesAgencyData: true,
+    importModule: () => import('./assets/plants/index.js'),
+  },
+  {
+    name: 'sites',
+    inputPaths: ['tools/assets/sites', 'reference/areaIndex.js', 'domain/states.js'],
+    usesAgencyData: true,
+    importModule: () => import('./assets/sites/index.js'),
+  },
+];
+
+const { AGENCY_DATA_DIRECTORY } = process.env;
+
+await runBuilders(BUILDERS, {
+  rootDirectory: path.dirname(import.meta.dirname),
+  agencyDirectory: AGENCY_DATA_DIRECTORY ? path.resolve(AGENCY_DATA_DIRECTORY) : null,
+  log: console.log,
+});
