@@ -19,10 +19,10 @@ const BUILDERS = [
   },
 ];
 
-const { AGENCY_DATA_DIRECTORY } = process.env;
+const agencyDirectory = process.env.AGENCY_DATA_DIRECTORY;
 
 await runBuilders(BUILDERS, {
   rootDirectory: path.dirname(import.meta.dirname),
-  agencyDirectory: AGENCY_DATA_DIRECTORY ? path.resolve(AGENCY_DATA_DIRECTORY) : null,
+  agencyDirectory: agencyDirectory ? path.resolve(agencyDirectory) : null,
   log: console.log,
 });
