@@ -1,0 +1,102 @@
+import { SERIAL_PROFILES } from '../../location/serialProfiles.js';
+import { buildEpochSentences, encodeSentences } from './nmeaSentences.js';
+
+export const FAKE_RECEIVER = { id: 'C4:7F:51:0A:3E:21', name: 'RTK Rover 3E21' };
+
+const OTHER_DEVICES = [
+  { id: '5B:11:90:C2:7D:04', name: 'Truck radio', serviceIds: [] },
+  { id: '72:E8:0B:64:A9:D3', name: null, serviceIds: [] },
+];
+const EPOCH_INTERVAL_MS = 1000;
+// The payload of one notification at Android's default MTU.
+const PACKET_BYTE_COUNT = 20;
+
+/**
+ * A Bluetooth adapter with one GNSS receiver in range, which sends NMEA bytes once a second.
+ *
+ * @param {{getPosition: () => {lat: number, lon: number}}} phoneLocation - the fake phone that carries the receiver
+ * @returns {object} the interface of device/bluetooth.js, and controls for tests and the preview
+ */
+export function createFakeBluetooth({ getPosition }) {
+  const stateListeners = new Set();
+  const monitors = new Set();
+  let adapterState = 'on';
+  let hasPermission = true;
+  let isConnected = false;
+  let receiver = {
+    isPowered: true,
+    isSilent: false,
+    serviceIds: [SERIAL_PROFILES.nordicUart.serviceId],
+    fixQuality: 'dgps',
+    satellites: 21,
+    accuracyM: 0.5,
+  };
+
+  function sendBytes(bytes) {
+    for (let offset = 0; offset < bytes.length; offset += PACKET_BYTE_COUNT) {
+      monitors.forEach((monitor) => monitor.onBytes(bytes.subarray(offset, offset + PACKET_BYTE_COUNT)));
+    }
+  }
+
+  function sendEpoch() {
+    if (!isConnected || receiver.isSilent) return;
+    const { lat, lon } = getPosition();
+    sendBytes(encodeSentences(buildEpochSentences({ ...receiver, lat, lon, timeMs: Date.now() })));
+  }
+
+  function dropLink() {
+    isConnected = false;
+    monitors.forEach((monitor) => monitor.onEnd());
+  }
+
+  return {
+    hasPermission: async () => hasPermission,
+    requestPermission: async () => hasPermission,
+    subscribeToState(onState) {
+      stateListeners.add(onState);
+      onState(adapterState);
+      return () => stateListeners.delete(onState);
+    },
+    startScan({ onDevice }) {
+      function advertise() {
+        OTHER_DEVICES.forEach((device) => onDevice(device));
+        if (receiver.isPowered && !isConnected) onDevice({ ...FAKE_RECEIVER, serviceIds: receiver.serviceIds });
+      }
+      const intervalId = setInterval(advertise, EPOCH_INTERVAL_MS);
+      advertise();
+      return () => clearInterval(intervalId);
+    },
+    async connect(deviceId) {
+      if (deviceId !== FAKE_RECEIVER.id) return [];
+      if (!receiver.isPowered || adapterState !== 'on') throw new Error(`Connection to device ${deviceId} timed out`);
+      isConnected = true;
+      return receiver.serviceIds;
+    },
+    monitor(monitor) {
+      const intervalId = setInterval(sendEpoch, EPOCH_INTERVAL_MS);
+      monitors.add(monitor);
+      return () => {
+        clearInterval(intervalId);
+        monitors.delete(monitor);
+      };
+    },
+    disconnect: async () => dropLink(),
+
+    sendBytes,
+    getMonitorCount: () => monitors.size,
+    isConnected: () => isConnected,
+    /** Changes any of `isPowered`, `isSilent`, `serviceIds`, `fixQuality`, `satellites` and `accuracyM`. */
+    setReceiver(changes) {
+      receiver = { ...receiver, ...changes };
+      if (!receiver.isPowered) dropLink();
+    },
+    setAdapterState(state) {
+      adapterState = state;
+      if (state !== 'on') dropLink();
+      stateListeners.forEach((listener) => listener(state));
+    },
+    setPermission(nextHasPermission) {
+      hasPermission = nextHasPermission;
+    },
+  };
+}
