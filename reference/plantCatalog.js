@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { matchPlants } from './plantMatching.js';
-import { NAME_KINDS, splitWords } from './plantNames.js';
+import { joinWords, NAME_KINDS, splitWords } from './plantNames.js';
+import { decodePlant } from './plantRecord.js';
 import { findByRarestPrefix } from './wordIndex.js';
 
 const DEFAULT_RESULT_LIMIT = 30;
@@ -42,22 +43,23 @@ function createResult(plantList, { plant, name, isApproximate = false }, region)
   };
 }
 
-function findByScientificName({ plants, wordIndex }, scientificName) {
+function findByScientificName({ wordIndex, getPlant }, scientificName) {
   const words = splitWords(scientificName);
   if (words.length === 0) return null;
 
-  const text = ` ${words.join(' ')}`;
-  const plantIndex = findByRarestPrefix(wordIndex, words).find((index) => plants[index].names[0].text === text);
-  return plants[plantIndex] ?? null;
+  const text = joinWords(words);
+  const plantIndex = findByRarestPrefix(wordIndex, words).find((index) => getPlant(index).names[0].text === text);
+  return plantIndex === undefined ? null : getPlant(plantIndex);
 }
 
 /**
  * Wraps a plant list in the synchronous form of the functions that plantSearch.js documents.
  *
- * @param {object} plantList - from tools/assets/plants/createPlantList.js
+ * @param {object} asset - from tools/assets/plants/createPlantList.js
  * @returns {{searchPlants: Function, findPlant: Function, listRegionPlants: Function}}
  */
-export function createPlantCatalog(plantList) {
+export function createPlantCatalog(asset) {
+  const plantList = { ...asset, getPlant: memoize((plantIndex) => decodePlant(asset.records[plantIndex])) };
   const findRecentPlant = memoize((scientificName) => findByScientificName(plantList, scientificName));
 
   function searchPlants(query, { region, recentNames = [], limit = DEFAULT_RESULT_LIMIT } = {}) {
@@ -76,9 +78,9 @@ export function createPlantCatalog(plantList) {
   }
 
   function listRegionPlants(region) {
-    return plantList.plants
+    return plantList.listedIndexes
+      .map(plantList.getPlant)
       .filter((plant) => plant.ratings[region])
-      .sort((first, second) => (first.names[0].text < second.names[0].text ? -1 : 1))
       .map((plant) => createResult(plantList, { plant }, region));
   }
 

@@ -1,10 +1,17 @@
-// Finds and ranks the plants that match a query. A plant's names are `{ kind, text, aliases, label? }`. `text` is the
-// name's words and `aliases` its symbol, shorthands and compounds ("cattail"); each word follows a space in both.
+// Finds and ranks the plants that match a query. plantRecord.js describes a plant and its names.
 import { uniqBy } from 'es-toolkit';
 import { NAME_KINDS } from './plantNames.js';
 import { findByRarestPrefix, findByWord, listCorrections } from './wordIndex.js';
 
-const MATCH_SCORES = { wholeName: 200, wholeAlias: 50, nameStart: 40, firstWord: 35, wholeWords: 35, anyWords: 20 };
+const MATCH_SCORES = {
+  wholeName: 200,
+  wholeAlias: 50,
+  nameEnd: 44,
+  nameStart: 40,
+  firstWord: 35,
+  wholeWords: 35,
+  anyWords: 20,
+};
 const BONUS_SCORES = { recent: 100, ratedInRegion: 30, commonlyRecorded: 22, listed: 4 };
 const KIND_PENALTIES = {
   [NAME_KINDS.scientific]: 0,
@@ -35,7 +42,10 @@ function includesWholeWords(text, words) {
 
 function scoreMatch({ kind, text, aliases }, query) {
   if (text === query.text) return kind === NAME_KINDS.scientific ? WHOLE_SCIENTIFIC_NAME_SCORE : MATCH_SCORES.wholeName;
-  if (includesWholeWords(aliases, query.text)) return MATCH_SCORES.wholeAlias;
+  // The last word of a common name says what the plant is: a "cattail" is not a "Cat-Tail Sedge".
+  const isCommonName = kind === NAME_KINDS.common;
+  if (isCommonName && (text.endsWith(query.text) || aliases.endsWith(query.text))) return MATCH_SCORES.nameEnd;
+  if (!isCommonName && includesWholeWords(aliases, query.text)) return MATCH_SCORES.wholeAlias;
   if (text.startsWith(query.text)) return MATCH_SCORES.nameStart;
   if (includesWholeWords(text, query.text)) return MATCH_SCORES.wholeWords;
 
@@ -57,19 +67,21 @@ function matchPlant(plant, query) {
   return bestMatch;
 }
 
-function findMatches({ plants, wordIndex }, words, { region, recentPlants }) {
+function findMatches({ records, wordIndex, getPlant }, words, { region, recentPlants }) {
   const query = createQuery(words);
   const wholeWordIndexes = findByWord(wordIndex, words.join('')).slice(0, MAX_WHOLE_WORD_CANDIDATE_COUNT);
-  const visitedPlants = new Set([...recentPlants, ...wholeWordIndexes.map((plantIndex) => plants[plantIndex])]);
-  const matches = [...visitedPlants].map((plant) => matchPlant(plant, query)).filter(Boolean);
+  const firstPlants = new Set([...recentPlants, ...wholeWordIndexes.map(getPlant)]);
+  const matches = [...firstPlants].map((plant) => matchPlant(plant, query)).filter(Boolean);
 
   let ratedMatchCount = 0;
+  let previousIndex = -1;
   for (const plantIndex of findByRarestPrefix(wordIndex, words)) {
-    const plant = plants[plantIndex];
-    if (visitedPlants.has(plant)) continue;
-    visitedPlants.add(plant);
+    if (plantIndex === previousIndex) continue;
+    previousIndex = plantIndex;
+    if (!query.prefixes.every((prefix) => records[plantIndex].includes(prefix))) continue;
 
-    const match = matchPlant(plant, query);
+    const plant = getPlant(plantIndex);
+    const match = !firstPlants.has(plant) && matchPlant(plant, query);
     if (!match) continue;
     matches.push(match);
     if (plant.ratings[region]) ratedMatchCount += 1;
@@ -106,7 +118,7 @@ function rankMatches(matches, context, { isApproximate }) {
 }
 
 /**
- * @param {{plants: object[], wordIndex: object}} plantList - the generated asset
+ * @param {{records: string[], wordIndex: object, getPlant: function(number): object}} plantList
  * @param {string[]} words - the query, from `splitWords`; at least one
  * @param {{region?: string, recentPlants: Set<object>}} context
  * @returns {Array<{plant: object, name: object, isApproximate: boolean}>} one match per plant, best first

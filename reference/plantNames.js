@@ -2,7 +2,7 @@
 import { deburr } from 'es-toolkit';
 
 /** How a searchable name relates to its plant. An `ambiguous` synonym can also mean another plant. */
-export const NAME_KINDS = { scientific: 0, common: 1, synonym: 2, ambiguous: 3 };
+export const NAME_KINDS = { scientific: 'n', common: 'c', synonym: 's', ambiguous: 'a' };
 
 const RANK_AND_HYBRID_MARKERS = new Set(['x', 'sp', 'spp', 'ssp', 'subsp', 'var']);
 
@@ -17,4 +17,12 @@ export function splitWords(text) {
     .match(/[a-z0-9]+/g);
   // The last word may be half typed: "Eleocharis var" is on its way to a species, not to a variety.
   return (words ?? []).filter((word, index) => index === words.length - 1 || !RANK_AND_HYBRID_MARKERS.has(word));
+}
+
+/**
+ * @param {string[]} words
+ * @returns {string} each word after a space, so that `includes(' rub')` matches only the start of a word
+ */
+export function joinWords(words) {
+  return words.map((word) => ` ${word}`).join('');
 }

@@ -1,5 +1,6 @@
+import { listRegionLrrs } from '@sedgeline/domain/regions.js';
 import { findArea } from './areaIndex.js';
-import { getMlraRegion, listRegionLrrs, listStateRegions } from './stateRegions.js';
+import { getMlraRegion, listStateRegions } from './stateRegions.js';
 
 // The boundaries are generalized, so a tidal marsh or a small island can lie outside every polygon.
 const COAST_TOLERANCE_KM = 5;

@@ -1,5 +1,6 @@
 // Which Corps region a state, land resource region (LRR) or major land resource area (MLRA) belongs to.
 // Region boundaries are transitional, so every result is a suggestion that the delineator can change.
+import { REGION_LRRS } from '@sedgeline/domain/regions.js';
 
 /** The regions of each state, largest share first. */
 const STATE_REGIONS = {
@@ -61,20 +62,6 @@ const STATE_REGIONS = {
   WY: ['AW', 'WMVC', 'GP'],
 };
 
-/** `main` LRRs lie mostly in the region; `partial` LRRs lie mostly in another. */
-const REGION_LRRS = {
-  AGCP: { main: ['O', 'P', 'T', 'U'], partial: ['S'] },
-  AK: { main: ['W', 'X', 'Y'], partial: [] },
-  AW: { main: ['B', 'C', 'D'], partial: ['E', 'G'] },
-  CB: { main: ['Z'], partial: [] },
-  EMP: { main: ['N', 'S'], partial: ['P'] },
-  GP: { main: ['F', 'G', 'H', 'I', 'J'], partial: ['D', 'E'] },
-  HI: { main: ['V', 'Q'], partial: [] },
-  MW: { main: ['M'], partial: [] },
-  NCNE: { main: ['K', 'L', 'R'], partial: ['S'] },
-  WMVC: { main: ['A', 'E'], partial: ['B', 'C', 'D', 'G'] },
-};
-
 /** MLRAs outside the region of their LRR. MLRA 39 is split about evenly between WMVC and AW. */
 const MLRA_REGIONS = {
   '22A': 'WMVC',
@@ -94,15 +81,6 @@ const MLRA_REGIONS = {
  */
 export function listStateRegions(state) {
   return STATE_REGIONS[state] ?? [];
-}
-
-/**
- * @param {string} region - region code
- * @returns {string[]} LRR letters, the main ones first; empty for an unknown region
- */
-export function listRegionLrrs(region) {
-  const lrrs = REGION_LRRS[region];
-  return lrrs ? [...lrrs.main, ...lrrs.partial] : [];
 }
 
 /**

@@ -7,7 +7,13 @@ import { runBuilders } from './assets/runBuilders.js';
 const BUILDERS = [
   {
     name: 'plants',
-    inputPaths: ['tools/assets/plants', 'assets/data/commonPlants.csv', 'reference/plantNames.js', 'domain/regions.js'],
+    inputPaths: [
+      'tools/assets/plants',
+      'assets/data/commonPlants.csv',
+      'reference/plantNames.js',
+      'reference/plantRecord.js',
+      'domain/regions.js',
+    ],
     usesAgencyData: true,
     importModule: () => import('./assets/plants/index.js'),
   },

@@ -1,18 +1,15 @@
-import { sortBy, uniq, uniqBy } from 'es-toolkit';
-import { NAME_KINDS, splitWords } from '../../../reference/plantNames.js';
+import { range, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { joinWords, NAME_KINDS, splitWords } from '../../../reference/plantNames.js';
+import { encodePlant } from '../../../reference/plantRecord.js';
 
 // Field shorthand takes this many letters from the genus and from the epithet: "acru", "acerub".
 const SHORTHAND_LENGTHS = [2, 3];
 
-function joinWords(words) {
-  return words.map((word) => ` ${word}`).join('');
-}
-
-function createScientificName(kind, scientificName, symbol) {
-  const words = splitWords(scientificName);
-  const isBinomial = words.length === 2 || kind === NAME_KINDS.scientific;
-  const shorthands = SHORTHAND_LENGTHS.map((length) => words[0].slice(0, length) + (words[1] ?? '').slice(0, length));
-  const aliases = uniq([...splitWords(symbol), ...(isBinomial ? shorthands : [])]);
+function createScientificName(kind, { name, symbol }, { hasShorthands }) {
+  const words = splitWords(name);
+  const [genus, epithet = ''] = words;
+  const shorthands = SHORTHAND_LENGTHS.map((length) => genus.slice(0, length) + epithet.slice(0, length));
+  const aliases = uniq([...splitWords(symbol), ...(hasShorthands ? shorthands : [])]);
   return { kind, text: joinWords(words), aliases: joinWords(aliases) };
 }
 
@@ -23,28 +20,29 @@ function createCommonName(commonName) {
   return { kind: NAME_KINDS.common, text: joinWords(words), aliases: joinWords(compounds) };
 }
 
-function createSynonymName({ name, symbol, isAmbiguous }) {
-  return {
-    ...createScientificName(isAmbiguous ? NAME_KINDS.ambiguous : NAME_KINDS.synonym, name, symbol),
-    label: name,
-  };
+function isBinomial({ name }) {
+  return splitWords(name).length === 2;
+}
+
+function createSynonymName(synonym, options) {
+  const kind = synonym.isAmbiguous ? NAME_KINDS.ambiguous : NAME_KINDS.synonym;
+  return { ...createScientificName(kind, synonym, options), label: synonym.name };
 }
 
 function createPlant({ scientificName, commonNames, symbol, ratings, synonyms, isCommon }) {
+  const isListed = Object.keys(ratings).length > 0;
+  // Shorthands of rarely used names would only crowd out the likely plant.
   const names = [
-    createScientificName(NAME_KINDS.scientific, scientificName, symbol),
+    createScientificName(
+      NAME_KINDS.scientific,
+      { name: scientificName, symbol },
+      { hasShorthands: isListed || isCommon },
+    ),
     ...commonNames.map(createCommonName),
-    ...synonyms.map(createSynonymName),
+    ...synonyms.map((synonym) => createSynonymName(synonym, { hasShorthands: isCommon && isBinomial(synonym) })),
   ];
-  return {
-    scientificName,
-    commonName: commonNames[0] ?? '',
-    symbol,
-    ratings,
-    isCommon,
-    isListed: Object.keys(ratings).length > 0,
-    names: uniqBy(names, (name) => name.text),
-  };
+  const commonName = commonNames[0] ?? '';
+  return { scientificName, commonName, symbol, ratings, isCommon, isListed, names: uniqBy(names, (name) => name.text) };
 }
 
 function createWordIndex(plants) {
@@ -77,7 +75,7 @@ function createWordIndex(plants) {
  * Builds the asset that reference/plantCatalog.js searches, so that the phone does no indexing.
  *
  * @param {{edition: string, regions: string[], taxa: Taxon[]}} source
- * @returns {{edition: string, regions: string[], plants: object[], wordIndex: object}}
+ * @returns {{edition: string, regions: string[], records: string[], listedIndexes: number[], wordIndex: object}}
  */
 export function createPlantList({ edition, regions, taxa }) {
   const plants = sortBy(taxa.map(createPlant), [
@@ -85,5 +83,12 @@ export function createPlantList({ edition, regions, taxa }) {
     (plant) => Number(!plant.isListed),
     'scientificName',
   ]);
-  return { edition, regions, plants, wordIndex: createWordIndex(plants) };
+  const alphabeticalIndexes = sortBy(range(plants.length), [(index) => plants[index].names[0].text]);
+  return {
+    edition,
+    regions,
+    records: plants.map(encodePlant),
+    listedIndexes: alphabeticalIndexes.filter((index) => plants[index].isListed),
+    wordIndex: createWordIndex(plants),
+  };
 }
