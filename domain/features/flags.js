@@ -42,9 +42,3 @@ export function listFlags(feature) {
     .sort((first, second) => first.flagNumber - second.flagNumber)
     .map((flag) => ({ label: formatFlagLabel(feature.name, flag.flagNumber), ...flag }));
 }
-
-/** Returns the one of `features` whose flags have the same labels as those of `featureName`, or undefined. */
-export function findFlagPrefixCollision(featureName, features) {
-  const prefix = getFlagPrefix(featureName).toUpperCase();
-  return features.find((feature) => getFlagPrefix(feature.name).toUpperCase() === prefix);
-}
