@@ -72,6 +72,13 @@ const lightColors = {
   inverseSurface: '#1D2823',
   inverseOnSurface: '#EEF3EF',
   inversePrimary: '#8FDDBB',
+  mapBackground: '#E9EDDF',
+  mapWetland: '#D6246E',
+  mapStream: '#1273C4',
+  mapOhwm: '#E07B00',
+  mapOther: '#5B4B9E',
+  mapReference: '#4A554F',
+  mapPosition: '#1273C4',
 };
 
 const darkColors = {
@@ -101,6 +108,13 @@ const darkColors = {
   inverseSurface: '#E4EBE6',
   inverseOnSurface: '#111A16',
   inversePrimary: '#14483A',
+  mapBackground: '#1F2A23',
+  mapWetland: '#F5599A',
+  mapStream: '#45A3F0',
+  mapOhwm: '#F59A2B',
+  mapOther: '#A191EB',
+  mapReference: '#97A69D',
+  mapPosition: '#45A3F0',
 };
 
 function extendTheme(baseTheme, colors) {

@@ -6,7 +6,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { appState } from './appState.js';
 import DatePicker from './DatePicker.js';
 import { fileSystem } from './fileSystem.js';
+import { keepAwake } from './keepAwake.js';
 import { loadAssetFile } from './loadAssetFile.js';
+import MapView from './map/MapView.js';
 import { networkMonitor } from './networkMonitor.js';
 import { pickDocument } from './pickDocument.js';
 import { secureStore } from './secureStore.js';
@@ -22,7 +24,9 @@ export function createDeviceServices() {
     DatePicker,
     fetch,
     fileSystem,
+    keepAwake,
     loadAssetFile,
+    MapView,
     networkMonitor,
     openDatabase: openDatabaseAsync,
     pickDocument,

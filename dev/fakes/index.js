@@ -1,5 +1,6 @@
 import { createFakeAppState } from './appState.js';
 import { createFakeFileSystem } from './fileSystem.js';
+import { createFakeKeepAwake } from './keepAwake.js';
 import { createFakeKeyValueStore } from './keyValueStore.js';
 import { createFakeNetwork } from './network.js';
 
@@ -26,6 +27,7 @@ export function createFakeServices({ apiBaseUrl, fetch, files }) {
       createId: () => crypto.randomUUID(),
       fetch: network.fetch,
       fileSystem,
+      keepAwake: createFakeKeepAwake(),
       networkMonitor: network.networkMonitor,
       secureStore: createFakeKeyValueStore(),
       settingsStore: createFakeKeyValueStore(),

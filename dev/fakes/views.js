@@ -1,6 +1,8 @@
 import FakeDatePicker from './FakeDatePicker.js';
+import FakeMapView from './map/FakeMapView.js';
 
 /** Fakes of the native views. They are apart from the other fakes because they need React Native. */
 export const FAKE_VIEWS = {
   DatePicker: FakeDatePicker,
+  MapView: FakeMapView,
 };
