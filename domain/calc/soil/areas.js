@@ -1,0 +1,112 @@
+/**
+ * Land resource regions (LRR, a letter) and major land resource areas (MLRA, a number with an optional letter).
+ *
+ * @typedef {{lrr?: string[], mlra?: string[], excludedMlra?: string[]}} Area - a point is inside when its LRR or its
+ *   MLRA is listed (or neither list exists) and its MLRA is not excluded
+ * @typedef {{lrrs: string[], mlra: string|null}} Location - `lrrs` holds every LRR that the point may be in
+ */
+
+export const ALL_LRRS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+export const ALASKA_LRRS = ['W', 'X', 'Y'];
+
+const OUTLYING_STATE_LRRS = new Map([
+  ['AK', ALASKA_LRRS],
+  ['HI', ['V']],
+  ['PR', ['Z']],
+  ['VI', ['Z']],
+  ['AS', ['Q']],
+  ['GU', ['Q']],
+  ['MP', ['Q']],
+]);
+const CONTIGUOUS_STATE_LRRS = [...'ABCDEFGHIJKLMNOPRSTU'];
+
+// The LRR of each MLRA number that an indicator or a Corps sheet names.
+const MLRA_LRRS = new Map([
+  [1, 'A'],
+  [72, 'H'],
+  [73, 'H'],
+  [122, 'N'],
+  [127, 'N'],
+  [136, 'P'],
+  [138, 'P'],
+  [144, 'R'],
+  [145, 'R'],
+  [147, 'S'],
+  [148, 'S'],
+  [149, 'S'],
+  [150, 'T'],
+  [151, 'T'],
+  [152, 'T'],
+  [153, 'T'],
+  [154, 'U'],
+]);
+
+// A longer list reads better as its exceptions.
+const MAX_LISTED_LRR_COUNT = 16;
+
+// "R", "lrr r", and Alaska's "W1"
+const LRR_PATTERN = /^(?:LRR)?([A-Z])\d?$/;
+// "144A", "MLRA 144a", "072"
+const MLRA_PATTERN = /^(?:MLRA)?0*(\d{1,3}[A-Z]?)$/;
+
+function readCode(answer, pattern) {
+  if (typeof answer !== 'string' && typeof answer !== 'number') return null;
+  return pattern.exec(String(answer).toUpperCase().replace(/[\s-]/g, ''))?.[1] ?? null;
+}
+
+const getMlraLrr = (mlra) => MLRA_LRRS.get(Number.parseInt(mlra, 10));
+
+// 150 includes 150A, but 1 does not include 10.
+const includesMlra = (whole, part) => whole === part || whole === part.replace(/[A-Z]$/, '');
+
+/**
+ * @param {{lrr?: *, mlra?: *, state?: *}} point - `state` narrows the LRRs when `lrr` is missing
+ * @returns {Location}
+ */
+export function readLocation({ lrr, mlra, state }) {
+  const mlraCode = readCode(mlra, MLRA_PATTERN);
+  const lrrCode = readCode(lrr, LRR_PATTERN) ?? getMlraLrr(mlraCode);
+  if (lrrCode) return { lrrs: [lrrCode], mlra: mlraCode };
+  return { lrrs: state ? (OUTLYING_STATE_LRRS.get(state) ?? CONTIGUOUS_STATE_LRRS) : ALL_LRRS, mlra: mlraCode };
+}
+
+/**
+ * @param {Location} location
+ * @param {Area} area
+ * @returns {boolean|null} null when a missing LRR or MLRA would decide; a missing MLRA is not taken to be excluded
+ */
+export function isInArea({ lrrs, mlra }, area) {
+  const isListedIn = (mlras) => mlra !== null && mlras?.some((listedMlra) => includesMlra(listedMlra, mlra));
+  if (isListedIn(area.excludedMlra)) return false;
+  if ((!area.lrr && !area.mlra) || isListedIn(area.mlra)) return true;
+
+  const listedLrrCount = area.lrr ? lrrs.filter((lrr) => area.lrr.includes(lrr)).length : 0;
+  if (listedLrrCount === lrrs.length) return true;
+
+  const mayBeMlra = (listedMlra) =>
+    mlra === null ? lrrs.includes(getMlraLrr(listedMlra)) : includesMlra(mlra, listedMlra);
+  return listedLrrCount > 0 || area.mlra?.some(mayBeMlra) ? null : false;
+}
+
+/**
+ * @param {Location} location
+ * @returns {string} such as "LRR R, MLRA 144A"; empty when neither is known
+ */
+export function describeLocation({ lrrs, mlra }) {
+  return [lrrs.length === 1 && `LRR ${lrrs[0]}`, mlra && `MLRA ${mlra}`].filter(Boolean).join(', ');
+}
+
+function describeLrrs(lrrs) {
+  if (lrrs.length <= MAX_LISTED_LRR_COUNT) return `LRR ${lrrs.join(', ')}`;
+  return `all LRRs except ${ALL_LRRS.filter((lrr) => !lrrs.includes(lrr)).join(', ')}`;
+}
+
+/**
+ * @param {Area} area
+ * @returns {string} such as "LRR P, T, U and MLRA 122"
+ */
+export function describeArea({ lrr, mlra, excludedMlra }) {
+  const included =
+    [lrr && describeLrrs(lrr), mlra && `MLRA ${mlra.join(', ')}`].filter(Boolean).join(' and ') || 'all LRRs';
+  return excludedMlra ? `${included} (not MLRA ${excludedMlra.join(', ')})` : included;
+}

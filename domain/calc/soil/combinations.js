@@ -1,0 +1,117 @@
+/**
+ * Layers that meet everything but the thickness of different indicators may be added together. The sum must reach the
+ * greatest of their minimum thicknesses (Field Indicators 9.3, page 7).
+ */
+import { combinations, sumBy, uniq } from 'es-toolkit';
+import {
+  DEPLETED_DARK_SURFACE,
+  LOAMY_MUCKY_MINERAL,
+  REDOX_DARK_SURFACE,
+  THICK_DEPLETED_MATRIX,
+} from './criteria/loamySoils.js';
+import { DARK_SURFACE, SANDY_REDOX } from './criteria/sandySoils.js';
+import { PASS, createPass, createUnknown, requireAll } from './findings.js';
+import { checkChromaAbove, checkRow } from './layerSearch.js';
+import { roundAmount } from './layers.js';
+import { formatLimit, getDepthLimit, getLimit } from './profile.js';
+
+const COMBINABLE_CRITERIA = {
+  S5: SANDY_REDOX,
+  S7: DARK_SURFACE,
+  F1: LOAMY_MUCKY_MINERAL,
+  F3: THICK_DEPLETED_MATRIX,
+  F6: REDOX_DARK_SURFACE,
+  F7: DEPLETED_DARK_SURFACE,
+};
+
+export const COMBINABLE_CODES = Object.keys(COMBINABLE_CRITERIA);
+
+function groupTouchingLayers(layers) {
+  const groups = [];
+  for (const layer of layers) {
+    if (groups.at(-1)?.at(-1).bottom === layer.top) groups.at(-1).push(layer);
+    else groups.push([layer]);
+  }
+  return groups;
+}
+
+const sumThickness = (layers) => roundAmount(sumBy(layers, (layer) => layer.bottom - layer.top));
+
+// A part is a span that meets all of one indicator except its thickness.
+function listParts(profile, code, acceptedOutcomes) {
+  const criteria = COMBINABLE_CRITERIA[code];
+  const isAccepted = (finding) => acceptedOutcomes.includes(finding.outcome);
+  const qualifyingLayers = profile.layers.filter(
+    (layer) => !layer.undescribed && isAccepted(checkRow(layer, criteria)),
+  );
+
+  return groupTouchingLayers(qualifyingLayers)
+    .filter((layers) => layers[0].top <= getDepthLimit(profile, criteria.startsWithin))
+    .map((layers) => {
+      const span = { top: layers[0].top, bottom: layers.at(-1).bottom };
+      const finding = requireAll([
+        ...layers.map((layer) => checkRow(layer, criteria)),
+        criteria.checkSurroundings?.(span, profile) ?? PASS,
+        checkChromaAbove(profile, span.top),
+      ]);
+      return { ...span, code, layers, finding };
+    })
+    .filter((part) => isAccepted(part.finding));
+}
+
+function checkCombination(profile, codes, allParts) {
+  const parts = allParts.filter((part) => codes.includes(part.code)).sort((first, second) => first.top - second.top);
+  // One layer can belong to two parts, and counts once.
+  const layers = uniq(parts.flatMap((part) => part.layers)).sort((first, second) => first.top - second.top);
+  const minThickness = Math.max(...codes.map((code) => COMBINABLE_CRITERIA[code].minThickness));
+  const isThickEnough = (group) => sumThickness(group) >= getLimit(profile, minThickness);
+  if (!isThickEnough(layers)) return null;
+
+  const listPartsIn = (group) => parts.filter((part) => group.includes(part.layers[0]));
+  const hasEveryCode = (group) => codes.every((code) => listPartsIn(group).some((part) => part.code === code));
+  function describeGroup(group) {
+    const partLabels = listPartsIn(group).map(
+      (part) => `${part.code} material at ${part.top}–${part.bottom} ${profile.unit}`,
+    );
+    return `${partLabels.join(' and ')} total ${sumThickness(group)} ${profile.unit}. Together they need ${formatLimit(profile, minThickness)}.`;
+  }
+
+  const group = groupTouchingLayers(layers).find((candidate) => isThickEnough(candidate) && hasEveryCode(candidate));
+  const material = requireAll(listPartsIn(group ?? layers).map((part) => part.finding));
+  if (material.outcome === 'unknown') {
+    return group ? createUnknown(`${codes.join(' and ')} may combine. ${material.text}`, material.question) : null;
+  }
+  return group
+    ? createPass(describeGroup(group))
+    : createUnknown(`${describeGroup(layers)} They do not touch, so combining them is your judgment.`);
+}
+
+function listCombinations(profilesByCode, acceptedOutcomes) {
+  const parts = [...profilesByCode].flatMap(([code, profile]) => listParts(profile, code, acceptedOutcomes));
+  const partCodes = uniq(parts.map((part) => part.code));
+  const results = [];
+  for (let codeCount = 2; codeCount <= partCodes.length; codeCount += 1) {
+    for (const codes of combinations(partCodes, codeCount)) {
+      const finding = checkCombination(profilesByCode.get(codes[0]), codes, parts);
+      if (finding) results.push({ codes, finding });
+    }
+    if (results.some(({ finding }) => finding.outcome === 'pass')) break;
+  }
+  return results;
+}
+
+/**
+ * @param {Map<string, import('./profile.js').Profile>} profilesByCode - each combinable indicator that is not met
+ *   alone, with the profile at its datum
+ * @returns {Array<{codes: string[], finding: import('./findings.js').Finding}>} the smallest combinations that pass;
+ *   without any, those that lack an observation or whose layers do not touch
+ */
+export function findCombinations(profilesByCode) {
+  const possibleCombinations = listCombinations(profilesByCode, ['pass', 'unknown']);
+  if (possibleCombinations.length === 0) return [];
+
+  const metCombinations = listCombinations(profilesByCode, ['pass']).filter(
+    ({ finding }) => finding.outcome === 'pass',
+  );
+  return metCombinations.length > 0 ? metCombinations : possibleCombinations;
+}

@@ -1,0 +1,76 @@
+/**
+ * Three-valued logic with explanations. Every requirement of an indicator yields a finding: it passes, it fails, or it
+ * is unknown because an observation is missing.
+ *
+ * @typedef {object} Finding
+ * @property {'pass'|'fail'|'unknown'} outcome
+ * @property {string} text - user-facing sentences
+ * @property {{key: string, layerId?: string}} [question] - the site or layer observation that would decide an unknown
+ * @property {number} [score] - for a failure, how many requirements held before it; selects the nearest miss
+ */
+
+export const PASS = { outcome: 'pass', text: '' };
+
+/**
+ * @param {string} text
+ * @returns {Finding}
+ */
+export function createPass(text) {
+  return { outcome: 'pass', text };
+}
+
+/**
+ * @param {string} text
+ * @param {number} [score]
+ * @returns {Finding}
+ */
+export function createFailure(text, score = 0) {
+  return { outcome: 'fail', text, score };
+}
+
+/**
+ * @param {string} text - asks for what is missing
+ * @param {{key: string, layerId?: string}} [question]
+ * @returns {Finding}
+ */
+export function createUnknown(text, question) {
+  return { outcome: 'unknown', text, question };
+}
+
+const joinSentences = (first, second) => (first && second ? `${first} ${second}` : first || second);
+
+/**
+ * Logical AND.
+ *
+ * @param {Finding[]} findings
+ * @returns {Finding} the first failure, otherwise the first unknown after the text of the passes before it
+ */
+export function requireAll(findings) {
+  const failureIndex = findings.findIndex((finding) => finding.outcome === 'fail');
+  if (failureIndex >= 0) {
+    const { text, score } = findings[failureIndex];
+    return createFailure(text, score + failureIndex);
+  }
+
+  let text = '';
+  for (const finding of findings) {
+    text = joinSentences(text, finding.text);
+    if (finding.outcome === 'unknown') return createUnknown(text, finding.question);
+  }
+  return createPass(text);
+}
+
+/**
+ * Logical OR.
+ *
+ * @param {Finding[]} findings - at least one
+ * @returns {Finding} the first pass, otherwise the first unknown, otherwise the failure with the highest score
+ */
+export function requireAny(findings) {
+  let best = findings[0];
+  for (const finding of findings) {
+    if (finding.outcome === 'pass') return finding;
+    if (best.outcome === 'fail' && (finding.outcome === 'unknown' || finding.score > best.score)) best = finding;
+  }
+  return best;
+}
