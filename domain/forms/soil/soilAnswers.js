@@ -1,0 +1,44 @@
+/** Reads the soil section's answers. Depths on a sheet are in inches from the actual surface. */
+import { isInArea, readLocation } from '../../calc/soil/areas.js';
+import { evaluateSoilIndicators } from '../../calc/soil/index.js';
+import { readNumber } from '../parseNumber.js';
+import { listTableRows } from '../tableRows.js';
+
+export const LAYER_ROW_PREFIX = 'layer';
+export const PROFILE_FIELD_ID = 'soilProfile';
+export const INDICATORS_FIELD_ID = 'soilIndicators';
+
+/**
+ * @param {object} answers
+ * @returns {object[]} the layer rows in order, with `topDepth` and `bottomDepth` as numbers or null
+ */
+export function readSoilLayers(answers) {
+  return listTableRows(answers, LAYER_ROW_PREFIX).map((row) => ({
+    ...row,
+    topDepth: readNumber(row.topDepth),
+    bottomDepth: readNumber(row.bottomDepth),
+  }));
+}
+
+/**
+ * @param {object[]} boxes - of a sheet
+ * @param {import('../../calc/soil/areas.js').Location} location
+ * @returns {string[]} the indicators that the sheet accepts for problematic soils at `location`
+ */
+export function listProblematicCodes(boxes, location) {
+  return boxes.filter((box) => box.isProblematic && isInArea(location, box.appliesTo ?? {})).map((box) => box.code);
+}
+
+/**
+ * @param {object} answers - site observations are stored under their own keys
+ * @param {object[]} [boxes] - the sheet's boxes. The indicator of a problematic box that applies at the point is
+ *   evaluated even though NRCS has not approved it there.
+ * @returns {object[]} the results of evaluateSoilIndicators
+ */
+export function evaluateSoilAnswers(answers, boxes = []) {
+  const { lrr, mlra, state } = answers;
+  return evaluateSoilIndicators(
+    { lrr, mlra, state, depthUnit: 'in', layers: listTableRows(answers, LAYER_ROW_PREFIX), observations: answers },
+    { additionalCodes: listProblematicCodes(boxes, readLocation(answers)) },
+  );
+}

@@ -1,0 +1,54 @@
+/**
+ * A box is a checkbox that a sheet prints: `{ id, code, label, restriction, appliesTo, isProblematic }`. One code can
+ * have two boxes, one where it is approved and one for problematic soils elsewhere.
+ */
+import { keyBy } from 'es-toolkit';
+import { describeArea, isInArea, readLocation } from '../../calc/soil/areas.js';
+import { SOIL_INDICATORS } from '../../calc/soil/catalog.js';
+import { evaluateSoilAnswers, listProblematicCodes } from './soilAnswers.js';
+
+const INDICATORS_BY_CODE = keyBy(SOIL_INDICATORS, (indicator) => indicator.code);
+
+const rejectBox = (reason) => ({ status: 'not_applicable', reason });
+
+function evaluateBox(box, { location, resultsByCode, problematicCodes }) {
+  if (box.appliesTo && isInArea(location, box.appliesTo) === false) {
+    return rejectBox(`This box is for ${describeArea(box.appliesTo)}.`);
+  }
+
+  const indicator = INDICATORS_BY_CODE[box.code];
+  if (!indicator) return { status: null, reason: 'Your judgment. Describe the evidence in the remarks.' };
+
+  const isApproved = isInArea(location, indicator.approvedIn);
+  if (!box.isProblematic && !isApproved && problematicCodes.includes(box.code)) {
+    return rejectBox(
+      `Approved in ${describeArea(indicator.approvedIn)}. Elsewhere, use its box for problematic soils.`,
+    );
+  }
+  return { ...resultsByCode[box.code], observationKeys: indicator.observationKeys };
+}
+
+/**
+ * @param {object} answers
+ * @param {object[]} boxes
+ * @returns {object[]} each box with `isChecked` and its indicator's result. `status` is null for a box that Field
+ *   Indicators 9.3 does not define.
+ */
+export function evaluateSoilBoxes(answers, boxes) {
+  const location = readLocation(answers);
+  const context = {
+    location,
+    resultsByCode: keyBy(evaluateSoilAnswers(answers, boxes), (result) => result.code),
+    problematicCodes: listProblematicCodes(boxes, location),
+  };
+  return boxes.map((box) => ({ ...box, ...evaluateBox(box, context), isChecked: answers[box.id] === true }));
+}
+
+/**
+ * @param {object} answers
+ * @param {object[]} boxes
+ * @returns {object[]} the boxes that the user has checked
+ */
+export function listCheckedSoilBoxes(answers, boxes) {
+  return boxes.filter((box) => answers[box.id] === true);
+}

@@ -1,0 +1,91 @@
+/** What a Corps reviewer would question in the soil section. Warnings do not block Mark complete. */
+import { isInArea, readLocation } from '../../calc/soil/areas.js';
+import { DEPLETED } from '../../calc/soil/colorRules.js';
+import { isIndicatorMet } from '../../calc/soil/index.js';
+import { readLayer } from '../../calc/soil/layers.js';
+import { readNumber } from '../parseNumber.js';
+import { PROFILE_FIELD_ID, readSoilLayers } from './soilAnswers.js';
+import { evaluateSoilBoxes } from './soilBoxes.js';
+
+const USUAL_PIT_DEPTH_INCHES = 20;
+
+function findGap(layer, previousLayer) {
+  const expectedTop = previousLayer ? previousLayer.bottom : 0;
+  return expectedTop !== null && layer.top > expectedTop && `No layer describes ${expectedTop} to ${layer.top} in.`;
+}
+
+function findWrongTotal({ matrixColors, features, statedPercent }) {
+  const hasEveryPercent =
+    matrixColors.length > 0 && [...matrixColors, ...features].every(({ percent }) => percent !== null);
+  const isWrong = statedPercent > 100 || (hasEveryPercent && statedPercent < 100);
+  return isWrong && `Matrix and redox percents total ${statedPercent}%, not 100%.`;
+}
+
+function findIncompleteFeature({ features }) {
+  const missingKeys = ['percent', 'type', 'location'].filter((key) =>
+    features.some((feature) => feature[key] === null),
+  );
+  return missingKeys.length > 0 && `A redox feature has no ${missingKeys.join(' or ')}.`;
+}
+
+function findBrightDepletion({ features, dominantColor }) {
+  const isBright = (color) => color && dominantColor && color.chroma > dominantColor.chroma && !DEPLETED.matches(color);
+  const depletion = features.find(({ type, color }) => type === 'depletion' && isBright(color));
+  return depletion && `${depletion.color.notation} is brighter than the matrix but is recorded as a depletion.`;
+}
+
+function listLayerWarnings(layer, previousLayer) {
+  const unstatedMatrixColors = layer.matrixColors.filter(({ percent }) => percent === null);
+  const messages = [
+    findGap(layer, previousLayer),
+    findWrongTotal(layer),
+    unstatedMatrixColors.length > 1 && 'The matrix colors have no percents.',
+    findIncompleteFeature(layer),
+    findBrightDepletion(layer),
+    !layer.textureClass && 'This layer has no texture.',
+  ];
+  return messages.filter(Boolean).map((message) => ({ fieldId: layer.id, message }));
+}
+
+function findPitWarning(answers, layers, evaluatedBoxes) {
+  if (layers.length === 0) return 'No soil profile is described. If no pit could be dug, say why in the remarks.';
+
+  const pitDepth = layers.at(-1).bottom;
+  const bedrockDepth = readNumber(answers.bedrockDepth);
+  if (pitDepth === null) return null;
+  if (bedrockDepth !== null && bedrockDepth < pitDepth)
+    return `The profile continues below the bedrock at ${bedrockDepth} in.`;
+
+  const refusalDepth = bedrockDepth ?? readNumber(answers.restrictiveLayerDepth) ?? Infinity;
+  if (pitDepth >= Math.min(USUAL_PIT_DEPTH_INCHES, refusalDepth) || evaluatedBoxes.some(isIndicatorMet)) return null;
+  return `The pit ends at ${pitDepth} in with no indicator met. Dig to ${USUAL_PIT_DEPTH_INCHES} in, or record the restrictive layer.`;
+}
+
+function findBoxWarning(box, location) {
+  if (!box.isChecked) {
+    return isIndicatorMet(box) && !box.isProblematic && `The profile supports ${box.label}, which is not checked.`;
+  }
+  if (box.status === 'not_met') return `The profile does not support ${box.label}. ${box.reason}`;
+  if (box.status === 'undetermined') return `The profile does not yet show ${box.label}. ${box.reason}`;
+
+  // The sheet has its own warning for a box that is checked outside its printed restriction.
+  const isOutsideRestriction = isInArea(location, box.appliesTo ?? {}) === false;
+  return box.status === 'not_applicable' && !isOutsideRestriction && `${box.label} does not apply here. ${box.reason}`;
+}
+
+/**
+ * @param {object} answers
+ * @param {object[]} [boxes] - the sheet's indicator boxes
+ * @returns {Array<{fieldId: string, message: string}>}
+ */
+export function listSoilWarnings(answers, boxes = []) {
+  const layers = readSoilLayers(answers).map(readLayer);
+  const location = readLocation(answers);
+  const evaluatedBoxes = evaluateSoilBoxes(answers, boxes);
+
+  return [
+    { fieldId: PROFILE_FIELD_ID, message: findPitWarning(answers, layers, evaluatedBoxes) },
+    ...layers.flatMap((layer, index) => listLayerWarnings(layer, layers[index - 1])),
+    ...evaluatedBoxes.map((box) => ({ fieldId: box.id, message: findBoxWarning(box, location) })),
+  ].filter((warning) => warning.message);
+}
