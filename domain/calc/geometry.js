@@ -10,7 +10,7 @@
 import { area } from '@turf/area';
 import { bbox } from '@turf/bbox';
 import { bearing } from '@turf/bearing';
-import { bearingToAzimuth, degreesToRadians, earthRadius, polygon, radiansToDegrees } from '@turf/helpers';
+import { bearingToAzimuth, degreesToRadians, earthRadius, multiPoint, polygon, radiansToDegrees } from '@turf/helpers';
 import { length } from '@turf/length';
 import { sumBy } from 'es-toolkit';
 import { closeRing, normalizeRing, wrapPosition } from './geometryPositions.js';
@@ -64,15 +64,34 @@ export function calculatePerimeterM(coordinates) {
   return calculateLengthM(coordinates.length < MIN_RING_VERTEX_COUNT ? coordinates : closeRing(coordinates));
 }
 
+/**
+ * Rotates the sphere so that `center` is at 0°, 0°. Turf's edges are straight on a cylindrical projection, and follow
+ * the shortest path only near the equator: elsewhere a 500 m edge changes the area by up to 0.003%.
+ */
+function rotateToEquator(ring, center) {
+  const sinCenterLat = Math.sin(degreesToRadians(center[1]));
+  const cosCenterLat = Math.cos(degreesToRadians(center[1]));
+  return ring.map((position) => {
+    const lonRad = degreesToRadians(position[0] - center[0]);
+    const latRad = degreesToRadians(position[1]);
+    const x = Math.cos(latRad) * Math.cos(lonRad);
+    const y = Math.cos(latRad) * Math.sin(lonRad);
+    const z = Math.sin(latRad);
+    const rotatedLonRad = Math.atan2(y, x * cosCenterLat + z * sinCenterLat);
+    const rotatedLatRad = Math.asin(z * cosCenterLat - x * sinCenterLat);
+    return [radiansToDegrees(rotatedLonRad), radiansToDegrees(rotatedLatRad)];
+  });
+}
+
 /** Returns the area in square meters of the ring `coordinates`, in either winding; 0 for fewer than 3 vertices. */
 export function calculateAreaM2(coordinates) {
   const ring = normalizeRing(coordinates);
   if (ring.length < MIN_RING_VERTEX_COUNT) return 0;
 
-  const shape = polygon([closeRing(ring)]);
-  const [, south, , north] = bbox(shape);
-  const { northScale, eastScale } = calculateScales((south + north) / 2);
-  return area(shape) * northScale * eastScale;
+  const [west, south, east, north] = bbox(multiPoint(ring));
+  const center = [(west + east) / 2, (south + north) / 2];
+  const { northScale, eastScale } = calculateScales(center[1]);
+  return area(polygon([closeRing(rotateToEquator(ring, center))])) * northScale * eastScale;
 }
 
 /** Returns the area in square meters of the ring `coordinates`, less that of the rings `holes` inside it. */
