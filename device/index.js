@@ -13,6 +13,7 @@ import { networkMonitor } from './networkMonitor.js';
 import { pickDocument } from './pickDocument.js';
 import { secureStore } from './secureStore.js';
 import { shareFile } from './shareFile.js';
+import { uploadFile } from './uploadFile.js';
 
 /** @returns {object} the phone's services, for App */
 export function createDeviceServices() {
@@ -33,5 +34,6 @@ export function createDeviceServices() {
     secureStore,
     settingsStore: AsyncStorage,
     shareFile,
+    uploadFile,
   };
 }

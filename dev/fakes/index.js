@@ -3,6 +3,7 @@ import { createFakeFileSystem } from './fileSystem.js';
 import { createFakeKeepAwake } from './keepAwake.js';
 import { createFakeKeyValueStore } from './keyValueStore.js';
 import { createFakeNetwork } from './network.js';
+import { createFakeUploadFile } from './uploadFile.js';
 
 /**
  * Creates one simulated phone's services, other than its views and its database. They load in Node, Jest and a browser.
@@ -31,6 +32,7 @@ export function createFakeServices({ apiBaseUrl, fetch, files }) {
       networkMonitor: network.networkMonitor,
       secureStore: createFakeKeyValueStore(),
       settingsStore: createFakeKeyValueStore(),
+      uploadFile: createFakeUploadFile(fileSystem, network.fetch),
     },
   };
 }

@@ -1,0 +1,115 @@
+/**
+ * The `queue_items` table. An item is `unsent`, `sent` (its result has not arrived) or `refused`. A record has at most
+ * one sent item, which never changes, and one open item (unsent or refused), into which its edits merge.
+ */
+import { JSON_LIST, upsertRows } from './statements.js';
+import { TOPICS } from './topics.js';
+
+/** The `entity` of an item that adds or removes a project member. It has no record. */
+export const MEMBER_ENTITY = 'member';
+
+const HEADER_COLUMNS = `id, entity, entity_id AS entityId, project_id AS projectId, op, state, attempts,
+  base_version AS baseVersion, last_error AS lastError, updated_at AS updatedAt, byte_count AS byteCount`;
+
+async function selectItems(sql, condition, params) {
+  const rows = await sql.getAll(
+    `SELECT ${HEADER_COLUMNS}, changes, field_updated_at AS fieldUpdatedAt
+     FROM queue_items WHERE ${condition} ORDER BY sequence`,
+    params,
+  );
+  return rows.map((row) => ({
+    ...row,
+    changes: JSON.parse(row.changes),
+    fieldUpdatedAt: JSON.parse(row.fieldUpdatedAt),
+  }));
+}
+
+/** Returns the items that have one of `itemIds`, oldest first. */
+export function getItems(sql, itemIds) {
+  return selectItems(sql, `id IN ${JSON_LIST}`, [JSON.stringify(itemIds)]);
+}
+
+/** Returns the items of the records `entityIds`, oldest first. */
+export function listRecordItems(sql, entityIds) {
+  return selectItems(sql, `entity_id IN ${JSON_LIST}`, [JSON.stringify(entityIds)]);
+}
+
+/** Returns the member changes of the project `projectId`, oldest first. */
+export function listMemberItems(sql, projectId) {
+  return selectItems(sql, 'entity = ? AND project_id = ?', [MEMBER_ENTITY, projectId]);
+}
+
+/** Returns every item without its `changes` and `fieldUpdatedAt`, oldest first. */
+export function listItemHeaders(sql) {
+  return sql.getAll(`SELECT ${HEADER_COLUMNS} FROM queue_items ORDER BY sequence`);
+}
+
+/**
+ * @param {object} sql
+ * @param {string[]} entityOrder - every entity, in the order in which to send them
+ * @param {number} maxItemCount
+ * @returns {Promise<object[]>} the headers of the sent items, and of the unsent items that do not wait for one
+ */
+export function listSendableHeaders(sql, entityOrder, maxItemCount) {
+  return sql.getAll(
+    `WITH ranks (rank, entity) AS (SELECT key, value FROM json_each(?))
+     SELECT ${HEADER_COLUMNS} FROM queue_items JOIN ranks USING (entity)
+     WHERE state = 'sent'
+        OR state = 'unsent' AND entity_id NOT IN (SELECT entity_id FROM queue_items WHERE state = 'sent')
+     ORDER BY rank, sequence LIMIT ?`,
+    [JSON.stringify(entityOrder), maxItemCount],
+  );
+}
+
+/** Returns the number of items that are not refused. */
+export async function countPendingItems(sql) {
+  const { count } = await sql.getFirst(`SELECT count(*) AS count FROM queue_items WHERE state != 'refused'`);
+  return count;
+}
+
+/** Inserts `items`, or overwrites those whose `id` exists. The caller reports `TOPICS.queue` when it applies. */
+export function saveItems(sql, items) {
+  const rows = items.map((item) => ({
+    id: item.id,
+    entity: item.entity,
+    entity_id: item.entityId,
+    project_id: item.projectId,
+    op: item.op,
+    state: item.state,
+    base_version: item.baseVersion,
+    attempts: item.attempts,
+    last_error: item.lastError,
+    updated_at: item.updatedAt,
+    field_updated_at: JSON.stringify(item.fieldUpdatedAt),
+    changes: JSON.stringify(item.changes),
+  }));
+  return upsertRows(sql, 'queue_items', rows);
+}
+
+/** Marks the items `itemIds` as sent and counts the attempt. This must commit before their request starts. */
+export async function markItemsSent(sql, itemIds) {
+  await sql.run(`UPDATE queue_items SET state = 'sent', attempts = attempts + 1 WHERE id IN ${JSON_LIST}`, [
+    JSON.stringify(itemIds),
+  ]);
+  sql.changedTopics.add(TOPICS.queue);
+}
+
+/** Makes the refused item `itemId` pending as `newItemId`, because the server repeats its answer to a known id. */
+export async function requeueRefusedItem(sql, itemId, newItemId) {
+  await sql.run(
+    `UPDATE queue_items SET id = ?, state = 'unsent', attempts = 0, last_error = NULL
+     WHERE id = ? AND state = 'refused'`,
+    [newItemId, itemId],
+  );
+  sql.changedTopics.add(TOPICS.queue);
+}
+
+/** Removes the items `itemIds`, and returns the ids of those that existed. */
+export async function removeItems(sql, itemIds) {
+  if (itemIds.length === 0) return [];
+
+  const statement = `DELETE FROM queue_items WHERE id IN ${JSON_LIST} RETURNING id`;
+  const rows = await sql.getAll(statement, [JSON.stringify(itemIds)]);
+  sql.changedTopics.add(TOPICS.queue);
+  return rows.map((row) => row.id);
+}

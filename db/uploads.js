@@ -1,0 +1,47 @@
+/** The `uploads` table: one row for each file that the server does not have yet. */
+import { TOPICS } from './topics.js';
+
+/** Queues the upload of the file of the record `recordId`. */
+export async function addUpload(sql, recordId) {
+  await sql.run('INSERT OR REPLACE INTO uploads (record_id) VALUES (?)', [recordId]);
+  sql.changedTopics.add(TOPICS.uploads);
+}
+
+/**
+ * The upload of a deleted record is left out, and resumes if the record is restored.
+ *
+ * @param {object} sql
+ * @returns {Promise<object[]>} `{ id, entity, projectId, uploadState, attempts, lastError, isRecordSynced }`, fewest
+ *   attempts first, so that a file that keeps failing does not block the others
+ */
+export async function listUploads(sql) {
+  const rows = await sql.getAll(
+    `SELECT id, entity, project_id AS projectId, state AS uploadState, attempts, last_error AS lastError,
+            server_copy IS NOT NULL AS isRecordSynced
+     FROM uploads CROSS JOIN records ON id = record_id WHERE NOT deleted ORDER BY attempts, uploads.rowid`,
+  );
+  return rows.map((row) => ({ ...row, isRecordSynced: row.isRecordSynced === 1 }));
+}
+
+/** Stores the outcome of a failed attempt to upload the file of the record `recordId`. */
+export async function saveUploadFailure(sql, recordId, { uploadState, attempts, lastError }) {
+  await sql.run('UPDATE uploads SET state = ?, attempts = ?, last_error = ? WHERE record_id = ?', [
+    uploadState,
+    attempts,
+    lastError,
+    recordId,
+  ]);
+  sql.changedTopics.add(TOPICS.uploads);
+}
+
+/** Makes every failed upload pending again, with no attempts spent. */
+export async function resetFailedUploads(sql) {
+  await sql.run(`UPDATE uploads SET state = 'pending', attempts = 0, last_error = NULL WHERE state = 'failed'`);
+  sql.changedTopics.add(TOPICS.uploads);
+}
+
+/** Removes the upload of the record `recordId`, once the server has its file. */
+export async function removeUpload(sql, recordId) {
+  await sql.run('DELETE FROM uploads WHERE record_id = ?', [recordId]);
+  sql.changedTopics.add(TOPICS.uploads);
+}

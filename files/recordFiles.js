@@ -1,0 +1,27 @@
+import { ENTITIES } from '@sedgeline/domain/records/entities.js';
+
+const RELATIVE_PATH_BUILDERS = {
+  photo: (id) => `photos/${id}.jpg`,
+  mapLayer: (id) => `map-layers/${id}`,
+};
+
+/**
+ * Locates the files of one user's photos and map layers. A URI is derived from the record's id and never stored,
+ * because the path of the iOS container changes between app versions.
+ *
+ * @param {object} fileSystem - the service of that name
+ * @param {string} userId
+ */
+export function createRecordFiles(fileSystem, userId) {
+  function getFileUri(entity, id) {
+    return `${fileSystem.documentDirectory}users/${userId}/${RELATIVE_PATH_BUILDERS[entity](id)}`;
+  }
+
+  async function removeFiles(records) {
+    for (const { entity, id } of records) {
+      if (ENTITIES[entity].hasFile) await fileSystem.remove(getFileUri(entity, id));
+    }
+  }
+
+  return { getFileUri, removeFiles };
+}

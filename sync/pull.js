@@ -1,0 +1,71 @@
+import { differenceBy, intersection, isEqual, keyBy } from 'es-toolkit';
+import { revokeProject } from '../db/projects.js';
+import { getPullCursors, savePullCursor } from '../db/pullCursors.js';
+import { listReadOnlyProjectIds, setProjectReadOnly } from '../db/readOnlyProjects.js';
+import { listSyncedProjects } from '../db/recordQueries.js';
+import { saveServerCopies } from '../db/serverCopies.js';
+
+const getId = (record) => record.id;
+const buildUpdate = (entity, record) => ({ entity, id: record.id, serverCopy: record });
+
+/** Makes the phone's projects match the server's list, and returns the records that left the phone. */
+async function saveProjectList(sql, user, projects) {
+  const storedProjects = await listSyncedProjects(sql);
+  const storedProjectsById = keyBy(storedProjects, getId);
+  const changedProjects = projects.filter((project) => !isEqual(project, storedProjectsById[project.id]));
+  const updates = changedProjects.map((project) => buildUpdate('project', project));
+  await saveServerCopies(sql, user, updates);
+
+  const regainedIds = intersection(await listReadOnlyProjectIds(sql), projects.map(getId));
+  for (const projectId of regainedIds) await setProjectReadOnly(sql, projectId, false);
+
+  const removedRecordLists = [];
+  for (const project of differenceBy(storedProjects, projects, getId)) {
+    removedRecordLists.push(await revokeProject(sql, project.id));
+  }
+  return removedRecordLists.flat();
+}
+
+function hasUnpulledChanges(project, cursor) {
+  return !cursor || cursor.hasMore || Date.parse(project.changedAt) > Date.parse(cursor.since);
+}
+
+async function pullProject({ api, database, pullLimit, user }, projectId, initialCursor) {
+  let cursor = { ...initialCursor, hasMore: true };
+
+  while (cursor.hasMore) {
+    const query = { projectId, since: cursor.since, afterId: cursor.afterId, limit: pullLimit.getSize() };
+    const page = await pullLimit.measureRequest(query.limit, () => api.pullChanges(query));
+    if (!page) continue;
+
+    const nextCursor = { ...page.nextCursor, hasMore: page.hasMore };
+    const updates = page.changes.map(({ entity, record }) => buildUpdate(entity, record));
+    await database.write(async (sql) => {
+      await saveServerCopies(sql, user, updates);
+      await savePullCursor(sql, projectId, nextCursor);
+    });
+    cursor = nextCursor;
+  }
+}
+
+/**
+ * Downloads the project list, then each project that changed after its cursor.
+ *
+ * @param {object} context - one sync run's context, from the sync engine
+ */
+export async function pullProjects(context) {
+  const { api, database, recordFiles, user, reportProgress, reportServerTime, reportProjectSynced } = context;
+  const { projects, serverTime } = await api.listProjects();
+  reportServerTime(serverTime);
+  await recordFiles.removeFiles(await database.write((sql) => saveProjectList(sql, user, projects)));
+
+  const cursors = await database.read(getPullCursors);
+  for (const [index, project] of projects.entries()) {
+    const cursor = cursors.get(project.id);
+    if (hasUnpulledChanges(project, cursor)) {
+      reportProgress({ phase: 'pull', completedCount: index, totalCount: projects.length });
+      await pullProject(context, project.id, cursor);
+    }
+    reportProjectSynced(project.id);
+  }
+}

@@ -1,0 +1,127 @@
+import { ENTITY_NAMES } from '@sedgeline/domain/records/entities.js';
+import { MAX_PUSH_ITEM_COUNT } from '@sedgeline/domain/records/limits.js';
+import { chunk, keyBy, pick, sumBy, without } from 'es-toolkit';
+import { getPullCursors, savePullCursor } from '../db/pullCursors.js';
+import { countPendingItems, getItems, listSendableHeaders, markItemsSent, MEMBER_ENTITY } from '../db/queue.js';
+import { ApiError } from './ApiError.js';
+import { ACCEPTED_STATUS, savePushResults } from './pushResults.js';
+
+const REFUSED_STATUS = 422;
+const SEND_ORDER = ['project', MEMBER_ENTITY, ...without(ENTITY_NAMES, 'project')];
+const WIRE_FIELDS = [
+  'id',
+  'entity',
+  'entityId',
+  'projectId',
+  'op',
+  'baseVersion',
+  'updatedAt',
+  'changes',
+  'fieldUpdatedAt',
+];
+
+/** Project creation and member changes go out through their own calls, one at a time. */
+const hasOwnCall = (item) => item.entity === MEMBER_ENTITY || (item.entity === 'project' && item.baseVersion === 0);
+
+/** Returns the ids of the leading items that fit in one request: at least one, whatever its size. */
+function selectBatchIds(headers, maxByteCount) {
+  const ownCallHeader = headers.find(hasOwnCall);
+  if (ownCallHeader) return [ownCallHeader.id];
+
+  const itemIds = [];
+  let byteCount = 0;
+  for (const header of headers) {
+    byteCount += header.byteCount;
+    if (byteCount > maxByteCount && itemIds.length > 0) break;
+    itemIds.push(header.id);
+  }
+  return itemIds;
+}
+
+async function takeNextBatch(sql, maxByteCount) {
+  const itemIds = selectBatchIds(await listSendableHeaders(sql, SEND_ORDER, MAX_PUSH_ITEM_COUNT), maxByteCount);
+  if (itemIds.length === 0) return null;
+
+  await markItemsSent(sql, itemIds);
+  const itemsById = keyBy(await getItems(sql, itemIds), (item) => item.id);
+  return { items: itemIds.map((id) => itemsById[id]), pendingCount: await countPendingItems(sql) };
+}
+
+/** Makes an item's own call, and resolves to a reply in the shape of a push reply. */
+async function sendOwnCall(api, { id, entity, op, projectId, changes }) {
+  if (entity === 'project') {
+    const { project } = await api.createProject({ id: projectId, ...changes });
+    return { results: [{ id, statusCode: ACCEPTED_STATUS, version: project.version, record: project }] };
+  }
+  const changeMember = op === 'delete' ? api.removeMember : api.addMember;
+  const { project } = await changeMember({ projectId, email: changes.email, itemId: id });
+  return { results: [{ id, statusCode: ACCEPTED_STATUS, version: project.version, project }] };
+}
+
+/** When the server refuses a whole request, its halves are sent apart, so that one bad item never blocks another. */
+async function sendItems(context, items) {
+  const { api, deviceId, getNow } = context;
+  try {
+    if (hasOwnCall(items[0])) return await sendOwnCall(api, items[0]);
+
+    const wireItems = items.map((item) => pick(item, WIRE_FIELDS));
+    return await api.pushItems({ deviceId, sentAt: getNow().toISOString(), items: wireItems, includeProjects: true });
+  } catch (error) {
+    if (!error.isRefusal) throw error;
+    if (items.length === 1) {
+      return { results: [{ id: items[0].id, statusCode: REFUSED_STATUS, error: { message: error.userMessage } }] };
+    }
+  }
+
+  const results = [];
+  for (const half of chunk(items, Math.ceil(items.length / 2))) {
+    results.push(...(await sendItems(context, half)).results);
+  }
+  return { results };
+}
+
+/** The reply lists a project when the phone can reproduce all that the push changed, so the pull can start after it. */
+async function advancePullCursors(sql, projects) {
+  const cursors = await getPullCursors(sql);
+  for (const { id, previousChangedAt, nextCursor } of projects) {
+    const cursor = cursors.get(id);
+    const wasCurrent = cursor?.since === previousChangedAt && !cursor.hasMore;
+    if (wasCurrent) await savePullCursor(sql, id, { ...nextCursor, hasMore: false });
+  }
+}
+
+async function saveReply({ database, user }, items, { results, projects = [] }) {
+  const resultsById = keyBy(results, (result) => result.id);
+  const answers = items.map((item) => ({ item, result: resultsById[item.id] }));
+  if (answers.some(({ result }) => !result)) throw new ApiError('foreignReply');
+
+  const changedAtByProject = Object.fromEntries(projects.map(({ id, nextCursor }) => [id, nextCursor.since]));
+  await database.write(async (sql) => {
+    await savePushResults(sql, user, answers, changedAtByProject);
+    await advancePullCursors(sql, projects);
+  });
+}
+
+/**
+ * Sends the queue, parents before children. It resolves only when every sent item has its result.
+ *
+ * @param {object} context - one sync run's context, from the sync engine
+ */
+export async function pushQueue(context) {
+  const { database, pushLimit, reportProgress } = context;
+  let completedCount = 0;
+
+  for (;;) {
+    const batch = await database.write((sql) => takeNextBatch(sql, pushLimit.getSize()));
+    if (!batch) return;
+
+    const { items, pendingCount } = batch;
+    reportProgress({ phase: 'push', completedCount, totalCount: completedCount + pendingCount });
+    const byteCount = sumBy(items, (item) => item.byteCount);
+    const reply = await pushLimit.measureRequest(byteCount, () => sendItems(context, items));
+    if (reply) {
+      await saveReply(context, items, reply);
+      completedCount += items.length;
+    }
+  }
+}
