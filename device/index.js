@@ -10,6 +10,7 @@ import { keepAwake } from './keepAwake.js';
 import { loadAssetFile } from './loadAssetFile.js';
 import MapView from './map/MapView.js';
 import { networkMonitor } from './networkMonitor.js';
+import { openDatabaseFile } from './openDatabaseFile.js';
 import { pickDocument } from './pickDocument.js';
 import { secureStore } from './secureStore.js';
 import { shareFile } from './shareFile.js';
@@ -30,6 +31,7 @@ export function createDeviceServices() {
     MapView,
     networkMonitor,
     openDatabase: openDatabaseAsync,
+    openDatabaseFile,
     pickDocument,
     secureStore,
     settingsStore: AsyncStorage,

@@ -23,6 +23,11 @@ const BUILDERS = [
     usesAgencyData: true,
     importModule: () => import('./assets/sites/index.js'),
   },
+  {
+    name: 'baseMap',
+    inputPaths: ['tools/assets/baseMap'],
+    importModule: () => import('./assets/baseMap/index.js'),
+  },
 ];
 
 const agencyDirectory = process.env.AGENCY_DATA_DIRECTORY;
