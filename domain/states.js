@@ -59,3 +59,15 @@ export const STATE_NAMES = {
 };
 
 export const STATE_CODES = Object.keys(STATE_NAMES);
+
+const normalizeStateText = (text) => text.replace(/[.\s]/g, '').toUpperCase();
+
+/**
+ * @param {string} text - a postal code or a name, such as "ny", "N.Y." or "New York"
+ * @returns {string|null} the postal code
+ */
+export function findStateCode(text) {
+  const normalizedText = normalizeStateText(text);
+  if (STATE_CODES.includes(normalizedText)) return normalizedText;
+  return STATE_CODES.find((code) => normalizeStateText(STATE_NAMES[code]) === normalizedText) ?? null;
+}

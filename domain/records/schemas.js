@@ -4,7 +4,7 @@
  */
 import { z } from 'zod';
 import { REGION_CODES } from '../regions.js';
-import { STATE_CODES } from '../states.js';
+import { findStateCode, STATE_CODES } from '../states.js';
 import { MAX_TEXT_LENGTH, MAX_VERTEX_COUNT } from './limits.js';
 
 export const FORM_TYPES = ['wetland_regional', 'wetland_state', 'ohwm', 'stream'];
@@ -23,7 +23,7 @@ const latitude = z.number().min(-90).max(90);
 const longitude = z.number().min(-180).max(180);
 const timestamp = z.iso.datetime({ offset: true });
 const positions = z.array(z.tuple([longitude, latitude])).max(MAX_VERTEX_COUNT);
-const stateCode = z.string().trim().toUpperCase().pipe(z.enum(STATE_CODES, 'Enter a two-letter state code.'));
+const stateCode = z.string().transform(findStateCode).pipe(z.enum(STATE_CODES, 'Enter a two-letter state code.'));
 const deleted = z.boolean().default(false);
 
 /** How a position was measured. A sample point and each flag of a feature carry these fields. */
@@ -37,6 +37,8 @@ const fixMetadata = {
   mocked: z.boolean().default(false),
   receiverModel: defineOptional(defineText(80)),
 };
+
+export const resourceNameSchema = defineText(80).min(1, 'Enter a name.');
 
 export const projectSchema = z.object({
   name: defineText(120).min(1, 'Enter a project name.'),
@@ -61,7 +63,7 @@ export const samplePointSchema = z.object({
   capturedAt: timestamp,
   // null means the project's state.
   state: defineOptional(stateCode),
-  resourceNames: z.array(defineText(80).min(1)).max(20).default([]),
+  resourceNames: z.array(resourceNameSchema).max(20).default([]),
   // Set on an observation point, which has no datasheet.
   observationType: defineOptional(z.enum(OBSERVATION_TYPES)),
   note: defineOptional(defineText(MAX_TEXT_LENGTH)),

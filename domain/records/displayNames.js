@@ -1,0 +1,3 @@
+export const DATASHEET_STATUS_LABELS = { draft: 'Draft', complete: 'Complete', synced_locked: 'Locked' };
+
+export const OBSERVATION_TYPE_LABELS = { culvert: 'Culvert', photo_station: 'Photo station', other: 'Other' };
