@@ -1,0 +1,99 @@
+import { isEqual, pickBy, round } from 'es-toolkit';
+import { LayerFileError } from './layerErrors.js';
+import { MAX_LAYER_VERTEX_COUNT, MAX_SHAPE_COUNT } from './limits.js';
+
+// About 1 mm.
+const COORDINATE_DECIMALS = 8;
+const MIN_LINE_LENGTH = 2;
+const MIN_CLOSED_RING_LENGTH = 4;
+
+// Each function takes `progress`, { shapeNumber, vertexCount }, to count vertices and to name the shape in an error.
+function assertList(list, minLength, progress) {
+  if (!Array.isArray(list) || list.length < minLength) throw new LayerFileError('invalid_shape', progress);
+}
+
+function normalizePosition(position, progress) {
+  assertList(position, 2, progress);
+  const [lon, lat] = position;
+  if (!Number.isFinite(lon) || !Number.isFinite(lat)) throw new LayerFileError('invalid_shape', progress);
+  if (Math.abs(lon) > 180 || Math.abs(lat) > 90) {
+    throw new LayerFileError('not_degrees', { position: [round(lon, 2), round(lat, 2)] });
+  }
+
+  progress.vertexCount += 1;
+  if (progress.vertexCount > MAX_LAYER_VERTEX_COUNT) {
+    throw new LayerFileError('too_many_items', { maxCount: MAX_LAYER_VERTEX_COUNT, itemName: 'vertices' });
+  }
+  return [round(lon, COORDINATE_DECIMALS), round(lat, COORDINATE_DECIMALS)];
+}
+
+function createListNormalizer(normalizeItem, minLength = 1) {
+  return (list, progress) => {
+    assertList(list, minLength, progress);
+    return list.map((item) => normalizeItem(item, progress));
+  };
+}
+
+const normalizeLine = createListNormalizer(normalizePosition, MIN_LINE_LENGTH);
+
+function normalizeRing(positions, progress) {
+  const line = normalizeLine(positions, progress);
+  const ring = isEqual(line[0], line.at(-1)) ? line : [...line, line[0]];
+  assertList(ring, MIN_CLOSED_RING_LENGTH, progress);
+  return ring;
+}
+
+const normalizePolygon = createListNormalizer(normalizeRing);
+
+const COORDINATE_NORMALIZERS = new Map([
+  ['Point', normalizePosition],
+  ['MultiPoint', createListNormalizer(normalizePosition)],
+  ['LineString', normalizeLine],
+  ['MultiLineString', createListNormalizer(normalizeLine)],
+  ['Polygon', normalizePolygon],
+  ['MultiPolygon', createListNormalizer(normalizePolygon)],
+]);
+
+function listGeometries(geometry, progress) {
+  const isEmpty = geometry === null || geometry?.coordinates?.length === 0;
+  if (isEmpty) return [];
+
+  if (geometry?.type === 'GeometryCollection') {
+    assertList(geometry.geometries, 0, progress);
+    return geometry.geometries.flatMap((member) => listGeometries(member, progress));
+  }
+
+  const normalizeCoordinates = COORDINATE_NORMALIZERS.get(geometry?.type);
+  if (!normalizeCoordinates) throw new LayerFileError('invalid_shape', progress);
+  return [{ type: geometry.type, coordinates: normalizeCoordinates(geometry.coordinates, progress) }];
+}
+
+const isDisplayable = (value) => ['string', 'number', 'boolean'].includes(typeof value) && value !== '';
+
+/**
+ * Validates features from any reader and reduces them to what the map draws: two-dimensional positions, closed rings,
+ * no empty geometries or geometry collections, and only text, number and boolean attributes.
+ *
+ * @param {object[]} sourceFeatures - GeoJSON features in degrees
+ * @returns {object} a GeoJSON FeatureCollection with at least one feature
+ */
+export function normalizeFeatures(sourceFeatures) {
+  assertShapeCount(sourceFeatures);
+
+  const progress = { shapeNumber: 0, vertexCount: 0 };
+  const features = sourceFeatures.flatMap((feature) => {
+    progress.shapeNumber += 1;
+    const properties = pickBy(feature?.properties ?? {}, isDisplayable);
+    return listGeometries(feature?.geometry, progress).map((geometry) => ({ type: 'Feature', properties, geometry }));
+  });
+
+  assertShapeCount(features);
+  if (features.length === 0) throw new LayerFileError('no_shapes');
+  return { type: 'FeatureCollection', features };
+}
+
+function assertShapeCount(features) {
+  if (features.length > MAX_SHAPE_COUNT) {
+    throw new LayerFileError('too_many_items', { maxCount: MAX_SHAPE_COUNT, itemName: 'shapes' });
+  }
+}
