@@ -94,13 +94,15 @@ export async function markItemsSent(sql, itemIds) {
   sql.changedTopics.add(TOPICS.queue);
 }
 
-/** Makes the refused item `itemId` pending as `newItemId`, because the server repeats its answer to a known id. */
-export async function requeueRefusedItem(sql, itemId, newItemId) {
-  await sql.run(
-    `UPDATE queue_items SET id = ?, state = 'unsent', attempts = 0, last_error = NULL
-     WHERE id = ? AND state = 'refused'`,
-    [newItemId, itemId],
-  );
+/** Makes the refused items `itemIds` pending under new ids, because the server repeats its answer to a known id. */
+export async function requeueRefusedItems(sql, itemIds, createId) {
+  for (const itemId of itemIds) {
+    await sql.run(
+      `UPDATE queue_items SET id = ?, state = 'unsent', attempts = 0, last_error = NULL
+       WHERE id = ? AND state = 'refused'`,
+      [createId(), itemId],
+    );
+  }
   sql.changedTopics.add(TOPICS.queue);
 }
 

@@ -128,11 +128,9 @@ export async function listSyncedProjects(sql) {
 
 /**
  * @param {object} sql
- * @returns {Promise<object[]>} the unresolved conflicts, also those of deleted records
+ * @returns {Promise<string[]>} the ids of the unresolved conflicts, also those of deleted records
  */
-export async function listUnresolvedConflicts(sql) {
-  const rows = await sql.getAll(
-    `SELECT ${RECORD_JSON} AS json FROM records AS record WHERE entity = 'conflict' AND NOT summary ->> 'resolved'`,
-  );
-  return rows.map((row) => JSON.parse(row.json));
+export async function listUnresolvedConflictIds(sql) {
+  const rows = await sql.getAll(`SELECT id FROM records WHERE entity = 'conflict' AND NOT summary ->> 'resolved'`);
+  return rows.map((row) => row.id);
 }

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { sum } from 'es-toolkit';
+import { acceptMerges, getConflictReview, listOpenConflicts, resolveConflict } from './conflicts.js';
 import { createRecord, updateRecord } from './edits.js';
 import { getLocalValue, setLocalValue } from './localValues.js';
 import { listMembers, queueMemberChange } from './members.js';
@@ -10,7 +11,7 @@ import {
   listProjectSummaries,
   listReadOnlyProjects,
 } from './projects.js';
-import { requeueRefusedItem } from './queue.js';
+import { requeueRefusedItems } from './queue.js';
 import { getRecord, listRecords, listSamplePointSummaries } from './recordQueries.js';
 import { countUnsyncedByProject, discardRefusedItem, getUnsyncedWork } from './unsyncedWork.js';
 import { listUploads, resetFailedUploads } from './uploads.js';
@@ -69,8 +70,13 @@ export function createRecordStore(database, context) {
       const counts = await read(countUnsyncedByProject);
       return projectId ? (counts[projectId] ?? 0) : sum(Object.values(counts));
     },
-    retryRefusedItem: (itemId) => write((sql) => requeueRefusedItem(sql, itemId, createId())),
+    retryRefusedItems: (itemIds) => write((sql) => requeueRefusedItems(sql, itemIds, createId)),
     discardRefusedItem: (itemId) => writeRemoval((sql) => discardRefusedItem(sql, user, itemId)),
+
+    listOpenConflicts: () => read(listOpenConflicts),
+    getConflictReview: (conflictId) => read((sql) => getConflictReview(sql, conflictId)),
+    resolveConflict: (conflictId, picks) => write((sql) => resolveConflict(sql, context, conflictId, picks)),
+    acceptMerges: () => write((sql) => acceptMerges(sql, context)),
 
     getFileUri: recordFiles.getFileUri,
     listUploads: () => read(listUploads),

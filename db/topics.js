@@ -16,6 +16,9 @@ export const TOPICS = {
   readOnlyProjects: 'readOnlyProjects',
 };
 
+/** The topics of a query that may show any record. */
+export const ALL_RECORD_TOPICS = ENTITY_NAMES.map((entity) => TOPICS.list(entity));
+
 const FILE_ENTITIES = ENTITY_NAMES.filter((entity) => ENTITIES[entity].hasFile);
 
 /** The topics of the upload list, which leaves out the files of deleted records. */

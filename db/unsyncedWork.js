@@ -28,7 +28,12 @@ function describeItem(item, descriptions) {
   if (item.entity !== MEMBER_ENTITY) return { ...item, ...pick(descriptions.get(item.entityId), LABEL_FIELDS) };
 
   const email = item.entityId.slice(`${item.projectId}/`.length);
-  return { ...item, label: email, typeLabel: 'Member', projectName: descriptions.get(item.projectId).projectName };
+  return {
+    ...item,
+    label: email,
+    typeLabel: 'Member',
+    projectName: descriptions.get(item.projectId)?.projectName ?? null,
+  };
 }
 
 /**

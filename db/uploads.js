@@ -1,4 +1,5 @@
 /** The `uploads` table: one row for each file that the server does not have yet. */
+import { JSON_LIST } from './statements.js';
 import { TOPICS } from './topics.js';
 
 /** Queues the upload of the file of the record `recordId`. */
@@ -40,8 +41,10 @@ export async function resetFailedUploads(sql) {
   sql.changedTopics.add(TOPICS.uploads);
 }
 
-/** Removes the upload of the record `recordId`, once the server has its file. */
-export async function removeUpload(sql, recordId) {
-  await sql.run('DELETE FROM uploads WHERE record_id = ?', [recordId]);
-  sql.changedTopics.add(TOPICS.uploads);
+/** Removes the uploads of the records `recordIds`, once the server has their files. */
+export async function removeUploads(sql, recordIds) {
+  if (recordIds.length === 0) return;
+
+  const { changes } = await sql.run(`DELETE FROM uploads WHERE record_id IN ${JSON_LIST}`, [JSON.stringify(recordIds)]);
+  if (changes > 0) sql.changedTopics.add(TOPICS.uploads);
 }

@@ -1,11 +1,13 @@
 const FILE_ENDPOINTS = {
   photo: {
-    contentType: 'image/jpeg',
+    uploadType: 'image/jpeg',
+    downloadTypes: ['image/jpeg'],
     getUploadPath: (id) => `/photos?id=${id}`,
     getDownloadPath: (id) => `/photos/${id}`,
   },
   mapLayer: {
-    contentType: 'application/octet-stream',
+    uploadType: 'application/octet-stream',
+    downloadTypes: ['application/gzip', 'application/vnd.sqlite3'],
     getUploadPath: (id) => `/map-layers/${id}/file`,
     getDownloadPath: (id) => `/map-layers/${id}/file`,
   },
@@ -38,12 +40,12 @@ export function createApi({ http, session, userId }, signal) {
     pullChanges: (query) => getJson('/sync/pull', { query, expectedKey: 'changes' }),
 
     uploadFile({ entity, id, fileUri, onProgress }) {
-      const { contentType, getUploadPath } = FILE_ENDPOINTS[entity];
+      const { uploadType: contentType, getUploadPath } = FILE_ENDPOINTS[entity];
       return sendRequest(http.uploadFile, { path: getUploadPath(id), contentType, fileUri, onProgress });
     },
     downloadFile({ entity, id, fileUri }) {
-      const { contentType, getDownloadPath } = FILE_ENDPOINTS[entity];
-      return sendRequest(http.downloadFile, { path: getDownloadPath(id), contentType, fileUri });
+      const { downloadTypes: contentTypes, getDownloadPath } = FILE_ENDPOINTS[entity];
+      return sendRequest(http.downloadFile, { path: getDownloadPath(id), contentTypes, fileUri });
     },
 
     changePassword: ({ currentPassword, newPassword }) =>

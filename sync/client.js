@@ -11,7 +11,8 @@ const DEFAULT_OPTIONS = { getNow: () => new Date(), requestTimeoutMs: 20_000, up
 /** The values of `signedOutReason`, which the Sign in screen shows. */
 export const SIGNED_OUT_REASONS = {
   revoked: 'Your session has ended. Sign in again. Your work is safe on this phone.',
-  offlineTooLong: 'This phone has been offline for more than 30 days. Connect to continue. Your work is safe on it.',
+  offlineTooLong:
+    'By its clock, this phone has been offline for more than 30 days. Connect to continue. Your work is safe.',
   storageFailure: 'Your data could not be opened. Check this phone’s free storage, then restart the app.',
 };
 
@@ -52,8 +53,11 @@ export function createClient(services, options) {
     state.setState({ status: 'signedOut', signedOutReason });
   }
 
-  function setSignedIn(user) {
+  function setSignedIn() {
     return workspaceMutex.runExclusive(async () => {
+      const user = session.getUser();
+      if (!user || session.isPastOfflineWindow()) return;
+
       const previousWorkspace = state.getState().workspace;
       const isSameUser = previousWorkspace?.userId === user.id;
       const dependencies = { ...services, ...settings, http, session, isAvailable };
@@ -71,7 +75,7 @@ export function createClient(services, options) {
       setSignedOut(SIGNED_OUT_REASONS.offlineTooLong);
       await session.refreshTokens().catch(noop);
     }
-    if (session.getUser() && !session.isPastOfflineWindow()) await setSignedIn(session.getUser());
+    await setSignedIn();
   }
 
   const reportStorageFailure = () => setSignedOut(SIGNED_OUT_REASONS.storageFailure);
@@ -114,7 +118,7 @@ export function createClient(services, options) {
         const isOffline = error.kind === 'unreachable' && !state.getState().isOnline;
         throw isOffline ? new ApiError('offline', { cause: error }) : error;
       }
-      await setSignedIn(session.getUser());
+      await setSignedIn();
     },
 
     /** Keeps the user's database and files, with any unsynced work, for that user's next sign-in. */

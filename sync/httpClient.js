@@ -123,7 +123,7 @@ export function createHttpClient({ apiBaseUrl, fetch, uploadFile, fileSystem }, 
 
       return runWithTimeout(timeoutMs, request.signal, async (signal, restartTimer) => {
         const response = await fetch(buildUrl(request), { headers, signal }).catch(throwUnreachable);
-        if (!response.ok || response.headers.get('Content-Type') !== request.contentType) {
+        if (!response.ok || !request.contentTypes.includes(response.headers.get('Content-Type'))) {
           throw createReplyError(response.status, parseJson(await response.text().catch(throwUnreachable)));
         }
         await copyStream(response.body, await fileSystem.openWriter(request.fileUri), restartTimer);

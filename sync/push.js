@@ -51,7 +51,12 @@ async function takeNextBatch(sql, maxByteCount) {
 async function sendOwnCall(api, { id, entity, op, projectId, changes }) {
   if (entity === 'project') {
     const { project } = await api.createProject({ id: projectId, ...changes });
-    return { results: [{ id, statusCode: ACCEPTED_STATUS, version: project.version, record: project }] };
+    // A project holds no records at its creation, so its first pull can start there.
+    const nextCursor = { since: project.createdAt, afterId: project.id };
+    return {
+      results: [{ id, statusCode: ACCEPTED_STATUS, version: project.version, record: project }],
+      projects: [{ id: project.id, previousChangedAt: null, nextCursor }],
+    };
   }
   const changeMember = op === 'delete' ? api.removeMember : api.addMember;
   const { project } = await changeMember({ projectId, email: changes.email, itemId: id });
@@ -84,8 +89,8 @@ async function sendItems(context, items) {
 async function advancePullCursors(sql, projects) {
   const cursors = await getPullCursors(sql);
   for (const { id, previousChangedAt, nextCursor } of projects) {
-    const cursor = cursors.get(id);
-    const wasCurrent = cursor?.since === previousChangedAt && !cursor.hasMore;
+    const cursor = cursors.get(id) ?? { since: null, hasMore: false };
+    const wasCurrent = cursor.since === previousChangedAt && !cursor.hasMore;
     if (wasCurrent) await savePullCursor(sql, id, { ...nextCursor, hasMore: false });
   }
 }

@@ -1,6 +1,6 @@
 import { getServerCopies } from '../db/records.js';
 import { saveServerCopies } from '../db/serverCopies.js';
-import { listUploads, removeUpload, saveUploadFailure } from '../db/uploads.js';
+import { listUploads, saveUploadFailure } from '../db/uploads.js';
 import { ApiError } from './ApiError.js';
 
 const MAX_UPLOAD_ATTEMPTS = 5;
@@ -12,7 +12,6 @@ const LINK_FAILURE_KINDS = ['unreachable', 'timeout', 'foreignReply'];
 async function saveUploadSuccess(sql, user, { entity, id }, remoteKey) {
   const serverCopy = (await getServerCopies(sql, [id])).get(id);
   if (serverCopy) await saveServerCopies(sql, user, [{ entity, id, serverCopy: { ...serverCopy, remoteKey } }]);
-  await removeUpload(sql, id);
 }
 
 /** Resolves to null after a successful upload, otherwise to `{ lastError, isPermanent, isLinkFailure }`. */
