@@ -13,16 +13,24 @@ export function getDefaultRegion(state, project) {
 }
 
 /**
- * The bundled boundaries are generalized, so a point beside the project's state keeps the project's values by default
- * and the mapped ones are only offered.
- *
  * @param {{lat: number, lon: number}} position
  * @param {{state: string, region: string}} project
- * @returns {Promise<{state: string, region: string}|null>} null outside every state and territory
+ * @returns {Promise<{state: string, region: string}>} the project's own outside every state and territory
  */
 export async function suggestSite(position, project) {
-  const { state, region } = await lookUpSite(position);
-  return state && { state, region: region ?? getDefaultRegion(state, project) };
+  const site = await lookUpSite(position);
+  const state = site.state ?? project.state;
+  return { state, region: site.region ?? getDefaultRegion(state, project) };
+}
+
+/**
+ * @param {{lat: number, lon: number}} position
+ * @param {string[]} states - postal codes
+ * @returns {Promise<boolean>}
+ */
+export async function isNearAnyState(position, states) {
+  const results = await Promise.all(states.map((state) => isNearState(position, state)));
+  return results.includes(true);
 }
 
 function listSignVariants({ lat, lon }) {

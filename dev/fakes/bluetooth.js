@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { SERIAL_PROFILES } from '../../location/serialProfiles.js';
 import { buildEpochSentences, encodeSentences } from './nmeaSentences.js';
 
@@ -7,6 +8,14 @@ const OTHER_DEVICES = [
   { id: '5B:11:90:C2:7D:04', name: 'Truck radio', serviceIds: [] },
   { id: '72:E8:0B:64:A9:D3', name: null, serviceIds: [] },
 ];
+const INITIAL_RECEIVER_STATE = {
+  isPowered: true,
+  isSilent: false,
+  serviceIds: [SERIAL_PROFILES.nordicUart.serviceId],
+  fixQuality: 'dgps',
+  satellites: 21,
+  accuracyM: 0.5,
+};
 const EPOCH_INTERVAL_MS = 1000;
 // The payload of one notification at Android's default MTU.
 const PACKET_BYTE_COUNT = 20;
@@ -18,19 +27,11 @@ const PACKET_BYTE_COUNT = 20;
  * @returns {object} the interface of device/bluetooth.js, and controls for tests and the preview
  */
 export function createFakeBluetooth({ getPosition }) {
-  const stateListeners = new Set();
+  const adapter = createStore(() => ({ adapterState: 'on' }));
+  const receiver = createStore(() => INITIAL_RECEIVER_STATE);
   const monitors = new Set();
-  let adapterState = 'on';
   let hasPermission = true;
   let isConnected = false;
-  let receiver = {
-    isPowered: true,
-    isSilent: false,
-    serviceIds: [SERIAL_PROFILES.nordicUart.serviceId],
-    fixQuality: 'dgps',
-    satellites: 21,
-    accuracyM: 0.5,
-  };
 
   function sendBytes(bytes) {
     for (let offset = 0; offset < bytes.length; offset += PACKET_BYTE_COUNT) {
@@ -39,9 +40,9 @@ export function createFakeBluetooth({ getPosition }) {
   }
 
   function sendEpoch() {
-    if (!isConnected || receiver.isSilent) return;
+    if (!isConnected || receiver.getState().isSilent) return;
     const { lat, lon } = getPosition();
-    sendBytes(encodeSentences(buildEpochSentences({ ...receiver, lat, lon, timeMs: Date.now() })));
+    sendBytes(encodeSentences(buildEpochSentences({ ...receiver.getState(), lat, lon, timeMs: Date.now() })));
   }
 
   function dropLink() {
@@ -53,24 +54,25 @@ export function createFakeBluetooth({ getPosition }) {
     hasPermission: async () => hasPermission,
     requestPermission: async () => hasPermission,
     subscribeToState(onState) {
-      stateListeners.add(onState);
-      onState(adapterState);
-      return () => stateListeners.delete(onState);
+      onState(adapter.getState().adapterState);
+      return adapter.subscribe(({ adapterState }) => onState(adapterState));
     },
     startScan({ onDevice }) {
-      function advertise() {
+      function advertiseDevices() {
+        const { isPowered, serviceIds } = receiver.getState();
         OTHER_DEVICES.forEach((device) => onDevice(device));
-        if (receiver.isPowered && !isConnected) onDevice({ ...FAKE_RECEIVER, serviceIds: receiver.serviceIds });
+        if (isPowered && !isConnected) onDevice({ ...FAKE_RECEIVER, serviceIds });
       }
-      const intervalId = setInterval(advertise, EPOCH_INTERVAL_MS);
-      advertise();
+      const intervalId = setInterval(advertiseDevices, EPOCH_INTERVAL_MS);
+      advertiseDevices();
       return () => clearInterval(intervalId);
     },
     async connect(deviceId) {
       if (deviceId !== FAKE_RECEIVER.id) return [];
-      if (!receiver.isPowered || adapterState !== 'on') throw new Error(`Connection to device ${deviceId} timed out`);
+      const { isPowered, serviceIds } = receiver.getState();
+      if (!isPowered) throw new Error(`Connection to device ${deviceId} timed out`);
       isConnected = true;
-      return receiver.serviceIds;
+      return serviceIds;
     },
     monitor(monitor) {
       const intervalId = setInterval(sendEpoch, EPOCH_INTERVAL_MS);
@@ -82,18 +84,19 @@ export function createFakeBluetooth({ getPosition }) {
     },
     disconnect: async () => dropLink(),
 
+    adapter,
+    receiver,
     sendBytes,
     getMonitorCount: () => monitors.size,
     isConnected: () => isConnected,
-    /** Changes any of `isPowered`, `isSilent`, `serviceIds`, `fixQuality`, `satellites` and `accuracyM`. */
+    /** Changes any key of INITIAL_RECEIVER_STATE. A null `accuracyM` turns GST off. */
     setReceiver(changes) {
-      receiver = { ...receiver, ...changes };
-      if (!receiver.isPowered) dropLink();
+      receiver.setState(changes);
+      if (!receiver.getState().isPowered) dropLink();
     },
-    setAdapterState(state) {
-      adapterState = state;
-      if (state !== 'on') dropLink();
-      stateListeners.forEach((listener) => listener(state));
+    setAdapterState(adapterState) {
+      if (adapterState !== 'on') dropLink();
+      adapter.setState({ adapterState });
     },
     setPermission(nextHasPermission) {
       hasPermission = nextHasPermission;

@@ -1,6 +1,18 @@
+import { createStore } from 'zustand/vanilla';
+
 /** A wetland west of Albany, New York. */
 export const DEFAULT_POSITION = { lat: 42.6526, lon: -73.9107 };
 
+const INITIAL_STATE = {
+  position: { ...DEFAULT_POSITION, accuracyM: 3, altitudeM: 66.8, altitudeAccuracyM: 5, mocked: false },
+  permission: 'granted',
+  promptAnswer: 'granted',
+  isEnabled: true,
+  hasSignal: true,
+  isWalking: false,
+  headingDeg: 45,
+};
+const APPROXIMATE_ACCURACY_M = 2000;
 const UPDATE_INTERVAL_MS = 1000;
 const METERS_PER_DEGREE = 111_195;
 const WALK_RADIUS_M = 25;
@@ -20,29 +32,30 @@ function calculateWalkPosition(origin, stepIndex) {
 
 /** @returns {object} the interface of device/phoneLocation.js, and controls for tests and the preview */
 export function createFakePhoneLocation() {
+  const state = createStore(() => INITIAL_STATE);
   const positionListeners = new Set();
-  const headingListeners = new Set();
-  let position = { ...DEFAULT_POSITION, accuracyM: 3, altitudeM: 66.8, altitudeAccuracyM: 5, mocked: false };
-  let permission = 'granted';
-  let promptAnswer = 'granted';
-  let isEnabled = true;
-  let hasSignal = true;
-  let headingDeg = 45;
-  let walkIntervalId;
   const callCounts = { requestPermission: 0, openSettings: 0 };
+  let walkIntervalId;
+
+  const getPosition = () => state.getState().position;
+  const updatePosition = (changes) => state.setState({ position: { ...getPosition(), ...changes } });
 
   function emitPosition(listener) {
-    if (hasSignal && isEnabled) listener({ altitudeDatum: 'ellipsoid', timestampMs: Date.now(), ...position });
+    const { position, permission, hasSignal, isEnabled } = state.getState();
+    if (!hasSignal || !isEnabled) return;
+    const accuracyM = permission === 'approximate' ? APPROXIMATE_ACCURACY_M : position.accuracyM;
+    listener({ altitudeDatum: 'ellipsoid', timestampMs: Date.now(), ...position, accuracyM });
   }
 
   return {
-    getPermission: async () => permission,
+    getPermission: async () => state.getState().permission,
     async requestPermission() {
       callCounts.requestPermission += 1;
-      if (permission === 'undetermined') permission = promptAnswer;
-      return permission;
+      const { permission, promptAnswer } = state.getState();
+      if (permission === 'undetermined') state.setState({ permission: promptAnswer });
+      return state.getState().permission;
     },
-    isEnabled: async () => isEnabled,
+    isEnabled: async () => state.getState().isEnabled,
     async openSettings() {
       callCounts.openSettings += 1;
     },
@@ -56,43 +69,34 @@ export function createFakePhoneLocation() {
       };
     },
     async watchHeading(onHeading) {
-      headingListeners.add(onHeading);
-      onHeading(headingDeg);
-      return () => headingListeners.delete(onHeading);
+      onHeading(state.getState().headingDeg);
+      return state.subscribe(({ headingDeg }) => onHeading(headingDeg));
     },
 
+    state,
     callCounts,
+    getPosition,
     getWatchCount: () => positionListeners.size,
-    getPosition: () => position,
     /** Changes any of `lat`, `lon`, `accuracyM`, `altitudeM`, `mocked` and `timestampMs`, and emits at once. */
     setPosition(changes) {
-      position = { ...position, ...changes };
+      updatePosition(changes);
       positionListeners.forEach(emitPosition);
     },
-    /** `answer` is the user's choice in the prompt that an `undetermined` permission shows. */
-    setPermission(nextPermission, answer = 'granted') {
-      permission = nextPermission;
-      promptAnswer = answer;
-    },
-    setEnabled(nextIsEnabled) {
-      isEnabled = nextIsEnabled;
-    },
-    setSignal(nextHasSignal) {
-      hasSignal = nextHasSignal;
-    },
-    setHeading(nextHeadingDeg) {
-      headingDeg = nextHeadingDeg;
-      headingListeners.forEach((listener) => listener(headingDeg));
-    },
+    /** `promptAnswer` is the user's choice in the prompt that an `undetermined` permission shows. */
+    setPermission: (permission, promptAnswer = 'granted') => state.setState({ permission, promptAnswer }),
+    setEnabled: (isEnabled) => state.setState({ isEnabled }),
+    setSignal: (hasSignal) => state.setState({ hasSignal }),
+    setHeading: (headingDeg) => state.setState({ headingDeg }),
     setWalking(isWalking) {
+      state.setState({ isWalking });
       clearInterval(walkIntervalId);
       if (!isWalking) return;
 
-      const origin = position;
+      const origin = getPosition();
       let stepIndex = 0;
       walkIntervalId = setInterval(() => {
         stepIndex += 1;
-        position = { ...position, ...calculateWalkPosition(origin, stepIndex) };
+        updatePosition(calculateWalkPosition(origin, stepIndex));
       }, UPDATE_INTERVAL_MS);
     },
   };

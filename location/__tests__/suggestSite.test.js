@@ -7,8 +7,8 @@ describe('suggestSite', () => {
     expect(await suggestSite({ lat: 28.5, lon: -81.4 }, PROJECT)).toEqual({ state: 'FL', region: 'AGCP' });
   });
 
-  it('suggests nothing at sea', async () => {
-    expect(await suggestSite({ lat: 35, lon: -50 }, PROJECT)).toBeNull();
+  it("keeps the project's state and region at sea", async () => {
+    expect(await suggestSite({ lat: 35, lon: -50 }, PROJECT)).toEqual(PROJECT);
   });
 });
 
