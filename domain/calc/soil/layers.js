@@ -26,7 +26,7 @@ export function readEntries(entries) {
   return Array.isArray(entries) ? entries.filter(isPlainObject) : [];
 }
 
-const readDepth = (depth) => (Number.isFinite(depth) ? depth : null);
+const readDepth = (depth) => (Number.isFinite(depth) ? roundAmount(depth) : null);
 const readPercent = (percent) => (Number.isFinite(percent) && percent >= 0 && percent <= 100 ? percent : null);
 const readBoolean = (answer) => (typeof answer === 'boolean' ? answer : null);
 

@@ -1,0 +1,20 @@
+import { SOIL_INDICATORS } from '../catalog.js';
+import { evaluateIndicator } from './buildProfile.js';
+import { LIMIT_CASES } from './limitCases.js';
+
+it('has a limit case for each of the 46 indicators', () => {
+  const codes = SOIL_INDICATORS.map((indicator) => indicator.code);
+
+  expect(codes).toHaveLength(46);
+  expect(LIMIT_CASES.map((limitCase) => limitCase.code)).toEqual(codes);
+});
+
+describe.each(LIMIT_CASES)('$code', ({ code, variable, met, missed, buildInput }) => {
+  it(`is met when ${variable} is ${met}`, () => {
+    expect(evaluateIndicator(code, buildInput(met))).toMatchObject({ status: 'met' });
+  });
+
+  it(`is just missed when ${variable} is ${missed}`, () => {
+    expect(evaluateIndicator(code, buildInput(missed))).toMatchObject({ status: 'not_met' });
+  });
+});
