@@ -101,11 +101,12 @@ function runTestsWithAdaptations(dominants, entries) {
 export function calculateVegetation(plants, options = {}) {
   const strata = groupByStratum(plants.map(createEntry).filter((entry) => entry.cover > 0));
   const entries = [...strata.values()].flat();
-  const { dominants, excludedStrata } = selectDominants(strata, options);
+  const { dominants, excludedStrata, mergedStrata } = selectDominants(strata, options);
 
   return {
     dominants: dominants.map(({ stratum, species }) => ({ stratum, species })),
     excludedStrata,
+    mergedStrata,
     passesRapidTest: dominants.length > 0 && countStatuses(dominants, WETTER_STATUSES) === dominants.length,
     ...runDominanceTest(dominants),
     ...runPrevalenceTest(entries),

@@ -4,7 +4,7 @@
  *
  * `cover` is an integer count of thousandths of a percent, so that sums and threshold comparisons are exact.
  */
-import { sumBy } from 'es-toolkit';
+import { pickBy, sumBy } from 'es-toolkit';
 
 export const COVER_UNITS_PER_PERCENT = 1000;
 
@@ -56,13 +56,18 @@ function selectStratumDominants(entries) {
   return dominants;
 }
 
-function mergeSparseStrata(strata, mergedStrata) {
-  const entries = [...strata].flatMap(([stratum, stratumEntries]) => {
-    const targetStratum = mergedStrata[stratum];
-    if (!strata.has(targetStratum) || !isSparse(stratumEntries)) return stratumEntries;
-    return stratumEntries.map((entry) => ({ ...entry, stratum: targetStratum }));
-  });
-  return groupByStratum(entries);
+// A request to merge lapses once the stratum is no longer sparse, or when its target has no plants.
+function selectMerges(strata, requestedMerges) {
+  return pickBy(
+    requestedMerges,
+    (targetStratum, stratum) => strata.has(targetStratum) && strata.has(stratum) && isSparse(strata.get(stratum)),
+  );
+}
+
+function mergeStrata(strata, mergedStrata) {
+  if (Object.keys(mergedStrata).length === 0) return strata;
+  const entries = [...strata.values()].flat();
+  return groupByStratum(entries.map((entry) => ({ ...entry, stratum: mergedStrata[entry.stratum] ?? entry.stratum })));
 }
 
 /**
@@ -72,10 +77,11 @@ function mergeSparseStrata(strata, mergedStrata) {
  * @param {object} options
  * @param {string[]} [options.includedStrata] - sparse strata that get dominants anyway
  * @param {Object<string, string>} [options.mergedStrata] - for a sparse stratum, the stratum that it is ranked with
- * @returns {{dominants: object[], excludedStrata: string[]}}
+ * @returns {{dominants: object[], excludedStrata: string[], mergedStrata: object}} with the merges that applied
  */
-export function selectDominants(strata, { includedStrata = [], mergedStrata }) {
-  const rankedStrata = mergedStrata ? mergeSparseStrata(strata, mergedStrata) : strata;
+export function selectDominants(strata, { includedStrata = [], mergedStrata: requestedMerges = {} }) {
+  const mergedStrata = selectMerges(strata, requestedMerges);
+  const rankedStrata = mergeStrata(strata, mergedStrata);
   const dominants = [];
   const excludedStrata = [];
 
@@ -84,5 +90,5 @@ export function selectDominants(strata, { includedStrata = [], mergedStrata }) {
     if (isExcluded) excludedStrata.push(stratum);
     else dominants.push(selectStratumDominants(entries));
   }
-  return { dominants: dominants.flat(), excludedStrata };
+  return { dominants: dominants.flat(), excludedStrata, mergedStrata };
 }

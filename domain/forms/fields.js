@@ -1,0 +1,126 @@
+/**
+ * A field owns the answer under its `id`. It may also own check boxes (`items`), further answers that its editor
+ * draws (`subfields`), and table rows (`rowPrefix`).
+ */
+import { ANSWER_TYPES, isAnswered } from './answerTypes.js';
+
+const ownerIndexes = new WeakMap();
+
+function listOwnedEntries(field) {
+  return [
+    [field.id, field],
+    ...(field.items ?? []).map((item) => [item.id, { ...item, type: 'checkbox' }]),
+    ...(field.subfields ?? []).map((subfield) => [subfield.id, subfield]),
+    ...(field.rowPrefix ? [[`${field.rowPrefix}:`, field]] : []),
+  ];
+}
+
+function buildOwnerIndex(sections) {
+  const ownerIndex = new Map();
+  const fieldEntries = sections.flatMap((section) => section.fields.map((field) => ({ section, field })));
+  fieldEntries.forEach(({ section, field }, fieldIndex) => {
+    for (const [key, definition] of listOwnedEntries(field)) {
+      ownerIndex.set(key, { section, field, fieldIndex, definition });
+    }
+  });
+  return ownerIndex;
+}
+
+/**
+ * Finds the field that owns an answer.
+ *
+ * @param {{sections: object[]}} template
+ * @param {string} fieldId - a key of `answers`
+ * @returns {{section: object, field: object, fieldIndex: number, definition: object}|null} `fieldIndex` counts through
+ *   all sections; `definition` is the check box or subfield itself, otherwise `field`
+ */
+export function findFieldOwner({ sections }, fieldId) {
+  if (!ownerIndexes.has(sections)) ownerIndexes.set(sections, buildOwnerIndex(sections));
+  return ownerIndexes.get(sections).get(fieldId.replace(/:.*/s, ':')) ?? null;
+}
+
+/**
+ * @param {object} field
+ * @param {object} answers
+ * @returns {boolean} a hidden field keeps its answer, but is not validated or printed
+ */
+export function isFieldVisible(field, answers) {
+  return field.isVisible?.(answers) ?? true;
+}
+
+/**
+ * @param {object} field
+ * @param {*} value - the stored answer
+ * @returns {string|null} why `value` is invalid; null when it is valid or blank
+ */
+export function validateValue(field, value) {
+  if (!isAnswered(value)) return null;
+  return ANSWER_TYPES[field.type]?.validate(value, field) ?? null;
+}
+
+function validateField(field, answers) {
+  if (!isFieldVisible(field, answers)) return [];
+
+  // A table or another composite editor validates the answers that it owns.
+  const answerType = ANSWER_TYPES[field.type];
+  if (!answerType) return field.validateRows?.(answers) ?? [];
+
+  const value = answers[field.id];
+  const isMissing = field.required && !isAnswered(value);
+  const message = isMissing ? (field.requiredMessage ?? answerType.requiredMessage) : validateValue(field, value);
+  return [
+    ...(message ? [{ fieldId: field.id, message }] : []),
+    ...(field.subfields ?? []).flatMap((subfield) => validateField(subfield, answers)),
+  ];
+}
+
+/**
+ * Checks every visible field against its own definition.
+ *
+ * @param {object[]} sections
+ * @param {object} answers
+ * @returns {Array<{fieldId: string, message: string}>}
+ */
+export function validateFields(sections, answers) {
+  return sections.flatMap((section) => section.fields).flatMap((field) => validateField(field, answers));
+}
+
+/**
+ * @param {{sections: object[]}} template
+ * @returns {object[]} every field and subfield
+ */
+export function listFields({ sections }) {
+  return sections.flatMap((section) => section.fields).flatMap((field) => [field, ...(field.subfields ?? [])]);
+}
+
+/**
+ * @param {string} group - the title of the card that holds the fields
+ * @param {object[]} fields
+ * @returns {object[]}
+ */
+export function groupFields(group, fields) {
+  return fields.map((field) => ({ ...field, group }));
+}
+
+/**
+ * @param {Array<{id: string}>} items - check boxes
+ * @param {object} answers
+ * @returns {object[]} the checked items
+ */
+export function listCheckedItems(items, answers) {
+  return items.filter((item) => answers[item.id] === true);
+}
+
+/**
+ * @param {object[]} fields
+ * @returns {Array<{title: string|undefined, fields: object[]}>} each run of consecutive fields with the same `group`
+ */
+export function splitIntoGroups(fields) {
+  const groups = [];
+  for (const field of fields) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup && lastGroup.title === field.group) lastGroup.fields.push(field);
+    else groups.push({ title: field.group, fields: [field] });
+  }
+  return groups;
+}

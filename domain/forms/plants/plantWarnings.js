@@ -1,0 +1,61 @@
+import { MAX_HYDROPHYTIC_INDEX } from '../../calc/vegetation.js';
+import { isAnswered } from '../answerTypes.js';
+import { formatPrevalenceIndex } from '../formatValues.js';
+import { findDuplicatePlants, isDominantPlant, isIdentifiedToSpecies, readPlants } from './plantRows.js';
+import { describeInvalidIndex } from './vegetationWorksheets.js';
+
+/** A failing index below this value passes when a reviewer rounds it to one decimal. */
+const INDEX_ROUNDING_LIMIT = 3.05;
+
+function describePlantProblem(plant, vegetation, listedPlants) {
+  const { species, indicatorStatus, listedStatus } = plant;
+  if (!isIdentifiedToSpecies(plant)) {
+    return isDominantPlant(vegetation, plant) ? `${species} is dominant. Identify dominants to species.` : null;
+  }
+  if (indicatorStatus === null) return `${species} has no indicator status. Check its name and synonyms, or set one.`;
+
+  const currentStatus = listedPlants?.get(species)?.indicatorStatus;
+  if (currentStatus && currentStatus !== listedStatus && currentStatus !== indicatorStatus) {
+    return `${species} is recorded as ${indicatorStatus}, but the current plant list rates it ${currentStatus}.`;
+  }
+  return plant.coverPercent === 0 ? `${species} has 0% cover, so no test counts it.` : null;
+}
+
+function describeIndexProblem(vegetation) {
+  const index = vegetation.prevalenceIndex;
+  if (vegetation.passesDominanceTest) return null;
+  if (index > MAX_HYDROPHYTIC_INDEX && index < INDEX_ROUNDING_LIMIT) {
+    return `The prevalence index of ${formatPrevalenceIndex(index)} fails, but a reviewer who rounds it to 3.0 would pass it.`;
+  }
+  return describeInvalidIndex(vegetation);
+}
+
+/**
+ * Lists what a reviewer would question in a plant table.
+ *
+ * @param {object} field - from createPlantTableField
+ * @param {object} answers
+ * @param {object} vegetation - the result of calculateVegetation
+ * @param {{listedPlants?: Map<string, object|null>}} context - each species as the current plant list has it
+ * @returns {Array<{fieldId: string, message: string}>}
+ */
+export function listPlantWarnings(field, answers, vegetation, { listedPlants }) {
+  const strata = field.listStrata(answers);
+  const plants = readPlants(answers, strata);
+
+  const rowWarnings = plants.map((plant) => ({
+    fieldId: plant.fieldId,
+    message: describePlantProblem(plant, vegetation, listedPlants),
+  }));
+  const duplicateWarnings = findDuplicatePlants(plants).map(({ plant }) => ({
+    fieldId: plant.fieldId,
+    message: `${plant.species} is in one stratum twice. Its covers are added together.`,
+  }));
+  const plotSizeWarnings = strata
+    .filter((stratum) => plants.some((plant) => plant.stratum === stratum.id))
+    .filter((stratum) => !isAnswered(answers[stratum.plotSizeFieldId]))
+    .map((stratum) => ({ fieldId: stratum.plotSizeFieldId, message: `${stratum.label} plot size is blank.` }));
+  const indexWarning = { fieldId: field.id, message: describeIndexProblem(vegetation) };
+
+  return [...rowWarnings, ...duplicateWarnings, ...plotSizeWarnings, indexWarning].filter(({ message }) => message);
+}

@@ -1,0 +1,99 @@
+import { suggestHydrologyIndicators } from '../../calc/hydrology.js';
+import { groupFields } from '../fields.js';
+import { createVerdictField } from '../verdictField.js';
+import { HYDROLOGY_INDICATORS } from './hydrologyIndicators.js';
+import { readHydrologyObservations, WATER_OBSERVATIONS } from './hydrologyObservations.js';
+import { appliesAtSite, createIndicatorBoxes, createOtherBox } from './indicatorBoxes.js';
+
+/**
+ * @param {object} sheet - an entry of REGIONAL_SHEETS
+ * @returns {{primaryBoxes: object[], secondaryBoxes: object[]}}
+ */
+export function createHydrologyBoxes({ region, primaryHydrology, secondaryHydrology }) {
+  const createBoxes = (idPrefix, entries) =>
+    createIndicatorBoxes(idPrefix, entries, HYDROLOGY_INDICATORS).map((box) => ({
+      ...box,
+      helpTopic: `supplement-${region}#${box.code}`,
+    }));
+
+  return {
+    primaryBoxes: [...createBoxes('primary', primaryHydrology), createOtherBox('primary', 'hydrologyRemarks')],
+    secondaryBoxes: createBoxes('secondary', secondaryHydrology),
+  };
+}
+
+/**
+ * @param {object} sheet
+ * @param {object[]} boxes - hydrology boxes of `sheet`
+ * @param {object} answers
+ * @param {object} results - calculated from `answers`
+ * @returns {Array<{id: string, label: string, reason: string, condition: string|null}>} the boxes that the entered
+ *   data support, checked or not
+ */
+export function listSupportedBoxes(sheet, boxes, answers, results) {
+  const suggestions = suggestHydrologyIndicators(readHydrologyObservations(answers, results.vegetation), sheet);
+  return suggestions.flatMap(({ code, reason, condition }) =>
+    boxes
+      .filter((box) => box.code === code && appliesAtSite(box, answers))
+      .map(({ id, label }) => ({ id, label, reason, condition })),
+  );
+}
+
+function createObservationFields({ label, presentFieldId, depthFieldId, hint }) {
+  return [
+    { id: presentFieldId, type: 'yesNo', label: `${label} present?`, hint, required: true },
+    {
+      id: depthFieldId,
+      type: 'number',
+      label: `${label} depth`,
+      unit: 'in',
+      isVisible: (answers) => answers[presentFieldId] === true,
+    },
+  ];
+}
+
+function createIndicatorList(sheet, field) {
+  return {
+    ...field,
+    type: 'checklist',
+    listSuggestions: (answers, results) => listSupportedBoxes(sheet, field.items, answers, results),
+  };
+}
+
+/**
+ * @param {object} sheet - an entry of REGIONAL_SHEETS, with its boxes
+ * @returns {object} the section
+ */
+export function createHydrologySection(sheet) {
+  return {
+    id: 'hydrology',
+    title: 'Hydrology',
+    helpTopic: `supplement-${sheet.region}#hydrology`,
+    fields: [
+      ...groupFields('Field observations', WATER_OBSERVATIONS.flatMap(createObservationFields)),
+      createIndicatorList(sheet, {
+        id: 'primaryIndicators',
+        label: 'Primary indicators',
+        hint: '1 required',
+        items: sheet.primaryBoxes,
+      }),
+      createIndicatorList(sheet, {
+        id: 'secondaryIndicators',
+        label: 'Secondary indicators',
+        hint: 'or 2',
+        items: sheet.secondaryBoxes,
+      }),
+      ...groupFields('Finding', [
+        createVerdictField('hydrology', 'Wetland hydrology present?'),
+        {
+          id: 'recordedData',
+          type: 'text',
+          label: 'Recorded data',
+          hint: 'Stream gauge, monitoring well, aerial photos or previous inspections.',
+          isMultiline: true,
+        },
+        { id: 'hydrologyRemarks', type: 'text', label: 'Hydrology remarks', isMultiline: true },
+      ]),
+    ],
+  };
+}

@@ -1,0 +1,68 @@
+/**
+ * A region lists an indicator as its code, or as `{ code, name?, setting?, lrr?, mlra?, excludedMlra?, states? }` when
+ * the sheet renames or restricts it. An indicator without a code is `{ id, name }`.
+ */
+import { isInArea, readLocation } from '../../calc/soil/areas.js';
+import { readText } from '../answerTypes.js';
+
+function describeRestriction({ lrr, mlra, excludedMlra, states }, setting) {
+  const parts = [
+    lrr && `LRR ${lrr.join(', ')}`,
+    mlra && `MLRA ${mlra.join(', ')}`,
+    excludedMlra && `outside MLRA ${excludedMlra.join(', ')}`,
+    states?.join(', '),
+    setting,
+  ];
+  return parts.filter(Boolean).join(', ') || null;
+}
+
+/**
+ * @param {string} category - `primary`, `secondary`, `soil` or `problematic`; one code can be in several lists
+ * @param {Array<string|object>} entries - a region's list
+ * @param {Object<string, {name: string, description?: string}>} catalog - indicators by code
+ * @returns {Array<{id: string, code: string|null, label: string, restriction: string|null, appliesTo: object|null}>}
+ */
+export function createIndicatorBoxes(category, entries, catalog) {
+  return entries.map((entry) => {
+    const { id, code = null, name, setting, ...appliesTo } = typeof entry === 'string' ? { code: entry } : entry;
+    return {
+      id: id ?? `${category}${code}`,
+      code,
+      category,
+      label: code ? `${name ?? catalog[code].name} (${code})` : name,
+      description: catalog[code]?.description,
+      restriction: describeRestriction(appliesTo, setting),
+      appliesTo: Object.keys(appliesTo).length > 0 ? appliesTo : null,
+    };
+  });
+}
+
+/**
+ * @param {string} category
+ * @param {string} remarksFieldId - the box counts only when this answer explains it
+ * @returns {object} the "Other" box that ends a list
+ */
+export function createOtherBox(category, remarksFieldId) {
+  const label = 'Other (Explain in Remarks)';
+  return { id: `${category}Other`, code: null, label, restriction: null, appliesTo: null, remarksFieldId };
+}
+
+/**
+ * @param {{remarksFieldId?: string}} box
+ * @param {object} answers
+ * @returns {boolean} whether the box needs a remark and has none
+ */
+export function lacksRemark(box, answers) {
+  return box.remarksFieldId !== undefined && readText(answers[box.remarksFieldId]) === '';
+}
+
+/**
+ * @param {{appliesTo: object|null}} box
+ * @param {object} answers
+ * @returns {boolean} whether the sheet's state, LRR and MLRA are known to be within the box's restriction
+ */
+export function appliesAtSite({ appliesTo }, answers) {
+  if (!appliesTo) return true;
+  if (appliesTo.states) return appliesTo.states.includes(answers.state);
+  return isInArea(readLocation(answers), appliesTo) === true;
+}

@@ -1,0 +1,59 @@
+import { keyBy } from 'es-toolkit';
+import { SOIL_INDICATORS } from '../../calc/soil/catalog.js';
+import { groupFields } from '../fields.js';
+import { createSoilFields } from '../soil/index.js';
+import { createVerdictField } from '../verdictField.js';
+import { createIndicatorBoxes, createOtherBox } from './indicatorBoxes.js';
+
+// The sheets shorten the name of A1, and print three test indicators that the evaluator does not cover.
+const SOIL_CATALOG = {
+  ...keyBy(SOIL_INDICATORS, (indicator) => indicator.code),
+  A1: { name: 'Histosol' },
+  TA4: { name: 'Alaska Color Change' },
+  TA5: { name: 'Alaska Alpine Swales' },
+  TS7: { name: 'Barrier Islands Low Chroma Matrix' },
+};
+
+/**
+ * @param {object} sheet - an entry of REGIONAL_SHEETS
+ * @returns {object[]} the hydric soil boxes, then those for problematic soils
+ */
+export function createSoilBoxes({ hydricSoil, problematicSoil }) {
+  const hydricBoxes = createIndicatorBoxes('soil', hydricSoil, SOIL_CATALOG);
+  const problematicBoxes = [
+    ...createIndicatorBoxes('problematic', problematicSoil, SOIL_CATALOG),
+    createOtherBox('problematic', 'soilRemarks'),
+  ];
+  return [
+    ...hydricBoxes.map((box) => ({ ...box, isProblematic: false })),
+    ...problematicBoxes.map((box) => ({ ...box, isProblematic: true })),
+  ];
+}
+
+/**
+ * @param {object} sheet - an entry of REGIONAL_SHEETS, with its `soilBoxes`
+ * @returns {object} the section
+ */
+export function createSoilSection(sheet) {
+  return {
+    id: 'soil',
+    title: 'Soil',
+    helpTopic: `supplement-${sheet.region}#soil`,
+    fields: [
+      ...createSoilFields({ boxes: sheet.soilBoxes }),
+      ...groupFields('Restrictive layer, if observed', [
+        {
+          id: 'restrictiveLayerType',
+          type: 'text',
+          label: 'Restrictive layer type',
+          presets: ['Bedrock', 'Hardpan', 'Dense clay'],
+        },
+        { id: 'restrictiveLayerDepth', type: 'number', label: 'Restrictive layer depth', unit: 'in' },
+      ]),
+      ...groupFields('Finding', [
+        createVerdictField('soil', 'Hydric soil present?'),
+        { id: 'soilRemarks', type: 'text', label: 'Soil remarks', isMultiline: true },
+      ]),
+    ],
+  };
+}
