@@ -3,6 +3,12 @@
 /** Characters in one text answer or note. */
 export const MAX_TEXT_LENGTH = 10_000;
 
+/** Entries in the answers of one datasheet; a table row is one entry. */
+export const MAX_ANSWER_COUNT = 2000;
+
+/** Characters in the JSON of one datasheet's answers. */
+export const MAX_ANSWERS_LENGTH = 1_000_000;
+
 /** Vertices in one ring or line. */
 export const MAX_VERTEX_COUNT = 10_000;
 

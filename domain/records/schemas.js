@@ -2,6 +2,7 @@
  * The fields that a phone may write on each synced record. Forms and the server validate with the same schemas.
  * Messages are user-facing where a form shows them.
  */
+import { inRange } from 'es-toolkit';
 import { z } from 'zod';
 import { REGION_CODES } from '../regions.js';
 import { findStateCode, STATE_CODES } from '../states.js';
@@ -19,9 +20,19 @@ export const MAP_LAYER_KINDS = ['vector', 'imagery'];
 const defineText = (maxLength) => z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 const defineOptional = (schema) => schema.nullable().default(null);
 
+const MAX_TIME_MS = Date.UTC(9999, 0);
+
+/** A UUID. It becomes lower case, as PostgreSQL returns it. */
+export const idSchema = z.guid().toLowerCase();
+
+/** An ISO time with any offset. It becomes UTC with milliseconds, so that times compare as text. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine((time) => inRange(Date.parse(time), MAX_TIME_MS), 'Expected a year from 1970 to 9998')
+  .transform((time) => new Date(time).toISOString());
+
 const latitude = z.number().min(-90).max(90);
 const longitude = z.number().min(-180).max(180);
-const timestamp = z.iso.datetime({ offset: true });
 const positions = z.array(z.tuple([longitude, latitude])).max(MAX_VERTEX_COUNT);
 const stateCode = z.string().transform(findStateCode).pipe(z.enum(STATE_CODES, 'Enter a two-letter state code.'));
 const deleted = z.boolean().default(false);
@@ -47,7 +58,7 @@ export const projectSchema = z.object({
   state: stateCode,
   accuracyTargetM: defineOptional(z.number().positive().max(30)),
   // The id of a vector map layer or of a polygon feature.
-  studyAreaId: defineOptional(z.guid()),
+  studyAreaId: defineOptional(idSchema),
   deleted,
 });
 
@@ -60,7 +71,7 @@ export const samplePointSchema = z.object({
   ...fixMetadata,
   averagedFixCount: defineOptional(z.int32().positive()),
   overrideReason: defineOptional(defineText(500)),
-  capturedAt: timestamp,
+  capturedAt: timestampSchema,
   // null means the project's state.
   state: defineOptional(stateCode),
   resourceNames: z.array(resourceNameSchema).max(20).default([]),
@@ -78,7 +89,7 @@ const vertexSchema = z.object({
   fixQuality: defineOptional(z.enum(FIX_QUALITIES)),
   ...fixMetadata,
   overrideReason: defineOptional(defineText(500)),
-  capturedAt: defineOptional(timestamp),
+  capturedAt: defineOptional(timestampSchema),
 });
 
 // vertices[i] describes coordinates[i]. An empty array means that nothing is known about them.
@@ -97,7 +108,7 @@ export const featureSchema = z.object({
     .max(100)
     .default([]),
   continuesOffSite: z.boolean().default(false),
-  samplePointId: defineOptional(z.guid()),
+  samplePointId: defineOptional(idSchema),
   resourceName: defineOptional(defineText(80)),
   cowardinClass: defineOptional(defineText(20)),
   hgmClass: defineOptional(defineText(20)),
@@ -107,24 +118,24 @@ export const featureSchema = z.object({
 });
 
 export const datasheetSchema = z.object({
-  samplePointId: z.guid(),
+  samplePointId: idSchema,
   formType: z.enum(FORM_TYPES),
   templateVersion: defineText(80).min(1),
   answers: z.record(z.string().min(1).max(120), z.unknown()).default({}),
   status: z.enum(DATASHEET_STATUSES).default('draft'),
-  completedAt: defineOptional(timestamp),
+  completedAt: defineOptional(timestampSchema),
   deleted,
 });
 
 export const photoSchema = z.object({
   // The id of a datasheet, a feature or an observation point.
-  parentId: z.guid(),
+  parentId: idSchema,
   caption: defineOptional(defineText(500)),
   // Clockwise from true north.
   bearingDeg: defineOptional(z.number().min(0).max(360)),
   lat: defineOptional(latitude),
   lon: defineOptional(longitude),
-  takenAt: timestamp,
+  takenAt: timestampSchema,
   // Offset of the photographer's time zone, so that every phone prints the same local date.
   utcOffsetMinutes: defineOptional(z.int().min(-720).max(840)),
   widthPx: defineOptional(z.int32().positive()),
