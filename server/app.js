@@ -1,0 +1,61 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { createRequestLogger } from './logger.js';
+import { createAuthRoutes } from './routes/auth.js';
+import { createDeletionRequestRoutes } from './routes/deletionRequests.js';
+import { handleError, rejectUnknownRoute } from './routes/errorHandlers.js';
+import { createFileRoutes } from './routes/files.js';
+import { createHealthRoutes } from './routes/health.js';
+import { forbidCaching, requireHttps } from './routes/middleware.js';
+import { createProjectRoutes } from './routes/projects.js';
+import { createSyncRoutes } from './routes/sync.js';
+import { createPasswordHasher } from './services/passwordHasher.js';
+
+// Below this size, the gzip header costs more than compression saves.
+const COMPRESSION_THRESHOLD_BYTES = 256;
+
+/**
+ * Creates the API. It holds every rule and no state.
+ *
+ * @param {object} options
+ * @param {object} options.store - see store/postgresStore.js
+ * @param {object} options.fileStorage - see store/fileStorage.js
+ * @param {{now: () => number}} options.clock
+ * @param {import('pino').Logger} options.logger
+ * @param {object} [options.passwordHasher] - see services/passwordHasher.js
+ * @param {string[]} [options.trustedProxies] - addresses or subnets of the proxies that terminate TLS
+ * @returns {import('express').Express}
+ */
+export function createApp({
+  store,
+  fileStorage,
+  clock,
+  logger,
+  passwordHasher = createPasswordHasher(),
+  trustedProxies = [],
+}) {
+  const context = { store, fileStorage, clock, passwordHasher };
+  const app = express();
+  app.set('trust proxy', trustedProxies);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  app.use(forbidCaching);
+  app.use(compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
+
+  // A load balancer probes each instance directly, over plain HTTP.
+  app.use(createHealthRoutes(context));
+  if (trustedProxies.length > 0) app.use(requireHttps);
+
+  app.use(createAuthRoutes(context));
+  app.use(createProjectRoutes(context));
+  app.use(createSyncRoutes(context));
+  app.use(createFileRoutes(context));
+  app.use(createDeletionRequestRoutes(context));
+
+  app.use(rejectUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,42 @@
+import { validateFeatureGeometry } from '@sedgeline/domain/features/validateFeatureGeometry.js';
+import { calculateDerivedFields } from '@sedgeline/domain/records/derivedFields.js';
+import { ENTITIES } from '@sedgeline/domain/records/entities.js';
+import { MAX_ANSWER_COUNT, MAX_ANSWERS_LENGTH } from '@sedgeline/domain/records/limits.js';
+import { ApiError } from '../../errors.js';
+
+/**
+ * Applies the rules that concern a record as a whole, and sets the fields that the server calculates.
+ *
+ * @param {string} entity
+ * @param {object} record - with the item's changes applied; not mutated
+ * @param {object} changes - the item's change set
+ * @returns {object} the record to store; a complete datasheet comes back locked
+ * @throws {ApiError} `invalid_geometry`, `invalid_sheet` or `record_too_large`
+ */
+export function finalizeRecord(entity, record, changes) {
+  if (entity === 'feature') checkGeometry(record, changes);
+  if (entity === 'datasheet') checkAnswersSize(record.answers);
+
+  const statusFields = entity === 'datasheet' ? getStatusFields(record) : {};
+  return { ...record, ...statusFields, ...calculateDerivedFields(entity, record) };
+}
+
+function checkGeometry(feature, changes) {
+  const changesGeometry = ENTITIES.feature.atomicFields.some((field) => field in changes);
+  const problem = changesGeometry ? validateFeatureGeometry(feature) : null;
+  if (problem) throw new ApiError('invalid_geometry', `coordinates: ${problem.message}`);
+}
+
+// Each push is bounded, but answers accumulate over many.
+function checkAnswersSize(answers) {
+  if (Object.keys(answers).length > MAX_ANSWER_COUNT) {
+    throw new ApiError('record_too_large', `answers: expected at most ${MAX_ANSWER_COUNT} entries`);
+  }
+  if (JSON.stringify(answers).length > MAX_ANSWERS_LENGTH) {
+    throw new ApiError('record_too_large', `answers: expected at most ${MAX_ANSWERS_LENGTH} characters of JSON`);
+  }
+}
+
+function getStatusFields({ status }) {
+  return status === 'draft' ? { completedAt: null } : { status: 'synced_locked' };
+}

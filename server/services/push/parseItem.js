@@ -1,0 +1,82 @@
+import { flattenFields, getAnswerFieldId } from '@sedgeline/domain/records/changes.js';
+import { ENTITIES, ENTITY_NAMES } from '@sedgeline/domain/records/entities.js';
+import { idSchema, timestampSchema } from '@sedgeline/domain/records/schemas.js';
+import { clamp, isEqual, isPlainObject, mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import { formatTime } from '../../clock.js';
+import { ApiError } from '../../errors.js';
+import { sanitizeJson } from '../../sanitizeJson.js';
+import { keySchema, parseInput } from '../../validation.js';
+
+// A client may send a whole record back. The server owns these fields, or they mean something only on the phone.
+const IGNORED_FIELDS = new Set([
+  ...['id', 'projectId', 'version', 'createdAt', 'createdBy', 'updatedAt', 'updatedBy', 'changedAt'],
+  ...['ownerId', 'memberIds', 'members', 'results', 'areaM2', 'lengthM', 'remoteKey', 'localUri', 'uploadState'],
+  ...['entity', 'entityId', 'recordVersion', 'wasLocked', 'serverCopy', 'incomingCopy'],
+]);
+
+const objectSchema = z.custom(isPlainObject, 'Invalid input: expected object');
+
+const itemSchema = z.object({
+  id: keySchema,
+  entity: z.enum(ENTITY_NAMES),
+  entityId: idSchema,
+  projectId: idSchema,
+  op: z.enum(['upsert', 'delete']),
+  baseVersion: z.int().nonnegative(),
+  updatedAt: timestampSchema,
+  changes: objectSchema.default({}),
+  fieldUpdatedAt: z.record(z.string(), z.iso.datetime({ offset: true })).default({}),
+});
+
+/**
+ * Validates one pushed item and puts it in the form that the merge takes.
+ *
+ * @param {*} rawItem - untrusted
+ * @param {{authorId: string, deviceId: string, sentAt: string, receivedAtMs: number}} sender
+ * @returns {object} the item as an edit (see domain/records/merge.js), with its times on the server's clock
+ * @throws {ApiError} `invalid_field`
+ */
+export function parseItem(rawItem, { authorId, deviceId, sentAt, receivedAtMs }) {
+  const item = parseInput(itemSchema, rawItem, 'item');
+  const clockOffsetMs = receivedAtMs - Date.parse(sentAt);
+  const correctTime = (time) => formatTime(clamp(Date.parse(time) + clockOffsetMs, 0, receivedAtMs));
+  const rawChanges = item.op === 'delete' ? { ...item.changes, deleted: true } : item.changes;
+  const changes = parseChanges(item.entity, sanitizeJson(rawChanges, 'changes'));
+
+  return {
+    ...item,
+    authorId,
+    deviceId,
+    changes,
+    wasNormalized: !isEqual(changes, flattenFields(rawChanges)),
+    receivedAt: formatTime(receivedAtMs),
+    updatedAt: correctTime(item.updatedAt),
+    fieldUpdatedAt: mapValues(item.fieldUpdatedAt, correctTime),
+  };
+}
+
+function parseChanges(entity, rawChanges) {
+  if ('answers' in rawChanges) parseInput(objectSchema, rawChanges.answers, 'changes.answers');
+
+  const changes = {};
+  for (const [path, value] of Object.entries(flattenFields(rawChanges))) {
+    if (!IGNORED_FIELDS.has(path)) changes[path] = parseField(entity, path, value);
+  }
+
+  // Only the server locks a sheet.
+  if (changes.status === 'synced_locked') delete changes.status;
+  // The stored vertex metadata describes the stored coordinates, not the new ones.
+  if ('coordinates' in changes) changes.vertices ??= [];
+  return changes;
+}
+
+function parseField(entity, path, value) {
+  const fieldSchemas = ENTITIES[entity].schema.shape;
+  if (Object.hasOwn(fieldSchemas, path)) return parseInput(fieldSchemas[path], value, `changes.${path}`);
+
+  const fieldId = getAnswerFieldId(path);
+  if (fieldId && fieldId !== '__proto__' && 'answers' in fieldSchemas) return value;
+  // Dropping the field instead would acknowledge data that was never stored.
+  throw new ApiError('invalid_field', `changes.${path}: not a field of ${entity}`);
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { ApiError } from './errors.js';
+
+const MAX_EMAIL_LENGTH = 254;
+const MAX_KEY_LENGTH = 100;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 256;
+
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+
+/** An identifier that a client chooses: a queue item id, a device id or an idempotency key. */
+export const keySchema = z
+  .string()
+  .max(MAX_KEY_LENGTH)
+  .regex(/^[ -~]+$/, 'Expected printable ASCII characters');
+
+export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+
+export const newPasswordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+
+/**
+ * @param {import('zod').ZodType} schema
+ * @param {*} input - untrusted
+ * @param {string} [inputName] - prefixes the field's path in the message
+ * @returns {*} the parsed value
+ * @throws {ApiError} `invalid_field`, naming the first invalid field
+ */
+export function parseInput(schema, input, inputName) {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  const path = inputName ? [inputName, ...issue.path] : issue.path;
+  throw new ApiError('invalid_field', `${path.join('.') || 'body'}: ${issue.message}`);
+}
