@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { appState } from './appState.js';
+import { bluetooth } from './bluetooth.js';
 import DatePicker from './DatePicker.js';
 import { fileSystem } from './fileSystem.js';
 import { keepAwake } from './keepAwake.js';
@@ -11,6 +12,7 @@ import { loadAssetFile } from './loadAssetFile.js';
 import MapView from './map/MapView.js';
 import { networkMonitor } from './networkMonitor.js';
 import { openDatabaseFile } from './openDatabaseFile.js';
+import { phoneLocation } from './phoneLocation.js';
 import { pickDocument } from './pickDocument.js';
 import { secureStore } from './secureStore.js';
 import { shareFile } from './shareFile.js';
@@ -22,6 +24,7 @@ export function createDeviceServices() {
     apiBaseUrl: Constants.expoConfig.extra.apiBaseUrl,
     appVersion: Constants.expoConfig.version,
     appState,
+    bluetooth,
     createId: randomUUID,
     DatePicker,
     fetch,
@@ -32,6 +35,7 @@ export function createDeviceServices() {
     networkMonitor,
     openDatabase: openDatabaseAsync,
     openDatabaseFile,
+    phoneLocation,
     pickDocument,
     secureStore,
     settingsStore: AsyncStorage,

@@ -58,7 +58,11 @@ export function parseAngle(tokens) {
     degrees: sign * (wholeDegrees + minutes / 60 + seconds / 3600),
     axis: axes[0] ?? null,
     isSigned: hasSign(numbers[0]),
-    notation: { partCount: numbers.length, hasDecimalDegrees: numbers[0].includes('.') },
+    notation: {
+      partCount: numbers.length,
+      hasDecimalDegrees: numbers[0].includes('.'),
+      hasDegreeMark: numbers[0].endsWith('°'),
+    },
     error: findError({ minutes, seconds, hasMinusSign, hemisphere }),
   };
 }

@@ -17,6 +17,7 @@ const SPELLINGS = [
   [/[\u2010-\u2015\u2212]/g, '-'],
   [/[‘’′´`]/g, "'"],
   [/[“”″]|''/g, '"'],
+  [/"(LAT|LATITUDE|LON|LNG|LONGITUDE)"/g, '$1'],
   [/^\s*["'](.*)["']\s*$/, '$1'],
   [/WGS[ -]?(?:19)?84|NAD[ -]?(?:19)?83(?:\s*\(\w+\))?|[()[\]{}]|\.\s*$/g, ' '],
   // S means seconds after M for minutes, unless the longitude's seconds have no S. Otherwise it means south.

@@ -7,6 +7,7 @@ import { countPossibleDecimalCommas, tokenizeCoordinates } from './coordinateTok
 const MAX_INPUT_LENGTH = 1000;
 // Two angles of three numbers, a hemisphere and a label each.
 const MAX_TOKEN_COUNT = 10;
+const SINGLE_DECIMAL_COMMA = /^\s*-?\d+,\d{2,}\s*$/;
 const PROJECTED_PAIR = /(?:^|[^\d.,])[1-9]\d{4,}(?:\.\d+)?[^\d.]+\d{5,}/;
 
 const EXAMPLE = '42.6526, -73.9107';
@@ -24,11 +25,13 @@ const MESSAGES = {
   lon: 'Both values are marked east or west. Mark the latitude N or S.',
 };
 
+const hasOneNotation = ([first, second]) => isEqual(first.notation, second.notation);
+
 /** Without a separator, "42 39.156" is one latitude and not a pair, so something else must show the boundary. */
 function hasVisibleBoundary([first, second]) {
   if (first.axis && second.axis) return true;
   if (second.axis === 'lat' || first.axis === 'lon') return false;
-  return second.isSigned || isEqual(first.notation, second.notation);
+  return second.isSigned || hasOneNotation([first, second]);
 }
 
 /** Lists each way to split `tokens` into two angles. */
@@ -52,7 +55,8 @@ function findPair(groups) {
     const pair = groups.map(parseAngle);
     return pair.every(Boolean) ? pair : null;
   }
-  const pairs = listPairs(groups.flat()).filter(hasVisibleBoundary);
+  // Extra commas can separate degrees from minutes, but then both angles have them.
+  const pairs = listPairs(groups.flat()).filter(groups.length > 2 ? hasOneNotation : hasVisibleBoundary);
   return pairs.length === 1 ? pairs[0] : null;
 }
 
@@ -78,7 +82,7 @@ function buildCoordinates([first, second]) {
 function parseText(text) {
   const tokens = tokenizeCoordinates(text);
   if (!tokens) return { error: text.includes('://') ? MESSAGES.link : MESSAGES.unreadable };
-  if (countPossibleDecimalCommas(text) > 2) return { error: MESSAGES.decimalCommas };
+  if (countPossibleDecimalCommas(text) > 2 || SINGLE_DECIMAL_COMMA.test(text)) return { error: MESSAGES.decimalCommas };
 
   const groups = splitAtSeparators(tokens);
   if (groups.flat().length > MAX_TOKEN_COUNT) return { error: MESSAGES.tooManyValues };

@@ -1,8 +1,10 @@
 import { createFakeAppState } from './appState.js';
+import { createFakeBluetooth } from './bluetooth.js';
 import { createFakeFileSystem } from './fileSystem.js';
 import { createFakeKeepAwake } from './keepAwake.js';
 import { createFakeKeyValueStore } from './keyValueStore.js';
 import { createFakeNetwork } from './network.js';
+import { createFakePhoneLocation } from './phoneLocation.js';
 import { createFakeUploadFile } from './uploadFile.js';
 
 /**
@@ -18,18 +20,22 @@ export function createFakeServices({ apiBaseUrl, fetch, files }) {
   const appState = createFakeAppState();
   const fileSystem = createFakeFileSystem(files);
   const network = createFakeNetwork(fetch);
+  const phoneLocation = createFakePhoneLocation();
+  const bluetooth = createFakeBluetooth(phoneLocation);
 
   return {
-    controls: { appState, fileSystem, network },
+    controls: { appState, bluetooth, fileSystem, network, phoneLocation },
     services: {
       apiBaseUrl,
       appState,
       appVersion: 'development',
+      bluetooth,
       createId: () => crypto.randomUUID(),
       fetch: network.fetch,
       fileSystem,
       keepAwake: createFakeKeepAwake(),
       networkMonitor: network.networkMonitor,
+      phoneLocation,
       secureStore: createFakeKeyValueStore(),
       settingsStore: createFakeKeyValueStore(),
       uploadFile: createFakeUploadFile(fileSystem, network.fetch),

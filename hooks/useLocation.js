@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { createLocationTracker } from '../location/locationTracker.js';
+import { makeCancelable } from '../location/subscriptions.js';
+import { useServices } from './useServices.js';
+
+const LocationContext = createContext(null);
+
+/** Runs the app's one location tracker. Mount it inside the services provider. */
+export function LocationProvider({ children }) {
+  const services = useServices();
+  const [tracker] = useState(() => createLocationTracker(services));
+  useEffect(() => tracker.start(), [tracker]);
+
+  return <LocationContext value={tracker}>{children}</LocationContext>;
+}
+
+/** @returns {object} the tracker of location/locationTracker.js, for its actions and its store */
+export function useLocationTracker() {
+  return use(LocationContext);
+}
+
+/**
+ * Watches the position while the calling screen is focused.
+ *
+ * @returns {object} `settings` and the result of `selectLocation`; `fix` is null when there is no current one
+ */
+export function useLocation() {
+  const tracker = useLocationTracker();
+  useFocusEffect(useCallback(() => tracker.addWatcher(), [tracker]));
+  return useStore(tracker.store);
+}
+
+/**
+ * Watches the compass while the calling screen is focused.
+ *
+ * @returns {number|null} whole degrees clockwise from true north, or null when unknown
+ */
+export function useHeading() {
+  const { phoneLocation } = useServices();
+  // True north needs the declination at the current position, and so the location permission.
+  const { permission } = useLocation();
+  const hasPermission = permission === 'granted' || permission === 'approximate';
+  const [headingDeg, setHeadingDeg] = useState(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasPermission) return undefined;
+
+      const clearHeading = () => setHeadingDeg(null);
+      const handleHeading = (degrees) => setHeadingDeg(degrees === null ? null : Math.round(degrees) % 360);
+      const cancelWatch = makeCancelable(phoneLocation.watchHeading(handleHeading), clearHeading);
+      return () => {
+        cancelWatch();
+        clearHeading();
+      };
+    }, [hasPermission, phoneLocation]),
+  );
+
+  return headingDeg;
+}
