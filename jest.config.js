@@ -22,6 +22,7 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPhoneTests.js'],
+    transform: { '\\.(pdf|zip)$': '<rootDir>/dev/testing/assetTransformer.cjs' },
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
     transformIgnorePatterns,
   };
