@@ -1,7 +1,7 @@
 // Finds and ranks the plants that match a query. plantRecord.js describes a plant and its names.
 import { uniqBy } from 'es-toolkit';
 import { NAME_KINDS } from './plantNames.js';
-import { findByRarestPrefix, findByWord, listCorrections } from './wordIndex.js';
+import { findByRarestPrefix, findByWord, listCorrections, listSplits } from './wordIndex.js';
 
 const MATCH_SCORES = {
   wholeName: 200,
@@ -95,8 +95,16 @@ function listApproximateQueries(wordIndex, words) {
   if (words.join('').length < MIN_CORRECTED_QUERY_LENGTH) return [];
 
   const correctedQueries = words.flatMap((word, position) => {
-    const corrections = word.length < MIN_CORRECTED_WORD_LENGTH ? [] : listCorrections(wordIndex, word);
-    return corrections.map((correction) => [...words.slice(0, position), correction, ...words.slice(position + 1)]);
+    if (word.length < MIN_CORRECTED_WORD_LENGTH) return [];
+    const replacements = [
+      ...listCorrections(wordIndex, word).map((correction) => [correction]),
+      ...listSplits(wordIndex, word),
+    ];
+    return replacements.map((replacement) => [
+      ...words.slice(0, position),
+      ...replacement,
+      ...words.slice(position + 1),
+    ]);
   });
   if (words.length <= BINOMIAL_WORD_COUNT) return correctedQueries;
   return [...correctedQueries, words.slice(0, BINOMIAL_WORD_COUNT)];

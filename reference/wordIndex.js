@@ -6,6 +6,7 @@ const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 // Appended to a prefix, these sort before and after every longer word with that prefix.
 const LOWEST_CHARACTER = ' ';
 const HIGHEST_CHARACTER = '~';
+const MIN_SPLIT_WORD_LENGTH = 3;
 
 function findLowerBound(words, target) {
   let low = 0;
@@ -71,4 +72,21 @@ export function listCorrections(wordIndex, word) {
     }
   }
   return [...corrections];
+}
+
+/**
+ * @param {object} wordIndex
+ * @param {string} word
+ * @returns {string[][]} the pairs of words that `word` could be if its space was left out or hit as a letter
+ */
+export function listSplits(wordIndex, word) {
+  const splits = [];
+  for (let position = MIN_SPLIT_WORD_LENGTH; position < word.length; position += 1) {
+    const head = word.slice(0, position);
+    if (wordIndex.words[findLowerBound(wordIndex.words, head)] !== head) continue;
+
+    const tails = [word.slice(position), word.slice(position + 1)].filter((tail) => tail && hasPrefix(wordIndex, tail));
+    splits.push(...tails.map((tail) => [head, tail]));
+  }
+  return splits;
 }

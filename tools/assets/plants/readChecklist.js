@@ -12,6 +12,7 @@ const COLUMN_HEADERS = {
 };
 
 const SYMBOL_PATTERN = /^[A-Z]+\d*$/;
+const GENUS_PATTERN = /^×?[A-Z][A-Za-zë-]+( |$)/;
 const SPECIES_PATTERN = /^×?[A-Z][A-Za-zë-]+ ×?(?:st\.-)?[a-z][a-zë-]+(?= |$)/;
 // "f." before a lower-case word is a form, unless it abbreviates an author's "filius", as in "Hook. f. ex".
 const RANK_PATTERN = / (?:ssp|var|subvar|f)\. ×?(?!(?:ex|non|in|et) )(?:st\.-)?[a-z][a-zë-]+(?=[ ,]|$)/g;
@@ -45,13 +46,9 @@ function readColumns(rows, checklistPath) {
   });
 }
 
-function readRecord(cells, columns) {
-  const { acceptedSymbol, synonymSymbol, nameWithAuthor, commonName } = mapValues(
-    columns,
-    (index) => cells[index] ?? '',
-  );
+function createRecord({ acceptedSymbol, synonymSymbol, nameWithAuthor, commonName }) {
   const names = parseScientificName(nameWithAuthor);
-  if (!names || !SYMBOL_PATTERN.test(acceptedSymbol)) return null;
+  if (!names) return null;
 
   return {
     ...names,
@@ -78,9 +75,10 @@ function readRecord(cells, columns) {
 
 /**
  * @param {string} checklistPath - UTF-8 CSV
+ * @param {function(string): void} log
  * @returns {Promise<ChecklistRecord[]>} every species, subspecies and variety
  */
-export async function readChecklist(checklistPath) {
+export async function readChecklist(checklistPath, log) {
   const text = await readFile(checklistPath, 'utf8');
   if (text.includes('\uFFFD')) throw new Error(`${checklistPath} is not UTF-8; expected the file as PLANTS serves it`);
 
@@ -90,5 +88,15 @@ export async function readChecklist(checklistPath) {
 
   const rows = data.map((row) => row.map(readCell));
   const columns = readColumns(rows, checklistPath);
-  return rows.map((cells) => readRecord(cells, columns)).filter(Boolean);
+  // Titles, headers and footnotes have no symbol.
+  const entries = rows
+    .map((cells) => mapValues(columns, (index) => cells[index] ?? ''))
+    .filter((entry) => SYMBOL_PATTERN.test(entry.acceptedSymbol));
+  const records = entries.map(createRecord).filter(Boolean);
+  if (records.length === 0) throw new Error(`${checklistPath} has no species names`);
+
+  for (const { nameWithAuthor } of entries.filter((entry) => !GENUS_PATTERN.test(entry.nameWithAuthor))) {
+    log(`${checklistPath}: skipped "${nameWithAuthor}", which does not begin with a genus`);
+  }
+  return records;
 }

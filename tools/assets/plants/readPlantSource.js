@@ -46,7 +46,7 @@ export async function readPlantSource({ rootDirectory, agencyDirectory, log }) {
   if (!checklistPath) throw new Error(`${agencyDirectory} has no plantlst.txt; the plant list needs its synonyms`);
 
   const { edition, regions, plants } = await readWetlandList(workbookPaths, log);
-  const checklist = await readChecklist(checklistPath);
+  const checklist = await readChecklist(checklistPath, log);
   const taxa = joinChecklist(plants, checklist, mapSynonymsToNames(commonPlants.taxa, plants));
   return { edition, regions, taxa: addCommonTaxa(taxa, commonPlants.taxa), isAgencyList: true };
 }

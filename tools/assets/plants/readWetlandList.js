@@ -75,7 +75,10 @@ function findEdition(fileName, titles) {
 
 async function readListFile(workbookPath) {
   const fileName = path.basename(workbookPath);
-  const sheets = (await readWorkbook(workbookPath)).map((sheet) => readSheet(sheet, fileName));
+  const workbook = await readWorkbook(workbookPath).catch((error) => {
+    throw new Error(`${fileName} is not a readable .xlsx workbook`, { cause: error });
+  });
+  const sheets = workbook.map((sheet) => readSheet(sheet, fileName));
   const rows = sheets.flatMap((sheet) => sheet.rows);
   if (rows.length === 0) {
     throw new Error(`${fileName} has no rated plants; expected a "Scientific Name" column and one such as "NCNE"`);
@@ -116,5 +119,6 @@ export async function readWetlandList(workbookPaths, log) {
   const rows = files.flatMap((file) => file.rows);
   const plants = mergeRows(rows, log);
   const regions = REGION_CODES.filter((region) => plants.some((plant) => plant.ratings[region]));
+  if (regions.length < REGION_CODES.length) log(`The workbooks rate plants only in ${regions.join(', ')}`);
   return { edition: editions[0], regions, plants };
 }

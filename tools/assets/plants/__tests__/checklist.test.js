@@ -1,0 +1,127 @@
+import { writeFileSync } from 'node:fs';
+import Papa from 'papaparse';
+import { createPlantCatalog } from '../../../../reference/plantCatalog.js';
+import { setUpTemporaryDirectory } from '../../__tests__/temporaryDirectory.js';
+import { createPlantList } from '../createPlantList.js';
+import { joinChecklist } from '../joinChecklist.js';
+import { parseScientificName, readChecklist } from '../readChecklist.js';
+
+const HEADER = ['Symbol', 'Synonym Symbol', 'Scientific Name with Author', 'Common Name'];
+
+const resolvePath = setUpTemporaryDirectory();
+
+function readRows(rows, log = () => {}) {
+  writeFileSync(resolvePath('plantlst.txt'), Papa.unparse(rows, { quotes: true }));
+  return readChecklist(resolvePath('plantlst.txt'), log);
+}
+
+async function searchJoinedList(query, { listedNames, rows, mergedSpecies = new Map(), region = 'NCNE' }) {
+  const listedPlants = listedNames.map((scientificName) => ({
+    scientificName,
+    commonName: '',
+    ratings: { NCNE: 'FACW' },
+  }));
+  const taxa = joinChecklist(listedPlants, await readRows([HEADER, ...rows]), mergedSpecies);
+  const catalog = createPlantCatalog(createPlantList({ edition: '2022', regions: ['NCNE'], taxa }));
+  return catalog.searchPlants(query, { region });
+}
+
+describe('parseScientificName', () => {
+  it.each([
+    ['Acer rubrum L.', 'Acer rubrum'],
+    ['Alnus incana (L.) Moench ssp. rugosa (Du Roi) R.T. Clausen', 'Alnus incana ssp. rugosa'],
+    ['Typha ×glauca Godr. (pro sp.) [angustifolia × latifolia]', 'Typha ×glauca'],
+    ['Ulmus pumila × rubra [unnamed hybrid]', 'Ulmus pumila × rubra'],
+    ['Poa alta Hook. f. ex Buchanan', 'Poa alta'],
+    ['Acer L.', undefined],
+  ])('reads %s as %s', (nameWithAuthor, expectedName) => {
+    expect(parseScientificName(nameWithAuthor)?.name).toBe(expectedName);
+  });
+});
+
+describe('readChecklist', () => {
+  it('finds its columns below a title, in any order and case', async () => {
+    const header = ['common name', 'SCIENTIFIC NAME WITH AUTHOR', ' Synonym Symbol', 'symbol'];
+
+    const records = await readRows([['PLANTS', '', '', ''], header, ['red maple', 'Acer rubrum L.', '', 'ACRU']]);
+
+    expect(records).toMatchObject([{ name: 'Acer rubrum', symbol: 'ACRU', commonName: 'red maple' }]);
+  });
+
+  it('reports a name that it cannot read', async () => {
+    const log = jest.fn();
+
+    await readRows([HEADER, ['ACRU', '', 'Acer rubrum L.', ''], ['ACNE2', '', '<i>Acer negundo</i>', '']], log);
+
+    expect(log).toHaveBeenCalledWith(expect.stringContaining('skipped "<i>Acer negundo</i>"'));
+  });
+
+  it('refuses a file without species', async () => {
+    await expect(readRows([HEADER])).rejects.toThrow('has no species names');
+  });
+
+  it('names a missing column', async () => {
+    await expect(readRows([['Symbol', 'Common Name']])).rejects.toThrow('has no "Synonym Symbol" column');
+  });
+});
+
+describe('joinChecklist', () => {
+  const DOGWOOD = {
+    listedNames: ['Cornus alba'],
+    rows: [
+      ['COSE16', '', 'Cornus sericea L.', 'redosier dogwood'],
+      ['COSES', '', 'Cornus sericea L. ssp. sericea', 'redosier dogwood'],
+      ['COSES', 'COAL80', 'Cornus alba L. p.p.', ''],
+      ['COSEO', '', 'Cornus sericea L. ssp. occidentalis Fosberg', ''],
+      ['CORU', '', 'Cornus rugosa Lam.', 'roundleaf dogwood'],
+    ],
+  };
+
+  it.each(['Cornus sericea', 'COSE16', 'Cornus sericea ssp. occidentalis', 'redosier'])(
+    'leads from %s to the listed name',
+    async (query) => {
+      const results = await searchJoinedList(query, DOGWOOD);
+
+      expect(results).toMatchObject([{ scientificName: 'Cornus alba', requiresConfirmation: false }]);
+    },
+  );
+
+  it('offers a species that leads to no listed name as unlisted', async () => {
+    const results = await searchJoinedList('Cornus rugosa', DOGWOOD);
+
+    expect(results).toMatchObject([{ scientificName: 'Cornus rugosa', listing: 'unlisted', indicatorStatus: null }]);
+  });
+
+  it('does not call a plant unlisted in a region whose workbook is missing', async () => {
+    const results = await searchJoinedList('Cornus rugosa', { ...DOGWOOD, region: 'AW' });
+
+    expect(results).toMatchObject([{ listing: 'unknown' }]);
+  });
+
+  it('asks for confirmation of a species that only the project merges into a listed one', async () => {
+    const mergedSpecies = new Map([['Cornus rugosa', ['Cornus alba']]]);
+
+    const results = await searchJoinedList('Cornus rugosa', { ...DOGWOOD, mergedSpecies });
+
+    expect(results).toMatchObject([{ scientificName: 'Cornus alba', requiresConfirmation: true }]);
+  });
+
+  it('offers both meanings of a misapplied name', async () => {
+    const rows = [...DOGWOOD.rows, ['COSES', 'CORU2', 'Cornus rugosa auct. non Lam.', '']];
+
+    const results = await searchJoinedList('Cornus rugosa', { ...DOGWOOD, rows });
+
+    expect(results).toMatchObject([
+      { scientificName: 'Cornus rugosa' },
+      { scientificName: 'Cornus alba', requiresConfirmation: true },
+    ]);
+  });
+
+  it('joins names that differ only in their Latin ending', async () => {
+    const source = { listedNames: ['Arctous ruber'], rows: [['ARRU', '', 'Arctous rubra Nakai', '']] };
+
+    const results = await searchJoinedList('Arctous rubra', source);
+
+    expect(results).toMatchObject([{ scientificName: 'Arctous ruber', isApproximate: false }]);
+  });
+});
