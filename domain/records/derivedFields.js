@@ -1,4 +1,5 @@
 import { measureFeature } from '../features/measureFeature.js';
+import { getTemplate } from '../forms/registry.js';
 
 /**
  * Calculates the fields that follow from a record's other fields. The phone and the server both apply it on every
@@ -10,5 +11,9 @@ import { measureFeature } from '../features/measureFeature.js';
  *   `{ areaM2, lengthM }` for a feature, otherwise `{}`
  */
 export function calculateDerivedFields(entity, record) {
-  return entity === 'feature' ? measureFeature(record) : {};
+  if (entity === 'feature') return measureFeature(record);
+  if (entity !== 'datasheet') return {};
+
+  const template = getTemplate(record.templateVersion);
+  return { results: template ? template.calculateResults(record.answers) : {} };
 }

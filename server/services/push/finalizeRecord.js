@@ -1,4 +1,5 @@
 import { validateFeatureGeometry } from '@sedgeline/domain/features/validateFeatureGeometry.js';
+import { getTemplate } from '@sedgeline/domain/forms/registry.js';
 import { calculateDerivedFields } from '@sedgeline/domain/records/derivedFields.js';
 import { ENTITIES } from '@sedgeline/domain/records/entities.js';
 import { MAX_ANSWER_COUNT, MAX_ANSWERS_LENGTH } from '@sedgeline/domain/records/limits.js';
@@ -37,6 +38,16 @@ function checkAnswersSize(answers) {
   }
 }
 
-function getStatusFields({ status }) {
-  return status === 'draft' ? { completedAt: null } : { status: 'synced_locked' };
+function getStatusFields({ status, templateVersion, answers }) {
+  if (status === 'draft') return { completedAt: null };
+  if (status === 'complete') checkCompletion(templateVersion, answers);
+  return { status: 'synced_locked' };
+}
+
+function checkCompletion(templateVersion, answers) {
+  const template = getTemplate(templateVersion);
+  if (!template) throw new ApiError('invalid_sheet', `templateVersion: the server does not know ${templateVersion}`);
+
+  const [error] = template.validateAnswers(answers);
+  if (error) throw new ApiError('invalid_sheet', `answers.${error.fieldId}: ${error.message}`);
 }
