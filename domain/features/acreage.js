@@ -62,8 +62,8 @@ export function sumAcreageRows(rows) {
  */
 export function sumByCowardinClass(rows) {
   const groups = groupBy(rows.filter(isCounted), (row) => row.feature.cowardinClass?.toUpperCase() ?? '');
-  const sums = Object.entries(groups).map(([code, groupRows]) => ({
-    cowardinClass: code || null,
+  const sums = Object.values(groups).map((groupRows) => ({
+    cowardinClass: groupRows[0].feature.cowardinClass || null,
     ...sumAcreageRows(groupRows),
   }));
   return sortBy(sums, [(sum) => Number(sum.cowardinClass === null), 'cowardinClass']);

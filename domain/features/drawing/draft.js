@@ -21,6 +21,21 @@ export function createDraft(features) {
   return { fields, rings: [[]], activeRingIndex: 0, undoStack: [], base: null };
 }
 
+/**
+ * @param {{name: string, kind: string, inclusions: object[]}} feature - a new feature
+ * @param {string} kind
+ * @param {object[]} features - the project's saved features
+ * @returns {object} the fields that change with `kind`: its usual geometry type, and the name unless the user typed it
+ */
+export function getKindChanges(feature, kind, features) {
+  if (kind === feature.kind) return {};
+
+  const changes = { kind };
+  if (feature.name === suggestFeatureName(feature.kind, features)) changes.name = suggestFeatureName(kind, features);
+  if (feature.inclusions.length === 0) changes.geometryType = DEFAULT_GEOMETRY_TYPES[kind];
+  return changes;
+}
+
 /** Returns text that is equal for two features exactly when their geometry types and positions are. */
 export function serializeShape({ geometryType, coordinates, inclusions }) {
   return JSON.stringify([geometryType, coordinates, inclusions.map((inclusion) => inclusion.coordinates)]);

@@ -59,8 +59,9 @@ export function startInclusion(draft) {
   return { ...applyEdit(draft, { ringIndex: null, index, removeCount: 0, items: [[]] }), activeRingIndex: index };
 }
 
-/** Makes the boundary the active ring again. */
+/** Makes the boundary the active ring again, and drops the active inclusion if it has no points. */
 export function finishInclusion(draft) {
+  if (draft.rings[draft.activeRingIndex].length === 0) return removeInclusion(draft, draft.activeRingIndex);
   return { ...draft, activeRingIndex: 0 };
 }
 
