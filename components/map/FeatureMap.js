@@ -6,6 +6,7 @@ import Card from '../ui/Card.js';
 import MapButton from './MapButton.js';
 import MapCanvas from './MapCanvas.js';
 import { createFeatureShape, listFlagItems } from './mapItems.js';
+import { useMapCamera } from './useMapCamera.js';
 
 function createItems(entries, showsFlags) {
   // Two copies of one feature share its id, so each entry takes its index instead.
@@ -18,7 +19,9 @@ function createItems(entries, showsFlags) {
 
 function FittedMap({ bounds, ...canvasProps }) {
   const camera = useMapCamera([bounds]);
-  const fitButton = <MapButton icon="fit-to-screen-outline" label="Fit to shape" onPress={() => camera.fitBounds(bounds)} />;
+  const fitButton = (
+    <MapButton icon="fit-to-screen-outline" label="Fit to shape" onPress={() => camera.fitBounds(bounds)} />
+  );
   return <MapCanvas camera={camera} bottomButtons={fitButton} {...canvasProps} />;
 }
 

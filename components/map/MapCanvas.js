@@ -22,7 +22,10 @@ function MapContent({ camera, tileSets, shapes, points, fix, selectedId, onPress
 
   // A fix arrives every second, and must not lay out the project again.
   const visible = useMemo(() => selectShapes(shapes, viewport), [shapes, viewport]);
-  const markers = useMemo(() => layOutMarkers(markSelectedPoint(points, selectedId), viewport), [points, selectedId, viewport]);
+  const markers = useMemo(
+    () => layOutMarkers(markSelectedPoint(points, selectedId), viewport),
+    [points, selectedId, viewport],
+  );
   const shapeOverlays = useMemo(
     () => createShapeOverlays(visible.shapes, { zoom: viewport.zoom, colors, selectedId }),
     [visible, viewport.zoom, colors, selectedId],
@@ -70,7 +73,11 @@ export default function MapCanvas(props) {
   const colors = useColors();
 
   return (
-    <View testID="map" onLayout={props.camera.handleLayout} style={[styles.map, { backgroundColor: colors.mapBackground }]}>
+    <View
+      testID="map"
+      onLayout={props.camera.handleLayout}
+      style={[styles.map, { backgroundColor: colors.mapBackground }]}
+    >
       {props.camera.viewport && <MapContent {...props} />}
     </View>
   );

@@ -19,7 +19,15 @@ const ATTRIBUTION_HEIGHT = 20;
  * @param {import('react').ReactNode} [props.centerMark] - at the center of the map
  * @param {import('react').ReactNode} [props.footer] - across the bottom
  */
-export default function MapControls({ camera, hasOmittedShapes, status, topButtons, bottomButtons, centerMark, footer }) {
+export default function MapControls({
+  camera,
+  hasOmittedShapes,
+  status,
+  topButtons,
+  bottomButtons,
+  centerMark,
+  footer,
+}) {
   return (
     <>
       {centerMark && <View style={[StyleSheet.absoluteFill, styles.center]}>{centerMark}</View>}

@@ -35,7 +35,9 @@ export default function MapSymbol({ outline, fill, color, size }) {
   const dotStyle = { width: size * DOT_FRACTION, aspectRatio: 1, borderRadius, backgroundColor: colors[color] };
 
   return (
-    <View style={[styles.halo, { borderRadius, backgroundColor: colors.surface }, outline === 'diamond' && styles.diamond]}>
+    <View
+      style={[styles.halo, { borderRadius, backgroundColor: colors.surface }, outline === 'diamond' && styles.diamond]}
+    >
       <View style={[styles.body, bodyStyle]}>{fill === 'dot' && <View style={dotStyle} />}</View>
     </View>
   );

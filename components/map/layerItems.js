@@ -4,6 +4,11 @@ import { calculateBounds } from '@sedgeline/domain/map/bounds.js';
 const NAME_ATTRIBUTE_PATTERN = /^(name|label|title)$/i;
 const POINT_SYMBOL = { outline: 'square', color: 'mapReference', fill: 'solid', size: 10 };
 
+/** Returns whether `tileSet`, from useMapLayers, is the bundled base map rather than imported imagery. */
+export function isBaseMap(tileSet) {
+  return tileSet.id === 'baseMap';
+}
+
 function getName(attributes) {
   const key = Object.keys(attributes).find((attributeName) => NAME_ATTRIBUTE_PATTERN.test(attributeName));
   return key ? String(attributes[key]) : null;
@@ -15,7 +20,12 @@ function listParts(layer) {
     const target = { type: 'layerShape', layerName: layer.name, name: getName(properties), attributes: properties };
     const parts = geometry.type.startsWith('Multi') ? geometry.coordinates : [geometry.coordinates];
     const type = geometry.type.replace('Multi', '');
-    return parts.map((coordinates, index) => ({ id: `${layer.id}:${featureIndex}:${index}`, type, coordinates, target }));
+    return parts.map((coordinates, index) => ({
+      id: `${layer.id}:${featureIndex}:${index}`,
+      type,
+      coordinates,
+      target,
+    }));
   });
 }
 

@@ -75,7 +75,9 @@ export function createFeatureShape(feature) {
 export function createFeatureLabel(feature) {
   const { id, name, geometryType, coordinates } = feature;
   const position =
-    geometryType === 'polygon' ? maxBy(coordinates, (vertex) => vertex[1]) : coordinates[Math.floor(coordinates.length / 2)];
+    geometryType === 'polygon'
+      ? maxBy(coordinates, (vertex) => vertex[1])
+      : coordinates[Math.floor(coordinates.length / 2)];
   return { id, position, label: name, target: { type: 'feature', feature } };
 }
 

@@ -1,6 +1,7 @@
 /** Converts laid-out shapes, markers and tile sets to the props of the MapView service. */
 import { calculateMarkerFrame } from '@sedgeline/domain/map/markerLayout.js';
 import { simplifyPath } from '@sedgeline/domain/map/shapeLayout.js';
+import { isBaseMap } from './layerItems.js';
 import MarkerContent from './MarkerContent.js';
 
 // The alpha channel of a #RRGGBBAA color: 18%.
@@ -49,7 +50,9 @@ export function createShapeOverlays(shapes, { zoom, colors, selectedId }) {
       polygons.push({ id, rings: paths, color: color + FILL_ALPHA });
     }
     // Android never clears a dash pattern, so the id includes it.
-    paths.forEach((positions, index) => lines.push({ id: `${id}:${index}:${isDashed}`, positions, color, width, isDashed }));
+    paths.forEach((positions, index) =>
+      lines.push({ id: `${id}:${index}:${isDashed}`, positions, color, width, isDashed }),
+    );
   }
   return { polygons, lines };
 }
@@ -80,14 +83,11 @@ export function createPositionOverlays(fix, { colors, dark }) {
   return { circles: fix.accuracyM ? [circle] : [], markers: [{ ...marker, zIndex: MARKER_Z_INDEXES.position }] };
 }
 
-/** Adds how each of `tileSets`, the base map first, is displayed. */
+/** Adds how each of `tileSets` is displayed. */
 export function createTileOverlays(tileSets, isDark) {
-  return tileSets.map((tileSet, index) => {
-    const isBaseMap = index === 0;
-    return {
-      ...tileSet,
-      maxDisplayZoom: tileSet.maxZoom + (isBaseMap ? BASE_MAP_OVERZOOM_LEVELS : IMAGERY_OVERZOOM_LEVELS),
-      opacity: isBaseMap && isDark ? DARK_BASE_MAP_OPACITY : 1,
-    };
-  });
+  return tileSets.map((tileSet) => ({
+    ...tileSet,
+    maxDisplayZoom: tileSet.maxZoom + (isBaseMap(tileSet) ? BASE_MAP_OVERZOOM_LEVELS : IMAGERY_OVERZOOM_LEVELS),
+    opacity: isBaseMap(tileSet) && isDark ? DARK_BASE_MAP_OPACITY : 1,
+  }));
 }

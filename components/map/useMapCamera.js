@@ -1,5 +1,11 @@
 import { hasOverlap } from '@sedgeline/domain/map/bounds.js';
-import { calculateCamera, calculateViewportBounds, fitCamera, MAX_ZOOM, MIN_ZOOM } from '@sedgeline/domain/map/viewport.js';
+import {
+  calculateCamera,
+  calculateViewportBounds,
+  fitCamera,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from '@sedgeline/domain/map/viewport.js';
 import { clamp } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 

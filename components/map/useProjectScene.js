@@ -2,7 +2,7 @@ import { calculateContentBounds } from '@sedgeline/domain/map/bounds.js';
 import { useMemo } from 'react';
 import { useMapLayers } from '../../hooks/useMapLayers.js';
 import { useRecord, useRecords, useSamplePointSummaries } from '../../hooks/useRecords.js';
-import { createLayerItems } from './layerItems.js';
+import { createLayerItems, isBaseMap } from './layerItems.js';
 import { createFeatureLabel, createFeatureShape, createSamplePointItem, listFlagItems } from './mapItems.js';
 
 const NO_RECORDS = [];
@@ -16,7 +16,10 @@ function createRecordItems({ samplePoints, features, studyAreaId }) {
     ...(feature.id === studyAreaId && STUDY_AREA_STYLE),
   }));
   const flagItems = features.flatMap(listFlagItems).map((item) => ({ ...item, minZoom: MIN_FLAG_ZOOM }));
-  return { shapes, points: [...samplePoints.map(createSamplePointItem), ...flagItems, ...features.map(createFeatureLabel)] };
+  return {
+    shapes,
+    points: [...samplePoints.map(createSamplePointItem), ...flagItems, ...features.map(createFeatureLabel)],
+  };
 }
 
 /**
@@ -42,9 +45,10 @@ export function useProjectScene(projectId, hiddenFeatureId) {
     const shapes = [...layerItems, recordItems].flatMap((items) => items.shapes);
     const points = [recordItems, ...layerItems].flatMap((items) => items.points);
     const projectShapes = shapes.filter((shape) => !shape.isReference || shape.isDashed);
+    const imagery = tileSets.filter((tileSet) => tileSet.bounds && !isBaseMap(tileSet));
     const bounds =
       calculateContentBounds({ shapes: projectShapes, points: recordItems.points }) ??
-      calculateContentBounds({ shapes: [...shapes, ...tileSets.slice(1)], points });
+      calculateContentBounds({ shapes: [...shapes, ...imagery], points });
     return { tileSets, shapes, points, bounds };
   }, [allFeatures, hiddenFeatureId, layerItems, samplePoints, studyAreaId, tileSets]);
 

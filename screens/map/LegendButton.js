@@ -2,7 +2,12 @@ import { FEATURE_KIND_LABELS } from '@sedgeline/domain/features/kinds.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapButton from '../../components/map/MapButton.js';
-import { createSheetSymbol, createVertexSymbol, FEATURE_KIND_COLORS, OBSERVATION_SYMBOL } from '../../components/map/mapItems.js';
+import {
+  createSheetSymbol,
+  createVertexSymbol,
+  FEATURE_KIND_COLORS,
+  OBSERVATION_SYMBOL,
+} from '../../components/map/mapItems.js';
 import MapSymbol from '../../components/map/MapSymbol.js';
 import AppText from '../../components/ui/AppText.js';
 import Icon from '../../components/ui/Icon.js';

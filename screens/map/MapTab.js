@@ -37,13 +37,26 @@ function LoadedMap({ project, scene }) {
   function renderFooter() {
     if (selectedItem) {
       const position = selectedItem.position ?? selection.position;
-      return <SelectionCard target={selectedItem.target} position={position} fix={fix} onClose={() => setSelection(null)} />;
+      return (
+        <SelectionCard target={selectedItem.target} position={position} fix={fix} onClose={() => setSelection(null)} />
+      );
     }
     if (hasDraft) {
       const resumeDrawing = () => navigation.navigate(ROUTES.featureDrawing, { projectId: project.id });
-      return <Banner icon="vector-polygon" message="You have an unsaved drawing." actionLabel="Resume" onAction={resumeDrawing} />;
+      return (
+        <Banner
+          icon="vector-polygon"
+          message="You have an unsaved drawing."
+          actionLabel="Resume"
+          onAction={resumeDrawing}
+        />
+      );
     }
-    return !scene.bounds && <Banner tone="success" icon="map-outline" message="Nothing is mapped yet. Add a point or draw a feature." />;
+    return (
+      !scene.bounds && (
+        <Banner tone="success" icon="map-outline" message="Nothing is mapped yet. Add a point or draw a feature." />
+      )
+    );
   }
 
   return (
@@ -60,7 +73,11 @@ function LoadedMap({ project, scene }) {
         <>
           <LegendButton />
           {scene.bounds && (
-            <MapButton icon="fit-to-screen-outline" label="Fit to project" onPress={() => camera.fitBounds(scene.bounds)} />
+            <MapButton
+              icon="fit-to-screen-outline"
+              label="Fit to project"
+              onPress={() => camera.fitBounds(scene.bounds)}
+            />
           )}
         </>
       }

@@ -71,7 +71,13 @@ export default function SelectionCard({ target, position, fix, onClose }) {
             {subtitle}
           </AppText>
         </View>
-        {route && <Button label="Open" aria-label={`Open ${title}`} onPress={() => navigation.navigate(route.name, route.params)} />}
+        {route && (
+          <Button
+            label="Open"
+            aria-label={`Open ${title}`}
+            onPress={() => navigation.navigate(route.name, route.params)}
+          />
+        )}
         <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
       </View>
       {target.attributes && <Attributes attributes={target.attributes} />}

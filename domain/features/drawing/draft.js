@@ -22,17 +22,18 @@ export function createDraft(features) {
 }
 
 /**
- * @param {{name: string, kind: string, inclusions: object[]}} feature - a new feature
+ * @param {{name: string, kind: string, geometryType: string, inclusions: object[]}} feature - a new feature
  * @param {string} kind
  * @param {object[]} features - the project's saved features
- * @returns {object} the fields that change with `kind`: its usual geometry type, and the name unless the user typed it
+ * @returns {object} the fields that change with `kind`: the name and the geometry type, unless the user chose them
  */
 export function getKindChanges(feature, kind, features) {
   if (kind === feature.kind) return {};
 
   const changes = { kind };
   if (feature.name === suggestFeatureName(feature.kind, features)) changes.name = suggestFeatureName(kind, features);
-  if (feature.inclusions.length === 0) changes.geometryType = DEFAULT_GEOMETRY_TYPES[kind];
+  const hasDefaultGeometry = feature.geometryType === DEFAULT_GEOMETRY_TYPES[feature.kind];
+  if (hasDefaultGeometry && feature.inclusions.length === 0) changes.geometryType = DEFAULT_GEOMETRY_TYPES[kind];
   return changes;
 }
 

@@ -43,7 +43,12 @@ export default function CodeField({ control, name, label, codes, commonCodes }) 
           onChangeText={onChange}
           style={styles.input}
         />
-        <Chip icon="format-list-bulleted" label="List" aria-label={`${label} list`} onPress={() => setIsListOpen(true)} />
+        <Chip
+          icon="format-list-bulleted"
+          label="List"
+          aria-label={`${label} list`}
+          onPress={() => setIsListOpen(true)}
+        />
       </View>
       {isListOpen && (
         <OptionSheet

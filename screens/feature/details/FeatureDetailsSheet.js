@@ -34,7 +34,10 @@ export default function FeatureDetailsSheet(props) {
   const { isDirty, isSubmitting } = form.formState;
 
   const reportChange = useEffectEvent((values) => onChange?.({ ...values }));
-  useEffect(() => subscribe({ formState: { values: true }, callback: ({ values }) => reportChange(values) }), [subscribe]);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => reportChange(values) }),
+    [subscribe],
+  );
 
   function submitDetails(details) {
     const changes = pickBy(details, (value, name) => value !== defaultValues[name]);

@@ -21,8 +21,14 @@ function ResourceNameField({ control, projectId }) {
 
   return (
     <>
-      <ResourcePicker projectId={projectId} value={value ? [value] : []} onChange={([name]) => onChange(name ?? null)} />
-      {!value && featureName !== '' && <Chip label={`Use “${featureName}” as the resource`} onPress={() => onChange(featureName)} />}
+      <ResourcePicker
+        projectId={projectId}
+        value={value ? [value] : []}
+        onChange={([name]) => onChange(name ?? null)}
+      />
+      {!value && featureName !== '' && (
+        <Chip label={`Use “${featureName}” as the resource`} onPress={() => onChange(featureName)} />
+      )}
       <FieldError message={fieldState.error?.message} />
     </>
   );
@@ -34,12 +40,23 @@ export default function ResourceFields({ control, projectId }) {
 
   return (
     <>
-      <CodeField control={control} name="cowardinClass" label="Cowardin class" codes={COWARDIN_CLASSES} commonCodes={COMMON_CODES[kind]} />
+      <CodeField
+        control={control}
+        name="cowardinClass"
+        label="Cowardin class"
+        codes={COWARDIN_CLASSES}
+        commonCodes={COMMON_CODES[kind]}
+      />
       <Controller
         control={control}
         name="continuesOffSite"
         render={({ field }) => (
-          <CheckboxRow label="Continues off site" description="Only part of it is mapped." isChecked={field.value} onChange={field.onChange} />
+          <CheckboxRow
+            label="Continues off site"
+            description="Only part of it is mapped."
+            isChecked={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <SectionLabel>Aquatic resources table</SectionLabel>
@@ -47,7 +64,14 @@ export default function ResourceFields({ control, projectId }) {
       <Controller
         control={control}
         name="hgmClass"
-        render={({ field }) => <SelectField label="HGM class (optional)" options={HGM_OPTIONS} value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <SelectField
+            label="HGM class (optional)"
+            options={HGM_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       <CodeField control={control} name="watersType" label="Waters type" codes={WATERS_TYPES} />
       <FormTextField control={control} name="localWaterway" label="Local waterway (optional)" autoCapitalize="words" />

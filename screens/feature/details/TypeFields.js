@@ -30,7 +30,12 @@ export default function TypeFields({ form, feature, otherFeatures }) {
       </FieldFrame>
       {isNew && feature.inclusions.length === 0 && (
         <FieldFrame label="Shape">
-          <RadioChips label="Shape" options={GEOMETRY_OPTIONS} value={geometryType} onChange={(value) => setFields({ geometryType: value })} />
+          <RadioChips
+            label="Shape"
+            options={GEOMETRY_OPTIONS}
+            value={geometryType}
+            onChange={(value) => setFields({ geometryType: value })}
+          />
         </FieldFrame>
       )}
     </>

@@ -12,5 +12,7 @@ export default function DraftDetailsSheet({ session, onSubmit, ...sheetProps }) 
     onSubmit();
   }
 
-  return <FeatureDetailsSheet feature={session.feature} onChange={storeDetails} onSubmit={submitDetails} {...sheetProps} />;
+  return (
+    <FeatureDetailsSheet feature={session.feature} onChange={storeDetails} onSubmit={submitDetails} {...sheetProps} />
+  );
 }

@@ -26,7 +26,15 @@ function DetailsButton(sheetProps) {
   return (
     <>
       <IconButton icon="pencil-outline" label="Edit name and type" color="onHeader" onPress={() => setIsOpen(true)} />
-      {isOpen && <DraftDetailsSheet title="Feature details" submitLabel="Done" onSubmit={closeSheet} onClose={closeSheet} {...sheetProps} />}
+      {isOpen && (
+        <DraftDetailsSheet
+          title="Feature details"
+          submitLabel="Done"
+          onSubmit={closeSheet}
+          onClose={closeSheet}
+          {...sheetProps}
+        />
+      )}
     </>
   );
 }
@@ -57,7 +65,9 @@ export default function DrawingEditor({ project, featureId, features, drafts }) 
   function renderPanel() {
     if (tools.selection && !tools.selection.action) return <PointPanel draft={draft} tools={tools} camera={camera} />;
 
-    const saveButton = <SaveButton session={session} tools={tools} camera={camera} projectId={project.id} features={features} />;
+    const saveButton = (
+      <SaveButton session={session} tools={tools} camera={camera} projectId={project.id} features={features} />
+    );
     return <DrawingPanel session={session} tools={tools} saveButton={saveButton} />;
   }
 
@@ -70,7 +80,15 @@ export default function DrawingEditor({ project, featureId, features, drafts }) 
 
   return (
     <Screen title={feature.name} subtitle={FEATURE_KIND_LABELS[feature.kind]} actions={actions} footer={renderPanel()}>
-      <DrawingMap project={project} scene={scene} session={session} tools={tools} camera={camera} fix={fix} footer={renderMapFooter()} />
+      <DrawingMap
+        project={project}
+        scene={scene}
+        session={session}
+        tools={tools}
+        camera={camera}
+        fix={fix}
+        footer={renderMapFooter()}
+      />
       {tools.approvalDialog}
       <DiscardPrompt isDirty={session.writeError !== null} />
     </Screen>

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { calculateAreaM2, MIN_RING_VERTEX_COUNT } from '@sedgeline/domain/calc/geometry.js';
 import { formatAcres } from '@sedgeline/domain/calc/units.js';
 import { hasUnsavedWork } from '@sedgeline/domain/features/drawing/draft.js';
-import { getEndAddress, removeInclusion, setDraftFields, startInclusion } from '@sedgeline/domain/features/drawing/draftEdits.js';
+import {
+  getEndAddress,
+  removeInclusion,
+  setDraftFields,
+  startInclusion,
+} from '@sedgeline/domain/features/drawing/draftEdits.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import ActionMenu from '../../../components/ui/ActionMenu.js';
@@ -30,12 +35,13 @@ function listShapeActions(draft, { editDraft, selectPoint }) {
       ...geometryAction,
       onPress: () => editDraft((current) => setDraftFields(current, { geometryType })),
     },
-    isPolygon && outerRing.length >= MIN_RING_VERTEX_COUNT && {
-      label: 'Add upland inclusion',
-      description: 'An island of upland, subtracted from the area.',
-      icon: 'vector-difference-ba',
-      onPress: () => editDraft(startInclusion),
-    },
+    isPolygon &&
+      outerRing.length >= MIN_RING_VERTEX_COUNT && {
+        label: 'Add upland inclusion',
+        description: 'An island of upland, subtracted from the area.',
+        icon: 'vector-difference-ba',
+        onPress: () => editDraft(startInclusion),
+      },
     ...inclusionRings.map((ring, index) => ({
       label: `Remove upland inclusion ${index + 1}`,
       description: formatAcres(calculateAreaM2(ring.map((point) => point.position))),
@@ -52,11 +58,20 @@ export default function DrawingMenu({ session, tools }) {
   const discarding = useMutation({ mutationFn: session.discardDraft, onSuccess: () => navigation.goBack() });
   const { draft } = session;
   const discardLabel = draft.base ? 'Discard changes' : 'Discard drawing';
-  const discardAction = { label: discardLabel, icon: 'delete-outline', isDestructive: true, onPress: () => setIsConfirming(true) };
+  const discardAction = {
+    label: discardLabel,
+    icon: 'delete-outline',
+    isDestructive: true,
+    onPress: () => setIsConfirming(true),
+  };
 
   return (
     <>
-      <ActionMenu title="Drawing" label="Drawing actions" actions={[...listShapeActions(draft, tools), hasUnsavedWork(draft) && discardAction]} />
+      <ActionMenu
+        title="Drawing"
+        label="Drawing actions"
+        actions={[...listShapeActions(draft, tools), hasUnsavedWork(draft) && discardAction]}
+      />
       {isConfirming && (
         <PromptDialog
           title={`${discardLabel}?`}

@@ -24,8 +24,14 @@ function Measurements({ session: { draft, measurement, problem } }) {
   return (
     <View style={styles.row}>
       {/* The parts of a crossed ring cancel each other, so its area would mislead. */}
-      {isPolygon && <StatTile label="Area" value={problem ? '–' : formatAcres(measurement.areaM2)} style={styles.wideTile} />}
-      <StatTile label={isPolygon ? 'Perimeter' : 'Length'} value={formatFeet(measurement.lengthM)} style={styles.wideTile} />
+      {isPolygon && (
+        <StatTile label="Area" value={problem ? '–' : formatAcres(measurement.areaM2)} style={styles.wideTile} />
+      )}
+      <StatTile
+        label={isPolygon ? 'Perimeter' : 'Length'}
+        value={formatFeet(measurement.lengthM)}
+        style={styles.wideTile}
+      />
       <StatTile label={hasOnlyFlags ? 'Flags' : 'Points'} value={String(points.length)} style={styles.narrowTile} />
     </View>
   );
@@ -44,7 +50,11 @@ function getMainAction(tools, { fields, rings }) {
     return { label: isMoving ? 'Move to crosshair' : 'Add at crosshair', onPress: tools.placeAtCrosshair };
   }
   if (isMoving) return { label: 'Move to my position', onPress: tools.placeFlag };
-  return { icon: 'flag', label: `Add flag ${formatFlagLabel(fields.name, getNextFlagNumber(rings))}`, onPress: tools.placeFlag };
+  return {
+    icon: 'flag',
+    label: `Add flag ${formatFlagLabel(fields.name, getNextFlagNumber(rings))}`,
+    onPress: tools.placeFlag,
+  };
 }
 
 /**

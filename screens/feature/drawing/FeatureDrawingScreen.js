@@ -34,5 +34,12 @@ export default function FeatureDrawingScreen({ route }) {
       </Screen>
     );
   }
-  return <DrawingEditor project={projectQuery.data} featureId={featureId} features={featuresQuery.data} drafts={draftsQuery.data} />;
+  return (
+    <DrawingEditor
+      project={projectQuery.data}
+      featureId={featureId}
+      features={featuresQuery.data}
+      drafts={draftsQuery.data}
+    />
+  );
 }

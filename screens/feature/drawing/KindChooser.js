@@ -5,7 +5,12 @@ import Card from '../../../components/ui/Card.js';
 import Chip from '../../../components/ui/Chip.js';
 import { shadows, spacing } from '../../../theme.js';
 
-const SHORT_KIND_LABELS = { wetland_boundary: 'Wetland', stream_centerline: 'Stream', ohwm_line: 'OHWM', other: 'Other' };
+const SHORT_KIND_LABELS = {
+  wetland_boundary: 'Wetland',
+  stream_centerline: 'Stream',
+  ohwm_line: 'OHWM',
+  other: 'Other',
+};
 
 /** Sets the type of the new feature of `session` before its first point, so that its flags get the right labels. */
 export default function KindChooser({ session, features }) {
@@ -16,7 +21,14 @@ export default function KindChooser({ session, features }) {
   return (
     <Card role="radiogroup" aria-label="What to draw" style={styles.card}>
       {Object.entries(SHORT_KIND_LABELS).map(([kind, label]) => (
-        <Chip key={kind} role="radio" label={label} isSelected={kind === session.feature.kind} onPress={() => changeKind(kind)} style={styles.option} />
+        <Chip
+          key={kind}
+          role="radio"
+          label={label}
+          isSelected={kind === session.feature.kind}
+          onPress={() => changeKind(kind)}
+          style={styles.option}
+        />
       ))}
     </Card>
   );

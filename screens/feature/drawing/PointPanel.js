@@ -24,7 +24,9 @@ export default function PointPanel({ draft, tools, camera }) {
   const { ringIndex, index } = tools.selection;
   const ring = draft.rings[ringIndex];
   const { vertex } = ring[index];
-  const title = vertex?.flagNumber ? `Flag ${formatFlagLabel(draft.fields.name, vertex.flagNumber)}` : `Point ${index + 1} of ${ring.length}`;
+  const title = vertex?.flagNumber
+    ? `Flag ${formatFlagLabel(draft.fields.name, vertex.flagNumber)}`
+    : `Point ${index + 1} of ${ring.length}`;
 
   function selectNeighbor(step) {
     const neighborIndex = (index + step + ring.length) % ring.length;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isIncompleteGeometry } from '@sedgeline/domain/features/validateFeatureGeometry.js';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import Button from '../../../components/ui/Button.js';
 import PromptDialog from '../../../components/ui/PromptDialog.js';
 import { getUserMessage } from '../../../hooks/errorMessages.js';
@@ -31,9 +31,13 @@ export default function SaveButton({ session, tools, camera, projectId, features
     onSuccess() {
       setOpenDialog(null);
       showSnackbar({ message: `${session.getDraft().fields.name} saved.` });
-      if (navigation.isFocused()) navigation.goBack();
     },
   });
+
+  // Leaving after the render lets DiscardPrompt see that a failed write no longer matters.
+  useEffect(() => {
+    if (saving.isSuccess) navigation.goBack();
+  }, [navigation, saving.isSuccess]);
 
   function handlePress() {
     tools.walk.stopRecording();
@@ -49,7 +53,12 @@ export default function SaveButton({ session, tools, camera, projectId, features
 
   return (
     <>
-      <Button variant="outlined" label="Save" disabled={isIncompleteGeometry(problem) || saving.isPending} onPress={handlePress} />
+      <Button
+        variant="outlined"
+        label="Save"
+        disabled={isIncompleteGeometry(problem) || saving.isPending || saving.isSuccess}
+        onPress={handlePress}
+      />
       {openDialog === 'problem' && (
         <PromptDialog
           title="This shape cannot be saved yet"

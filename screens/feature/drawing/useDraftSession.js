@@ -15,7 +15,9 @@ export function useDraftSession(target, drafts) {
   const store = useRecordStore();
   const [draft, setDraft] = useState(drafts.initialDraft);
   const [writeError, setWriteError] = useState(null);
-  const [session] = useState(() => createDraftSession(store, { target, ...drafts, onChange: setDraft, onWrite: setWriteError }));
+  const [session] = useState(() =>
+    createDraftSession(store, { target, ...drafts, onChange: setDraft, onWrite: setWriteError }),
+  );
 
   const { rings, fields } = draft;
   const { geometryType } = fields;

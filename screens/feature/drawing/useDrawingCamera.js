@@ -10,7 +10,12 @@ function getOnSiteBounds(fix, sceneBounds) {
   if (!fix || !sceneBounds) return null;
 
   const { lon, lat } = fix;
-  const surroundings = [lon - ON_SITE_MARGIN_DEG, lat - ON_SITE_MARGIN_DEG, lon + ON_SITE_MARGIN_DEG, lat + ON_SITE_MARGIN_DEG];
+  const surroundings = [
+    lon - ON_SITE_MARGIN_DEG,
+    lat - ON_SITE_MARGIN_DEG,
+    lon + ON_SITE_MARGIN_DEG,
+    lat + ON_SITE_MARGIN_DEG,
+  ];
   return hasOverlap(surroundings, sceneBounds) ? calculateBounds([[lon, lat]]) : null;
 }
 

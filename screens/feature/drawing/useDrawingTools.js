@@ -1,5 +1,12 @@
 import { deletePoint, getEndAddress, insertPoint, movePoint } from '@sedgeline/domain/features/drawing/draftEdits.js';
-import { createFlagPoint, createMapPoint, createWalkPoint, getNextFlagNumber, hasWalkedFarEnough, validateInsertion } from '@sedgeline/domain/features/drawing/draftPoints.js';
+import {
+  createFlagPoint,
+  createMapPoint,
+  createWalkPoint,
+  getNextFlagNumber,
+  hasWalkedFarEnough,
+  validateInsertion,
+} from '@sedgeline/domain/features/drawing/draftPoints.js';
 import { useState } from 'react';
 import { useFixApproval } from '../../../components/location/useFixApproval.js';
 import { vibrateWarning } from '../../../components/location/vibrateWarning.js';

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  COWARDIN_CLASSES,
+  getCodeLabel,
+  HGM_CLASSES,
+  WATERS_TYPES,
+} from '@sedgeline/domain/features/classifications.js';
+import ListRow from '../../components/ui/ListRow.js';
+import RowGroup from '../../components/ui/RowGroup.js';
+import SectionLabel from '../../components/ui/SectionLabel.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import { ROUTES } from '../../navigation/routes.js';
+
+function describeCode(codes, code) {
+  return [code, getCodeLabel(codes, code)].filter(Boolean).join(' · ');
+}
+
+/** The linked sample point and the aquatic resource fields of `feature` that have a value. */
+export default function FeatureAttributes({ feature }) {
+  const navigation = useNavigation();
+  const { data: samplePoint } = useRecord('samplePoint', feature.samplePointId);
+  const hasSamplePoint = Boolean(samplePoint) && !samplePoint.deleted;
+  const attributes = Object.entries({
+    Resource: feature.resourceName,
+    'Cowardin class': describeCode(COWARDIN_CLASSES, feature.cowardinClass),
+    'HGM class': describeCode(HGM_CLASSES, feature.hgmClass),
+    'Waters type': describeCode(WATERS_TYPES, feature.watersType),
+    'Local waterway': feature.localWaterway,
+  }).filter(([, value]) => value);
+
+  return (
+    <>
+      <SectionLabel>Details</SectionLabel>
+      <RowGroup>
+        {hasSamplePoint && (
+          <ListRow
+            title={samplePoint.label}
+            subtitle="Linked sample point"
+            onPress={() => navigation.navigate(ROUTES.samplePoint, { samplePointId: samplePoint.id })}
+          />
+        )}
+        {attributes.map(([label, value]) => (
+          <ListRow key={label} accessible aria-label={`${label}: ${value}`} title={value} subtitle={label} />
+        ))}
+        {attributes.length === 0 && (
+          <ListRow title="Not classified yet" subtitle="Add its Cowardin class and resource in Edit details." />
+        )}
+      </RowGroup>
+    </>
+  );
+}

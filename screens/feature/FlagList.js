@@ -1,0 +1,65 @@
+import { listFlags } from '@sedgeline/domain/features/flags.js';
+import { VERTEX_METHOD_LABELS } from '@sedgeline/domain/features/kinds.js';
+import { formatCount } from '@sedgeline/domain/text.js';
+import { groupBy, maxBy } from 'es-toolkit';
+import { useState } from 'react';
+import { describeVertex } from '../../components/map/describeVertex.js';
+import Button from '../../components/ui/Button.js';
+import ListRow from '../../components/ui/ListRow.js';
+import RowGroup from '../../components/ui/RowGroup.js';
+import SectionLabel from '../../components/ui/SectionLabel.js';
+import { formatCoordinates } from '../../location/fixLabels.js';
+
+const PAGE_FLAG_COUNT = 25;
+const METHOD_ICONS = { tap: 'gesture-tap', flag: 'flag', walk: 'walk' };
+
+function describeFlag(flag) {
+  const override = flag.overrideReason && `Accuracy override: ${flag.overrideReason}`;
+  return [describeVertex(flag), formatCoordinates(flag), override].filter(Boolean).join('\n');
+}
+
+/** Returns one ListRow's props for each method by which the unnumbered vertices of `feature` were made. */
+function summarizeUnnumberedVertices(feature) {
+  const vertices = [feature, ...feature.inclusions]
+    .flatMap((ring) => ring.vertices)
+    .filter((vertex) => !vertex.flagNumber);
+  return Object.entries(groupBy(vertices, (vertex) => vertex.method)).map(([method, methodVertices]) => {
+    const worstVertex = maxBy(methodVertices, (vertex) => vertex.accuracyM ?? Infinity);
+    return {
+      icon: METHOD_ICONS[method],
+      title: `${VERTEX_METHOD_LABELS[method]} · ${formatCount(methodVertices.length, 'point')}`,
+      subtitle: worstVertex.fixSource ? `Least accurate: ${describeVertex(worstVertex)}` : 'No measured accuracy',
+    };
+  });
+}
+
+/** Where the positions of `feature` came from: each flag with its source and accuracy, and a summary of the rest. */
+export default function FlagList({ feature }) {
+  const [shownCount, setShownCount] = useState(PAGE_FLAG_COUNT);
+  const flags = listFlags(feature);
+  const summaries = summarizeUnnumberedVertices(feature);
+  if (flags.length === 0 && summaries.length === 0) return null;
+
+  return (
+    <>
+      <SectionLabel>{flags.length > 0 ? `Flags · ${flags.length}` : 'Points'}</SectionLabel>
+      <RowGroup>
+        {summaries.map((summary) => (
+          <ListRow key={summary.title} {...summary} />
+        ))}
+        {flags.slice(0, shownCount).map((flag) => (
+          <ListRow
+            key={`${flag.inclusionIndex}:${flag.vertexIndex}`}
+            accessible
+            icon="flag"
+            title={flag.label}
+            subtitle={describeFlag(flag)}
+          />
+        ))}
+        {flags.length > shownCount && (
+          <Button variant="text" label="Show more flags" onPress={() => setShownCount(shownCount * 2)} />
+        )}
+      </RowGroup>
+    </>
+  );
+}
