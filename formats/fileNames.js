@@ -1,5 +1,5 @@
-// 60 code points of at most 4 UTF-8 bytes leave room for a counter and an extension within a 255-byte name.
-const MAX_BASE_NAME_LENGTH = 60;
+// 55 code points of at most 4 UTF-8 bytes leave room for a suffix and an extension within a 255-byte name.
+const MAX_BASE_NAME_LENGTH = 55;
 const DEFAULT_BASE_NAME = 'Untitled';
 
 // Path separators, characters that Windows refuses, URI delimiters, control characters and unpaired surrogates.
@@ -7,6 +7,13 @@ const UNSAFE_CHARACTERS = /[/\\:*?"<>|#%\p{Cc}\p{Cf}\p{Cs}]/gu;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
 const trimDotsAndSpaces = (text) => text.replace(/^[. ]+|[. ]+$/g, '');
+
+function buildBaseName(title) {
+  const safeTitle = trimDotsAndSpaces(title.replace(UNSAFE_CHARACTERS, ' ').replace(/\s+/g, ' '));
+  const shortTitle = Array.from(safeTitle).slice(0, MAX_BASE_NAME_LENGTH).join('');
+  const baseName = trimDotsAndSpaces(shortTitle) || DEFAULT_BASE_NAME;
+  return WINDOWS_DEVICE_NAME.test(baseName) ? `_${baseName}` : baseName;
+}
 
 /**
  * Builds a file name that is valid on Android, iOS, Windows and macOS and holds no path.
@@ -16,10 +23,7 @@ const trimDotsAndSpaces = (text) => text.replace(/^[. ]+|[. ]+$/g, '');
  * @returns {string}
  */
 export function buildFileName(title, extension) {
-  const safeTitle = trimDotsAndSpaces(title.replace(UNSAFE_CHARACTERS, ' ').replace(/\s+/g, ' '));
-  const shortTitle = Array.from(safeTitle).slice(0, MAX_BASE_NAME_LENGTH).join('');
-  const baseName = trimDotsAndSpaces(shortTitle) || DEFAULT_BASE_NAME;
-  return WINDOWS_DEVICE_NAME.test(baseName) ? `_${baseName}.${extension}` : `${baseName}.${extension}`;
+  return `${buildBaseName(title)}.${extension}`;
 }
 
 /**
@@ -33,6 +37,16 @@ export function splitFileName(fileName) {
 }
 
 /**
+ * @param {{name: string}} project - a long name is shortened, so that `contentName` is always kept
+ * @param {string} contentName - the app's own text, such as "Flags"
+ * @param {string} extension - without the dot
+ * @returns {string} such as "Cedar Run - Flags.csv"
+ */
+export function buildProjectFileName(project, contentName, extension) {
+  return `${buildBaseName(project.name)} - ${contentName}.${extension}`;
+}
+
+/**
  * Creates a `buildFileName` for one directory or archive, which numbers repeats: "SP-1.pdf", "SP-1 (2).pdf".
  * Names are compared without case, as Windows and macOS compare them.
  *
@@ -42,8 +56,8 @@ export function createUniqueFileNameBuilder() {
   const usedNames = new Set();
 
   return function buildUniqueFileName(title, extension) {
-    let fileName = buildFileName(title, extension);
-    const { baseName } = splitFileName(fileName);
+    const baseName = buildBaseName(title);
+    let fileName = `${baseName}.${extension}`;
     for (let copyNumber = 2; usedNames.has(fileName.toLowerCase()); copyNumber += 1) {
       fileName = `${baseName} (${copyNumber}).${extension}`;
     }

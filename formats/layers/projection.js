@@ -2,7 +2,8 @@ import proj4 from 'proj4';
 import { LayerFileError } from './layerErrors.js';
 
 // These agree within about 2 m. NAD27 and the old island datums are 10 to 400 m off, and need grids to convert.
-const SUPPORTED_DATUM_NAME = /(WGS|World.Geodetic.System).?(19)?84|(NAD|North.American(.Datum)?).?(19)?83|ITRF/i;
+const SUPPORTED_DATUM_NAME =
+  /(WGS|World.Geodetic.System).?(19)?84|(NAD|North.American(.Datum)?).?(19)?83|ITRF|International.Terrestrial/i;
 
 // ArcGIS appends the vertical system after the horizontal one, which is not valid WKT.
 const VERTICAL_SYSTEM = /,\s*VERTCS\[.*$/s;

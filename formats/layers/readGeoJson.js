@@ -1,8 +1,8 @@
 import { strFromU8 } from 'fflate';
 import { LayerFileError } from './layerErrors.js';
 
-// CRS84 and the EPSG codes of longitude and latitude on WGS 84 and the realizations of NAD83.
-const SUPPORTED_SYSTEM_NAME = /(CRS:?84h?|\b(4326|4979|4269|4152|4759|6318|6319|6322|6325))$/i;
+// CRS84 and the EPSG codes of longitude and latitude on WGS 84, NAD83 and ITRF.
+const SUPPORTED_SYSTEM_NAME = /(CRS:?84h?|\b(4326|4979|4269|4152|4759|6318|6319|6322|6325|9000|9990))$/i;
 
 const GEOMETRY_TYPE = /^((Multi)?(Point|LineString|Polygon)|GeometryCollection)$/;
 

@@ -1,0 +1,54 @@
+import { createAcreageRow } from '@sedgeline/domain/features/acreage.js';
+import { getTemplate } from '@sedgeline/domain/forms/registry.js';
+import { sortByLabel } from '@sedgeline/domain/labels.js';
+import { FORM_TYPES } from '@sedgeline/domain/records/schemas.js';
+import { groupBy, sortBy } from 'es-toolkit';
+
+/**
+ * The input of every export writer.
+ *
+ * @typedef {object} ProjectData
+ * @property {object} project
+ * @property {object[]} samplePoints
+ * @property {object[]} datasheets - with their `results`
+ * @property {object[]} features
+ * @property {object|null} studyArea - a GeoJSON Polygon or MultiPolygon
+ */
+
+const isLive = (record) => !record.deleted;
+
+function joinSheets(datasheets = []) {
+  const sortedSheets = sortBy(datasheets, [({ formType }) => FORM_TYPES.indexOf(formType), 'id']);
+  return sortedSheets.map((datasheet) => ({ ...datasheet, template: getTemplate(datasheet.templateVersion) }));
+}
+
+/**
+ * Drops deleted records, sorts the rest by label, and resolves their links.
+ *
+ * @param {ProjectData} projectData
+ * @returns {{points: object[], features: object[]}} each point has `sheets`, its regional sheet first, and each sheet
+ *   has `template`, null when unknown. Each feature has `linkedPoint`, null when missing.
+ */
+export function joinExportRecords({ samplePoints, datasheets, features }) {
+  const datasheetsByPointId = groupBy(datasheets.filter(isLive), (datasheet) => datasheet.samplePointId);
+  const points = sortByLabel(samplePoints.filter(isLive), (point) => point.label).map((point) => ({
+    ...point,
+    sheets: joinSheets(datasheetsByPointId[point.id]),
+  }));
+
+  const pointsById = new Map(points.map((point) => [point.id, point]));
+  const linkedFeatures = sortByLabel(features.filter(isLive), (feature) => feature.name).map((feature) => ({
+    ...feature,
+    linkedPoint: pointsById.get(feature.samplePointId) ?? null,
+  }));
+  return { points, features: linkedFeatures };
+}
+
+/**
+ * @param {object[]} features - from joinExportRecords
+ * @param {ProjectData} projectData
+ * @returns {object[]} the same rows as the Acreage screen; see createAcreageRow
+ */
+export function measureExportFeatures(features, { project, studyArea }) {
+  return features.map((feature) => createAcreageRow(feature, { studyArea, studyAreaId: project.studyAreaId }));
+}
