@@ -1,5 +1,5 @@
 /** What a project's earlier sheets offer as one-tap choices. `sheets` are always newest first. */
-import { uniq, uniqBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { isAnswered, readText } from './answerTypes.js';
 import { validateValue } from './fields.js';
 import { isIdentifiedToSpecies, PLANT_ROW_PREFIX } from './plants/plantRows.js';
@@ -22,12 +22,12 @@ export function listRecentValues(field, sheets) {
 /**
  * @param {Array<{answers: object}>} sheets
  * @param {string} stratumId - plants that were recorded in this stratum come first
- * @returns {object[]} the latest row of each identified species
+ * @returns {string[]} the scientific names of the identified plants
  */
-export function listRecentPlants(sheets, stratumId) {
+export function listRecentSpecies(sheets, stratumId) {
   const rows = sheets
     .flatMap((sheet) => listTableRows(sheet.answers, PLANT_ROW_PREFIX))
     .filter((row) => readText(row.species) && isIdentifiedToSpecies(row));
   const stratumRows = rows.filter((row) => row.stratum === stratumId);
-  return uniqBy([...stratumRows, ...rows], (row) => row.species);
+  return uniq([...stratumRows, ...rows].map((row) => row.species));
 }

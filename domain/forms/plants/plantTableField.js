@@ -3,6 +3,7 @@ import { INDICATOR_STATUSES } from '../../calc/vegetation.js';
 import { ANSWER_TYPES, isAnswered, readText } from '../answerTypes.js';
 import { validateValue } from '../fields.js';
 import { listTableRows } from '../tableRows.js';
+import { identifyListedPlant } from './plantIdentities.js';
 import {
   COVER_FIELD,
   findDuplicatePlants,
@@ -45,7 +46,7 @@ function describePlantRow(row) {
     isAnswered(row.coverPercent) && ANSWER_TYPES.number.describe(row.coverPercent, COVER_FIELD),
     readText(row.indicatorStatus),
     row.hasAdaptations === true && 'morphological adaptations',
-    readText(row.statusRemark),
+    hasStatusOverride(row) && readText(row.statusRemark),
   ];
   return parts.filter(Boolean).join(', ');
 }
@@ -71,8 +72,12 @@ function findStatusConflicts(plants) {
     }));
 }
 
-function validateStratumTotal(stratum, plants) {
-  const totalCover = sumCoverPercent(plants.filter((plant) => plant.stratum === stratum.id));
+/**
+ * @param {{label: string}} stratum
+ * @param {number} totalCover - in percent
+ * @returns {string|null} a user-facing message when `totalCover` is over the limit
+ */
+export function validateStratumTotal(stratum, totalCover) {
   if (totalCover <= MAX_STRATUM_COVER_PERCENT) return null;
   return `${stratum.label} cover totals ${totalCover}%. A stratum can total at most ${MAX_STRATUM_COVER_PERCENT}%.`;
 }
@@ -85,7 +90,7 @@ function validatePlantTable(answers, strata, statuses) {
   }));
   const totalErrors = strata.map((stratum) => ({
     fieldId: stratum.plotSizeFieldId,
-    message: validateStratumTotal(stratum, plants),
+    message: validateStratumTotal(stratum, sumCoverPercent(plants.filter((plant) => plant.stratum === stratum.id))),
   }));
   return [...rowErrors, ...totalErrors, ...findStatusConflicts(plants)].filter((error) => error.message);
 }
@@ -116,6 +121,7 @@ export function createPlantTableField({
     statuses,
     listStrata,
     subfields: strata.flatMap((stratum) => createStratumSubfields(stratum, strata)),
+    identifyPlant: identifyListedPlant,
     describeRow: describePlantRow,
     getRowLabel(row) {
       const stratum = strata.find(({ id }) => id === row.stratum);

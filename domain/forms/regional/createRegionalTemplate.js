@@ -56,6 +56,7 @@ export function createRegionalTemplate(regionalSheet) {
     shortTitle: REGION_NAMES[sheet.region],
     basis: describeBasis(sheet),
     pairsWithUpland: true,
+    canChangeRegion: true,
     sections: [createSiteSection(sheet), ...sheet.sectionOrder.map((sectionId) => SECTION_BUILDERS[sectionId](sheet))],
     calculateResults,
     listResultTiles: listRegionalTiles,

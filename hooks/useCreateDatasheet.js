@@ -1,0 +1,34 @@
+import { copySections, createInitialAnswers } from '@sedgeline/domain/forms/initialAnswers.js';
+import { listRecentSheets } from '../db/recentSheets.js';
+import { lookUpSite } from '../reference/siteLookup.js';
+import { useRecordStore } from './useRecords.js';
+import { useSession } from './useSession.js';
+
+/**
+ * The returned function creates a draft with the project's details and the position's county and subregion filled in.
+ * `source` names the sections to copy from another sheet of the same template, and `store` is an open transaction's.
+ *
+ * @returns {(options: {samplePoint: object, template: object, source?: {datasheetId: string, sectionIds: string[]},
+ *   store?: object}) => Promise<object>}
+ */
+export function useCreateDatasheet() {
+  const recordStore = useRecordStore();
+  const { user } = useSession();
+
+  return async ({ samplePoint, template, source, store = recordStore }) => {
+    const { id: samplePointId, projectId } = samplePoint;
+    const sourceSheet = source && (await store.getRecord('datasheet', source.datasheetId));
+    const answers = createInitialAnswers({
+      template,
+      samplePoint,
+      userName: user.displayName,
+      project: await store.getRecord('project', projectId),
+      mappedSite: await lookUpSite(samplePoint),
+      previousSheets: await listRecentSheets(store, projectId),
+      copiedAnswers: sourceSheet && copySections(template, sourceSheet.answers, source.sectionIds),
+    });
+
+    const { formType, templateVersion } = template;
+    return store.createRecord('datasheet', { projectId, samplePointId, formType, templateVersion, answers });
+  };
+}
