@@ -1,5 +1,5 @@
 /** Converts imported vector layers to the shapes and points of MapCanvas. */
-import { calculateBounds } from '@sedgeline/domain/map/bounds.js';
+import { calculateBounds } from '@sedgeline/domain/calc/geometryBounds.js';
 
 const NAME_ATTRIBUTE_PATTERN = /^(name|label|title)$/i;
 const POINT_SYMBOL = { outline: 'square', color: 'mapReference', fill: 'solid', size: 10 };

@@ -5,7 +5,7 @@
 import { MIN_RING_VERTEX_COUNT } from '@sedgeline/domain/calc/geometry.js';
 import { closeRing } from '@sedgeline/domain/calc/geometryPositions.js';
 import { listFlags } from '@sedgeline/domain/features/flags.js';
-import { calculateBounds } from '@sedgeline/domain/map/bounds.js';
+import { calculateBounds } from '@sedgeline/domain/calc/geometryBounds.js';
 import { maxBy } from 'es-toolkit';
 
 export const FEATURE_KIND_COLORS = {

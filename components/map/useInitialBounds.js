@@ -1,4 +1,4 @@
-import { calculateBounds, listCorners } from '@sedgeline/domain/map/bounds.js';
+import { calculateBounds, listCorners } from '@sedgeline/domain/calc/geometryBounds.js';
 import { useQuery } from '@tanstack/react-query';
 
 async function loadStateBounds(state) {

@@ -1,4 +1,4 @@
-import { hasOverlap } from '@sedgeline/domain/map/bounds.js';
+import { hasOverlap } from '@sedgeline/domain/calc/geometryBounds.js';
 import {
   calculateCamera,
   calculateViewportBounds,

@@ -1,4 +1,4 @@
-import { calculateContentBounds } from '@sedgeline/domain/map/bounds.js';
+import { calculateContentBounds } from '@sedgeline/domain/calc/geometryBounds.js';
 import { useMemo } from 'react';
 import { useMapLayers } from '../../hooks/useMapLayers.js';
 import { useRecord, useRecords, useSamplePointSummaries } from '../../hooks/useRecords.js';

@@ -1,30 +1,50 @@
 /** The area of a polygon and the length of a line inside a study area. Its edge counts as inside. */
+import { bboxClip } from '@turf/bbox-clip';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { featureCollection, multiPolygon, polygon } from '@turf/helpers';
 import { intersect } from '@turf/intersect';
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, memoize, sumBy } from 'es-toolkit';
 import { calculateDistanceM, calculateNetAreaM2, MIN_RING_VERTEX_COUNT } from './geometry.js';
+import { calculateBounds, hasOverlap, padBounds } from './geometryBounds.js';
 import { closeRing, normalizeRing, unwrapCoordinates, unwrapLongitude } from './geometryPositions.js';
 import { buildSegmentTree, findIntersection, listIntersections } from './geometrySegments.js';
+
+// About 10 m. Cropping leaves false edges along the crop's bounds, which must stay clear of the measured shape.
+const CROP_MARGIN_DEG = 1e-4;
 
 function listPolygons(geometry) {
   return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
 }
 
-/** Returns closed rings near `referenceLon` without degenerate holes, or no rings when the outer one is degenerate. */
-function normalizePolygon(rings, referenceLon) {
-  if (normalizeRing(rings[0] ?? []).length < MIN_RING_VERTEX_COUNT) return [];
-
-  const polygonLon = unwrapLongitude(rings[0][0][0], referenceLon);
-  return rings
-    .map((ring) => normalizeRing(ring, polygonLon))
-    .filter((ring) => ring.length >= MIN_RING_VERTEX_COUNT)
-    .map(closeRing);
+/** Returns closed rings without degenerate holes, or no rings when the outer one is degenerate. */
+function normalizePolygon(rings) {
+  const normalizedRings = rings.map((ring) => normalizeRing(ring, rings[0][0]?.[0]));
+  const validRings = normalizedRings.filter((ring) => ring.length >= MIN_RING_VERTEX_COUNT);
+  return validRings[0] === normalizedRings[0] ? validRings.map(closeRing) : [];
 }
 
-function normalizeStudyArea(studyArea, referenceLon) {
-  const polygons = listPolygons(studyArea)
-    .map((rings) => normalizePolygon(rings, referenceLon))
+// Every feature of a project is measured against the same study area.
+const listStudyPolygons = memoize(
+  (studyArea) =>
+    listPolygons(studyArea)
+      .map(normalizePolygon)
+      .filter((rings) => rings.length > 0)
+      .map((rings) => ({ rings, bounds: calculateBounds(rings[0]) })),
+  { cache: new WeakMap() },
+);
+
+/** Returns the part of `studyArea` around the unwrapped `path`, so that a long corridor clips as fast as a short one. */
+function cropStudyArea(studyArea, path) {
+  const cropBounds = padBounds(calculateBounds(path), CROP_MARGIN_DEG);
+
+  function cropPolygon({ rings, bounds }) {
+    const nearRings = rings.map((ring) => unwrapCoordinates(ring, unwrapLongitude(bounds[0], cropBounds[0])));
+    return bboxClip(polygon(nearRings), cropBounds).geometry.coordinates;
+  }
+
+  const polygons = listStudyPolygons(studyArea)
+    .filter(({ bounds }) => hasOverlap(bounds, cropBounds))
+    .map(cropPolygon)
     .filter((rings) => rings.length > 0);
   return { studyShape: multiPolygon(polygons), studyRings: polygons.flat() };
 }
@@ -45,11 +65,10 @@ function containsStudyEdge(rings, studyRings) {
  * @returns {number} square meters
  */
 export function calculateAreaInsideM2({ coordinates, holes = [] }, studyArea) {
-  const referenceLon = coordinates[0]?.[0];
-  const rings = normalizePolygon([coordinates, ...holes], referenceLon);
+  const rings = normalizePolygon([coordinates, ...holes]);
   if (rings.length === 0) return 0;
 
-  const { studyShape, studyRings } = normalizeStudyArea(studyArea, referenceLon);
+  const { studyShape, studyRings } = cropStudyArea(studyArea, rings[0]);
   // Clipping uses arbitrary-precision arithmetic, so it is skipped for a shape that is wholly inside or outside.
   if (!containsStudyEdge(rings, studyRings)) {
     return booleanPointInPolygon(rings[0][0], studyShape) ? calculateNetAreaM2({ coordinates, holes }) : 0;
@@ -83,7 +102,7 @@ export function calculateLengthInsideM(coordinates, studyArea) {
 
   const line = unwrapCoordinates(coordinates);
   const lineTree = buildSegmentTree(line);
-  const { studyShape, studyRings } = normalizeStudyArea(studyArea, line[0][0]);
+  const { studyShape, studyRings } = cropStudyArea(studyArea, line);
   const intersections = studyRings.flatMap((ring) => listIntersections(lineTree, buildSegmentTree(ring)));
   const intersectionsByIndex = groupBy(intersections, (intersection) => intersection.index);
 

@@ -2,7 +2,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { clamp, minBy } from 'es-toolkit';
 import { unwrapCoordinates } from '../calc/geometryPositions.js';
-import { calculateSpanDeg, hasOverlap } from './bounds.js';
+import { calculateSpanDeg, hasOverlap } from '../calc/geometryBounds.js';
 import { calculateViewportBounds, createProjection } from './viewport.js';
 
 const MARKER_HIT_RADIUS_PX = 24;

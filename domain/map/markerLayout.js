@@ -6,7 +6,7 @@
  */
 import { groupBy } from 'es-toolkit';
 import { wrapPosition } from '../calc/geometryPositions.js';
-import { calculateBounds } from './bounds.js';
+import { calculateBounds } from '../calc/geometryBounds.js';
 import { createProjection } from './viewport.js';
 
 export const MAX_MARKER_COUNT = 200;

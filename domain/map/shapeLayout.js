@@ -2,7 +2,7 @@
  * Chooses and simplifies the shapes of a viewport. A shape is `{ id, isClosed, paths, bounds }`: one open path, or a
  * polygon's closed outer ring followed by its holes.
  */
-import { calculateSpanDeg, hasOverlap } from './bounds.js';
+import { calculateSpanDeg, hasOverlap } from '../calc/geometryBounds.js';
 import { calculateViewportBounds, calculateWorldSizePx } from './viewport.js';
 
 export const MAX_SHAPE_COUNT = 300;

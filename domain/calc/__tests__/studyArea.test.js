@@ -42,6 +42,18 @@ describe('calculateAreaInsideM2', () => {
     expect(calculateAreaInsideM2({ coordinates }, STUDY_AREA)).toBeCloseTo(expectedAreaM2, 1);
   });
 
+  it('measures a polygon across both arms of a concave study area', () => {
+    const studyArea = buildPolygon(buildPath('0,-500 50,-500 50,500 40,500 40,-400 10,-400 10,500 0,500'));
+
+    expect(calculateAreaInsideM2({ coordinates: buildSquare([-5, 0], 60) }, studyArea)).toBeCloseTo(1200, 1);
+  });
+
+  it('measures nothing within a hole of the study area', () => {
+    const studyArea = buildPolygon(buildSquare([-500, -500], 1000), buildSquare([-100, -100], 200));
+
+    expect(calculateAreaInsideM2({ coordinates: buildSquare([0, 0], 20) }, studyArea)).toBe(0);
+  });
+
   it('subtracts a hole of the study area', () => {
     const studyArea = buildPolygon(buildSquare([0, 0], 100), buildSquare([15, 15], 10));
 

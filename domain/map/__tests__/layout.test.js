@@ -1,7 +1,7 @@
 import { range, sumBy } from 'es-toolkit';
 import { buildPath, buildPosition, buildSquare, SITE_ORIGIN } from '../../../dev/testing/siteGeometry.js';
 import { closeRing } from '../../calc/geometryPositions.js';
-import { calculateBounds } from '../bounds.js';
+import { calculateBounds } from '../../calc/geometryBounds.js';
 import { findTappedItem } from '../hitTest.js';
 import { layOutMarkers, MAX_MARKER_COUNT } from '../markerLayout.js';
 import { MAX_SHAPE_COUNT, selectShapes, simplifyPath } from '../shapeLayout.js';

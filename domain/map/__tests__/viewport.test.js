@@ -1,6 +1,6 @@
 import { buildPosition, buildSquare, SITE_ORIGIN } from '../../../dev/testing/siteGeometry.js';
 import { convertFeetToMeters } from '../../calc/units.js';
-import { calculateBounds } from '../bounds.js';
+import { calculateBounds } from '../../calc/geometryBounds.js';
 import { describeCourse } from '../course.js';
 import { calculateScaleBar } from '../scaleBar.js';
 import { calculateCamera, calculateViewportBounds, createProjection, fitCamera, SITE_ZOOM } from '../viewport.js';

@@ -1,4 +1,4 @@
-import { calculateBounds, hasOverlap } from '@sedgeline/domain/map/bounds.js';
+import { calculateBounds, hasOverlap, padBounds } from '@sedgeline/domain/calc/geometryBounds.js';
 import { useState } from 'react';
 import { useInitialBounds } from '../../../components/map/useInitialBounds.js';
 import { useMapCamera } from '../../../components/map/useMapCamera.js';
@@ -9,14 +9,8 @@ const ON_SITE_MARGIN_DEG = 0.015;
 function getOnSiteBounds(fix, sceneBounds) {
   if (!fix || !sceneBounds) return null;
 
-  const { lon, lat } = fix;
-  const surroundings = [
-    lon - ON_SITE_MARGIN_DEG,
-    lat - ON_SITE_MARGIN_DEG,
-    lon + ON_SITE_MARGIN_DEG,
-    lat + ON_SITE_MARGIN_DEG,
-  ];
-  return hasOverlap(surroundings, sceneBounds) ? calculateBounds([[lon, lat]]) : null;
+  const fixBounds = calculateBounds([[fix.lon, fix.lat]]);
+  return hasOverlap(padBounds(fixBounds, ON_SITE_MARGIN_DEG), sceneBounds) ? fixBounds : null;
 }
 
 /**

@@ -1,4 +1,4 @@
-/** Bounds are `[west, south, east, north]` in degrees. Across the antimeridian, `east` exceeds 180 or `west` is below −180. */
+/** Bounds are `[west, south, east, north]` in degrees. Across the antimeridian, one longitude is beyond ±180. */
 import { unwrapLongitude } from '../calc/geometryPositions.js';
 
 /** Returns the bounds of the `[lon, lat]` array `positions`, or null when it is empty. */
@@ -30,6 +30,11 @@ export function listCorners([west, south, east, north]) {
 export function calculateContentBounds({ shapes = [], points = [] }) {
   const corners = shapes.flatMap((shape) => listCorners(shape.bounds));
   return calculateBounds([...corners, ...points.map((point) => point.position)]);
+}
+
+/** Returns the bounds extended by `marginDeg` on each side. */
+export function padBounds([west, south, east, north], marginDeg) {
+  return [west - marginDeg, south - marginDeg, east + marginDeg, north + marginDeg];
 }
 
 /** Returns whether the bounds `first` and `second` overlap. */
