@@ -74,7 +74,9 @@ export function createPlantCatalog(asset) {
 
   function findPlant(scientificName, { region } = {}) {
     const plant = findByScientificName(plantList, scientificName);
-    return plant && createResult(plantList, { plant }, region);
+    if (!plant) return null;
+    const synonyms = plant.names.map((name) => name.label).filter(Boolean);
+    return { ...createResult(plantList, { plant }, region), synonyms };
   }
 
   function listRegionPlants(region) {

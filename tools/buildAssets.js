@@ -28,6 +28,18 @@ const BUILDERS = [
     inputPaths: ['tools/assets/baseMap'],
     importModule: () => import('./assets/baseMap/index.js'),
   },
+  {
+    name: 'documents',
+    inputPaths: [
+      'tools/assets/documents',
+      'tools/assets/writePdfModule.js',
+      'domain',
+      'reference',
+      'package-lock.json',
+    ],
+    usesAgencyData: true,
+    importModule: () => import('./assets/documents/index.js'),
+  },
 ];
 
 const agencyDirectory = process.env.AGENCY_DATA_DIRECTORY;

@@ -31,7 +31,7 @@ export function parseScientificName(nameWithAuthor) {
   const speciesName = text.match(SPECIES_PATTERN)?.[0];
   if (!speciesName) return null;
   // "Ulmus pumila × rubra" is a plant of its own, not Ulmus pumila.
-  if (text.includes(UNNAMED_HYBRID_MARKER)) return { name: text.trim(), speciesName: text.trim() };
+  if (text.startsWith(speciesName + UNNAMED_HYBRID_MARKER)) return { name: text.trim(), speciesName: text.trim() };
 
   const ranks = text.match(RANK_PATTERN) ?? [];
   return { name: speciesName + ranks.join(''), speciesName };
