@@ -51,7 +51,7 @@ function listParts(profile, code, acceptedOutcomes) {
       const span = { top: layers[0].top, bottom: layers.at(-1).bottom };
       const finding = requireAll([
         ...layers.map((layer) => checkRow(layer, criteria)),
-        criteria.checkSurroundings?.(span, profile) ?? PASS,
+        criteria.checkSoilBelow?.(span, profile) ?? PASS,
         checkChromaAbove(profile, span.top),
       ]);
       return { ...span, code, layers, finding };

@@ -5,6 +5,7 @@
  * @typedef {object} Finding
  * @property {'pass'|'fail'|'unknown'} outcome
  * @property {string} text - user-facing sentences
+ * @property {string} [request] - for an unknown, the end of `text` that asks for what is missing
  * @property {{key: string, layerId?: string}} [question] - the site or layer observation that would decide an unknown
  * @property {number} [score] - for a failure, how many requirements held before it; selects the nearest miss
  */
@@ -34,7 +35,7 @@ export function createFailure(text, score = 0) {
  * @returns {Finding}
  */
 export function createUnknown(text, question) {
-  return { outcome: 'unknown', text, question };
+  return { outcome: 'unknown', text, request: text, question };
 }
 
 const joinSentences = (first, second) => (first && second ? `${first} ${second}` : first || second);
@@ -55,7 +56,7 @@ export function requireAll(findings) {
   let text = '';
   for (const finding of findings) {
     text = joinSentences(text, finding.text);
-    if (finding.outcome === 'unknown') return createUnknown(text, finding.question);
+    if (finding.outcome === 'unknown') return { ...finding, text };
   }
   return createPass(text);
 }

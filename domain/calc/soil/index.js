@@ -49,8 +49,8 @@ function checkCriteria(code, profile, [firstDatum, ...otherDatums]) {
   return differingDatum ? createUnknown(differingDatum.request) : finding;
 }
 
-function createResult(code, status, { text, question }) {
-  return question ? { code, status, reason: text, question } : { code, status, reason: text };
+function createResult(code, status, { text, request, question }) {
+  return request ? { code, status, reason: text, request, question } : { code, status, reason: text };
 }
 
 function applyCombination(result, combinations) {
@@ -63,7 +63,7 @@ function applyCombination(result, combinations) {
   if (result.status !== 'not_met') return result;
 
   const text = `${result.reason} ${finding.text}`;
-  return { ...createResult(result.code, 'not_met', { text, question: finding.question }), mayCombine: true };
+  return { ...createResult(result.code, 'not_met', { ...finding, text }), mayCombine: true };
 }
 
 /**
@@ -76,9 +76,9 @@ function applyCombination(result, combinations) {
  *   redoxFeatures: [{ color, percent, abundanceClass, type, location }], textureClass }` and any LAYER_OBSERVATIONS
  * @param {object} [input.observations] - answers to SITE_OBSERVATIONS
  * @param {{additionalCodes?: string[]}} [options] - indicators to evaluate even where they are not approved
- * @returns {Array<{code: string, status: string, reason: string, question?: {key: string, layerId?: string},
+ * @returns {Array<{code: string, status: string, reason: string, request?: string, question?: object,
  *   combinedCodes?: string[], mayCombine?: boolean}>} all 46, in the manual's order. `status` is `met`,
- *   `met_by_combination`, `not_met`, `undetermined` or `not_applicable`.
+ *   `met_by_combination`, `not_met`, `undetermined` or `not_applicable`. findings.js defines `request` and `question`.
  */
 export function evaluateSoilIndicators(input, { additionalCodes = [] } = {}) {
   const location = readLocation(input);

@@ -7,7 +7,8 @@
  * @property {number} [minThickness] - inches, inclusive; omit for any thickness
  * @property {import('./textures.js').TextureRule} [texture] - of every row in the span
  * @property {function(object): Finding} [checkMaterial] - applied to every row in the span
- * @property {function({top: number, bottom: number}, Profile): Finding} [checkSurroundings] - what lies above or below
+ * @property {function(number): Finding} [checkTop] - a requirement on the depth where the span starts
+ * @property {function({top: number, bottom: number}, Profile): Finding} [checkSoilBelow] - given the span
  * @property {boolean} [allowsHighChromaAbove] - exempts the indicator from checkChromaAbove
  *
  * @typedef {import('./findings.js').Finding} Finding
@@ -26,7 +27,7 @@ const HIGH_CHROMA_LIMIT_INCHES = 6;
 // Failure scores. The right material at the wrong depth is a nearer miss than any wrong material.
 const TOO_DEEP_SCORE = 10;
 const TOO_THIN_SCORE = 20;
-const SURROUNDINGS_SCORE = 30;
+const ADJACENT_SOIL_SCORE = 30;
 
 /**
  * @param {Profile} profile
@@ -114,7 +115,8 @@ function describeSpan(profile, criteria, rows) {
   );
 }
 
-function checkSpan(profile, criteria, rows) {
+// `above` is the finding on the soil above the span, which has not failed.
+function checkSpan(profile, criteria, { rows, above }) {
   const span = { top: rows[0].top, bottom: rows.at(-1).bottom };
   const thickness = roundAmount(span.bottom - span.top);
   const minThickness = getLimit(profile, criteria.minThickness ?? 0);
@@ -124,22 +126,25 @@ function checkSpan(profile, criteria, rows) {
   }
 
   // A span needs only as much undescribed soil as completes its thickness. The rest may be what has to lie below it.
-  if (rows.at(-1).isUndescribed) span.bottom = Math.max(rows.at(-1).top, span.top + minThickness);
+  if (rows.at(-1).isUndescribed) span.bottom = Math.max(rows.at(-1).top, roundAmount(span.top + minThickness));
 
-  const surroundings = requireAll([
-    criteria.checkSurroundings?.(span, profile) ?? PASS,
-    criteria.allowsHighChromaAbove ? PASS : checkChromaAbove(profile, span.top),
-  ]);
-  if (surroundings.outcome === 'fail') return createFailure(surroundings.text, SURROUNDINGS_SCORE);
-  return requireAll([describeSpan(profile, criteria, rows), ...rows.map((row) => row.finding), surroundings]);
+  const below = criteria.checkSoilBelow?.(span, profile) ?? PASS;
+  if (below.outcome === 'fail') return createFailure(below.text, ADJACENT_SOIL_SCORE);
+  return requireAll([describeSpan(profile, criteria, rows), ...rows.map((row) => row.finding), above, below]);
 }
 
 // Tries the spans that start at rows[0], longest first, so that a reason gives the material's full thickness.
 function checkSpansFrom(profile, criteria, rows) {
+  const above = requireAll([
+    criteria.checkTop?.(rows[0].top) ?? PASS,
+    criteria.allowsHighChromaAbove ? PASS : checkChromaAbove(profile, rows[0].top),
+  ]);
+  if (above.outcome === 'fail') return createFailure(above.text, ADJACENT_SOIL_SCORE);
+
   const candidateRows = takeWhile(rows, (row) => row.finding.outcome !== 'fail');
   const findings = [];
   for (let rowCount = candidateRows.length; rowCount > 0; rowCount -= 1) {
-    const finding = checkSpan(profile, criteria, candidateRows.slice(0, rowCount));
+    const finding = checkSpan(profile, criteria, { rows: candidateRows.slice(0, rowCount), above });
     if (finding.outcome === 'pass') return finding;
     // A shorter span leaves less to observe, so its request comes first.
     if (finding.outcome === 'unknown') findings.unshift(finding);
@@ -167,6 +172,9 @@ export function findLayer(profile, criteria) {
   }));
   const findings = [];
   for (const [index, { top, finding }] of rows.entries()) {
+    // A span that starts in an unknown row cannot pass, and one request is enough.
+    if (finding.outcome === 'unknown' && findings.some(({ outcome }) => outcome === 'unknown')) continue;
+
     if (top <= maxTop) {
       const spanFinding = finding.outcome === 'fail' ? finding : checkSpansFrom(profile, criteria, rows.slice(index));
       if (spanFinding.outcome === 'pass') return spanFinding;

@@ -13,6 +13,12 @@ import { readEntries, readLayer, roundAmount } from './layers.js';
 
 export const MAX_LAYER_COUNT = 30;
 
+/** Of matrix colors, and of redox features, in one layer. */
+export const MAX_ENTRY_COUNT = 10;
+
+// In either unit, above or below zero.
+const MAX_DEPTH = 10_000;
+
 // The manual prints every limit in both units. The pairs are not exact conversions, so depths are never converted.
 const CENTIMETER_LIMITS = {
   0: 0,
@@ -80,6 +86,18 @@ export function listLayersBetween(profile, top, bottom) {
   return top < bottom ? profile.layers.filter((layer) => layer.bottom > top && layer.top < bottom) : [];
 }
 
+/**
+ * @param {object[]} rows - layer rows
+ * @returns {string|null} a user-facing message when the profile is too large to evaluate
+ */
+export function findProfileSizeError(rows) {
+  if (rows.length > MAX_LAYER_COUNT) return `A profile can have at most ${MAX_LAYER_COUNT} layers.`;
+
+  const entryLists = rows.flatMap((row) => [row.matrixColors, row.redoxFeatures]);
+  if (entryLists.every((entries) => readEntries(entries).length <= MAX_ENTRY_COUNT)) return null;
+  return `A layer can have at most ${MAX_ENTRY_COUNT} matrix colors and ${MAX_ENTRY_COUNT} redox features.`;
+}
+
 function createUndescribedLayer(top, bottom, request) {
   return { top, bottom, textureClass: null, undescribed: createUnknown(request) };
 }
@@ -97,7 +115,9 @@ function createLayerBelowPit(pitDepth, bottom, unit) {
 export function buildProfile({ layers: rows, depthUnit, observations }) {
   const unit = depthUnit ?? 'in';
   if (unit !== 'in' && unit !== 'cm') throw new RangeError(`depthUnit is "${unit}", expected "in" or "cm"`);
-  if (rows?.length > MAX_LAYER_COUNT) return { error: `A profile can have at most ${MAX_LAYER_COUNT} layers.` };
+
+  const sizeError = findProfileSizeError(readEntries(rows));
+  if (sizeError) return { error: sizeError };
 
   const describedLayers = readEntries(rows)
     .map(readLayer)
@@ -108,7 +128,7 @@ export function buildProfile({ layers: rows, depthUnit, observations }) {
   let depth = Math.min(0, describedLayers[0]?.top ?? 0);
   for (const layer of describedLayers) {
     const label = `${layer.top}–${layer.bottom} ${unit}`;
-    if (layer.bottom <= layer.top || layer.top < depth) {
+    if (layer.bottom <= layer.top || layer.top < Math.max(depth, -MAX_DEPTH) || layer.bottom > MAX_DEPTH) {
       return { error: `Correct the depths of the ${label} layer. Depths increase from the actual surface.` };
     }
     if (layer.top > depth) {

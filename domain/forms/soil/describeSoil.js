@@ -76,10 +76,18 @@ export function formatSoilLayer(row) {
 
 /**
  * @param {object} feature - one of formatSoilLayer's `redoxFeatures`
+ * @returns {string} such as "10% · C, M"
+ */
+export function describeFeatureDetails({ percent, type, location }) {
+  return joinPresent([percent && `${percent}%`, joinPresent([type, location], ', ')], ' · ');
+}
+
+/**
+ * @param {object} feature - one of formatSoilLayer's `redoxFeatures`
  * @returns {string} such as "7.5YR 4/6 · 10% · C, M"
  */
-export function describeRedoxFeature({ color, percent, type, location }) {
-  return joinPresent([color || 'No color', percent && `${percent}%`, joinPresent([type, location], ', ')], ' · ');
+export function describeRedoxFeature(feature) {
+  return joinPresent([feature.color || 'No color', describeFeatureDetails(feature)], ' · ');
 }
 
 /**

@@ -2,9 +2,10 @@
  * A box is a checkbox that a sheet prints: `{ id, code, label, restriction, appliesTo, isProblematic }`. One code can
  * have two boxes, one where it is approved and one for problematic soils elsewhere.
  */
-import { keyBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
 import { describeArea, isInArea, readLocation } from '../../calc/soil/areas.js';
 import { SOIL_INDICATORS } from '../../calc/soil/catalog.js';
+import { isIndicatorMet } from '../../calc/soil/index.js';
 import { evaluateSoilAnswers, listProblematicCodes } from './soilAnswers.js';
 
 const INDICATORS_BY_CODE = keyBy(SOIL_INDICATORS, (indicator) => indicator.code);
@@ -25,14 +26,14 @@ function evaluateBox(box, { location, resultsByCode, problematicCodes }) {
       `Approved in ${describeArea(indicator.approvedIn)}. Elsewhere, use its box for problematic soils.`,
     );
   }
-  return { ...resultsByCode[box.code], observationKeys: indicator.observationKeys };
+  return resultsByCode[box.code];
 }
 
 /**
  * @param {object} answers
  * @param {object[]} boxes
- * @returns {object[]} each box with `isChecked` and its indicator's result. `status` is null for a box that Field
- *   Indicators 9.3 does not define.
+ * @returns {object[]} each box with `isChecked` and its indicator's result, `criteria` and `observationKeys`. `status`
+ *   is null for a box that Field Indicators 9.3 does not define.
  */
 export function evaluateSoilBoxes(answers, boxes) {
   const location = readLocation(answers);
@@ -41,7 +42,37 @@ export function evaluateSoilBoxes(answers, boxes) {
     resultsByCode: keyBy(evaluateSoilAnswers(answers, boxes), (result) => result.code),
     problematicCodes: listProblematicCodes(boxes, location),
   };
-  return boxes.map((box) => ({ ...box, ...evaluateBox(box, context), isChecked: answers[box.id] === true }));
+  return boxes.map((box) => {
+    const { criteria, observationKeys } = INDICATORS_BY_CODE[box.code] ?? {};
+    return { ...box, ...evaluateBox(box, context), criteria, observationKeys, isChecked: answers[box.id] === true };
+  });
+}
+
+/**
+ * @param {object[]} evaluatedBoxes - from evaluateSoilBoxes
+ * @param {{hasLayers: boolean}} profile - no observation is asked for before the first layer
+ * @returns {{supported: object[], questioned: object[], other: object[], problematic: object[]}} each box in one group
+ */
+export function groupSoilBoxes(evaluatedBoxes, { hasLayers }) {
+  const groups = groupBy(evaluatedBoxes, (box) => {
+    if (isIndicatorMet(box)) return 'supported';
+    if (box.isProblematic) return 'problematic';
+    return hasLayers && (box.question || box.mayCombine) ? 'questioned' : 'other';
+  });
+  return { supported: [], questioned: [], other: [], problematic: [], ...groups };
+}
+
+/**
+ * @param {object[]} evaluatedBoxes - from evaluateSoilBoxes
+ * @returns {string[]} each thing that the profile lacks, such as depth, once, with the indicators that wait for it
+ */
+export function listProfileRequests(evaluatedBoxes) {
+  const waitingBoxes = evaluatedBoxes.filter(
+    (box) => box.status === 'undetermined' && !box.question && !box.isProblematic,
+  );
+  return Object.entries(groupBy(waitingBoxes, (box) => box.request)).map(
+    ([request, boxes]) => `${request} Undetermined: ${boxes.map((box) => box.code).join(', ')}.`,
+  );
 }
 
 /**

@@ -2,7 +2,7 @@
 import { readEntries } from '../../calc/soil/layers.js';
 import { parseMunsellColor } from '../../calc/soil/munsell.js';
 import { NOT_FOUND, SITE_OBSERVATIONS } from '../../calc/soil/observations.js';
-import { MAX_LAYER_COUNT } from '../../calc/soil/profile.js';
+import { findProfileSizeError } from '../../calc/soil/profile.js';
 import { ORGANIC, hasTexture } from '../../calc/soil/textures.js';
 import { parseNumber, readNumber } from '../parseNumber.js';
 import { listTableRows } from '../tableRows.js';
@@ -98,9 +98,8 @@ function listObservationErrors(answers) {
  */
 export function validateSoilAnswers(answers) {
   const rows = listTableRows(answers, LAYER_ROW_PREFIX);
-  if (rows.length > MAX_LAYER_COUNT) {
-    return [{ fieldId: PROFILE_FIELD_ID, message: `A profile can have at most ${MAX_LAYER_COUNT} layers.` }];
-  }
+  const sizeError = findProfileSizeError(rows);
+  if (sizeError) return [{ fieldId: PROFILE_FIELD_ID, message: sizeError }];
 
   const layerErrors = rows.map((row, index) => ({
     fieldId: row.fieldId,

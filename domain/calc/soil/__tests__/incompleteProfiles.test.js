@@ -28,6 +28,7 @@ describe('an undetermined indicator', () => {
       'Enter the percent of each matrix color of 8–20 in.',
     ],
     ['corrected depths', [darkSurface, buildDepletedLoam([6, 20])], 'Correct the depths of the 6–20 in layer.'],
+    ['a plausible depth', [buildDepletedLoam([0, 1e17])], 'Correct the depths'],
     ['a profile', [], 'Describe the soil profile.'],
   ])('asks for %s', (_, layers, expected) => {
     expect(evaluateIndicator('F3', { layers })).toMatchObject({
@@ -125,6 +126,12 @@ describe('any input', () => {
     const layers = Array.from({ length: 31 }, (_, index) => buildDepletedLoam([index, index + 1]));
 
     expect(evaluateIndicator('F3', { layers }).reason).toBe('A profile can have at most 30 layers.');
+  });
+
+  it('refuses more than 10 redox features in a layer', () => {
+    const layers = [buildLoam([0, 20], '10YR 4/2', Array(11).fill(buildConcentration(1)))];
+
+    expect(evaluateIndicator('F3', { layers }).reason).toContain('at most 10 matrix colors and 10 redox features');
   });
 
   it('throws for an unknown depthUnit', () => {

@@ -121,7 +121,7 @@ export const LOAMY_SOIL_CRITERIA = {
       minThickness: 10,
       texture: LOAMY,
       checkMaterial: (layer) => checkMatrix(layer, CHROMA_2_OR_LESS),
-      checkSurroundings({ top }) {
+      checkTop(top) {
         const upperPart = { top, bottom: roundAmount(top + getLimit(profile, 6)) };
         return checkRange(profile, upperPart, (layer) => checkMatrix(layer, AT_MOST_3_1));
       },

@@ -50,16 +50,16 @@ function checkDarkLayer(layer, colorRule) {
   return layer.textureClass ? color : requireAll([color, checkTexture(layer, LOAMY)]);
 }
 
-// Dark material must run without a break down to `span` from the deepest layer that `canStart` accepts.
-function checkDarkSurface(profile, span, { canStart, checkLayer }) {
+// Dark material must run without a break down to `grayTop` from the deepest layer that `canStart` accepts.
+function checkDarkSurface(profile, grayTop, { canStart, checkLayer }) {
   const isSurfaceSoil = (layer) => layer.bottom > profile.datum.depth || hasTexture(layer, MUCK);
-  const isAboveSpan = (layer) => layer.top < span.top || (layer.top === span.top && layer.undescribed);
+  const isAboveGray = (layer) => layer.top < grayTop || (layer.top === grayTop && layer.undescribed);
   const firstLayer = profile.layers
-    .filter((layer) => isAboveSpan(layer) && isSurfaceSoil(layer) && canStart(layer))
+    .filter((layer) => isAboveGray(layer) && isSurfaceSoil(layer) && canStart(layer))
     .at(-1);
-  if (!firstLayer) return createFailure(`No dark layer lies above the gray soil at ${span.top} ${profile.unit}.`);
+  if (!firstLayer) return createFailure(`No dark layer lies above the gray soil at ${grayTop} ${profile.unit}.`);
 
-  const finding = checkRange(profile, { top: firstLayer.top, bottom: span.top }, checkLayer);
+  const finding = checkRange(profile, { top: firstLayer.top, bottom: grayTop }, checkLayer);
   if (finding.outcome !== 'pass' || firstLayer.undescribed) return finding;
   return createPass(`Dark ${firstLayer.dominantColor.notation} lies above.`);
 }
@@ -73,7 +73,7 @@ function checkDepletedBelowDarkSurface(profile) {
   const criteria = {
     ...DEPLETED_OR_GLEYED_LAYER,
     startsWithin: 12,
-    checkSurroundings: (span) => checkDarkSurface(profile, span, darkSurface),
+    checkTop: (grayTop) => checkDarkSurface(profile, grayTop, darkSurface),
   };
   if (!profile.layers.some((layer) => layer.isFragmental)) return findLayer(profile, criteria);
 
@@ -92,9 +92,9 @@ function checkThickDarkSurface(profile) {
     checkLayer: (layer) => checkDarkLayer(layer, layer.top < blackBottom ? AT_MOST_2_5_1 : AT_MOST_3_1),
   };
 
-  function checkStartDepth({ top, bottom }) {
+  function checkStartDepth(top) {
     // In undescribed soil the gray layer may start at any depth.
-    if (top > blackBottom || listLayersBetween(profile, top, bottom)[0].undescribed) return PASS;
+    if (top > blackBottom || listLayersBetween(profile, top, Infinity)[0].undescribed) return PASS;
     return createFailure(
       `The gray soil starts at ${top} ${profile.unit}. Must not start within ${formatDepthLimit(profile, 12)}.`,
     );
@@ -102,7 +102,7 @@ function checkThickDarkSurface(profile) {
 
   return findLayer(profile, {
     ...DEPLETED_OR_GLEYED_LAYER,
-    checkSurroundings: (span) => requireAll([checkStartDepth(span), checkDarkSurface(profile, span, darkSurface)]),
+    checkTop: (grayTop) => requireAll([checkStartDepth(grayTop), checkDarkSurface(profile, grayTop, darkSurface)]),
   });
 }
 
@@ -127,7 +127,7 @@ function checkSpodicBelow(darkSpan, profile) {
       label: 'Light gray',
       minThickness: 2,
       checkMaterial: (layer) => checkMatrix(layer, DEPLETED),
-      checkSurroundings: (graySpan) => findLayerDirectlyBelow(profile, graySpan, DARK_SPODIC_LAYER),
+      checkSoilBelow: (graySpan) => findLayerDirectlyBelow(profile, graySpan, DARK_SPODIC_LAYER),
     }),
   ]);
 }
@@ -190,6 +190,6 @@ export const MINERAL_SOIL_CRITERIA = {
       startsWithin: 6,
       minThickness: 2,
       checkMaterial: (layer) => checkMatrix(layer, AT_MOST_3_2),
-      checkSurroundings: checkSpodicBelow,
+      checkSoilBelow: checkSpodicBelow,
     }),
 };

@@ -110,7 +110,7 @@ export const ORGANIC_SOIL_CRITERIA = {
         startsWithin: 6,
         minThickness: 8,
         texture: ORGANIC,
-        checkSurroundings: (span) =>
+        checkSoilBelow: (span) =>
           requireAll([checkEpipedonThickness(profile, span), checkLowChromaMineralBelow(profile, span)]),
       }),
       checkSite(profile, 'hasAquicConditions'),
@@ -124,8 +124,7 @@ export const ORGANIC_SOIL_CRITERIA = {
       minThickness: 8,
       texture: ORGANIC,
       checkMaterial: (layer) => requireAll([checkMatrix(layer, AT_MOST_3_1), checkMatrix(layer, HUE_10YR_OR_YELLOWER)]),
-      checkSurroundings: (span) =>
-        requireAll([checkLowChromaMineralBelow(profile, span), noteNeutralHue(profile, span)]),
+      checkSoilBelow: (span) => requireAll([checkLowChromaMineralBelow(profile, span), noteNeutralHue(profile, span)]),
     }),
 
   // Hydrogen Sulfide

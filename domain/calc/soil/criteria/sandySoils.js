@@ -30,7 +30,7 @@ export const DARK_SURFACE = {
   ...DARK_MASKED_SAND,
   minThickness: 4,
   // Dark sand thicker than the minimum is its own "layer directly below".
-  checkSurroundings(span, profile) {
+  checkSoilBelow(span, profile) {
     const depth = Math.min(span.bottom, roundAmount(span.top + getLimit(profile, 4)));
     return checkBelow(profile, depth, (layer) => checkMatrix(layer, CHROMA_2_OR_LESS));
   },
@@ -94,7 +94,7 @@ export const SANDY_SOIL_CRITERIA = {
       minThickness: 1,
       texture: PEAT,
       checkMaterial: (layer) => checkMatrix(layer, AT_MOST_4_3),
-      checkSurroundings: checkSandBelow,
+      checkSoilBelow: checkSandBelow,
     }),
 
   // 5 cm Mucky Peat or Peat
@@ -105,7 +105,7 @@ export const SANDY_SOIL_CRITERIA = {
       minThickness: 2,
       texture: PEAT,
       checkMaterial: (layer) => checkMatrix(layer, AT_MOST_3_2),
-      checkSurroundings: checkSandBelow,
+      checkSoilBelow: checkSandBelow,
     }),
 
   // Sandy Gleyed Matrix
@@ -122,14 +122,14 @@ export const SANDY_SOIL_CRITERIA = {
   S7: (profile) => findLayer(profile, DARK_SURFACE),
 
   // Polyvalue Below Surface
-  S8: (profile) => findLayer(profile, { ...DARK_MASKED_SAND, checkSurroundings: checkPolyvalueBelow }),
+  S8: (profile) => findLayer(profile, { ...DARK_MASKED_SAND, checkSoilBelow: checkPolyvalueBelow }),
 
   // Thin Dark Surface
   S9: (profile) =>
     findLayer(profile, {
       ...DARK_MASKED_SAND,
       minThickness: 2,
-      checkSurroundings: (span) => checkDownToSpodic(profile, span.bottom, (layer) => checkMatrix(layer, AT_MOST_4_1)),
+      checkSoilBelow: (span) => checkDownToSpodic(profile, span.bottom, (layer) => checkMatrix(layer, AT_MOST_4_1)),
     }),
 
   // High Chroma Sands
