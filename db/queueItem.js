@@ -1,5 +1,6 @@
 /** Pure functions over queue items. */
 import { applyChanges } from '@sedgeline/domain/records/changes.js';
+import { calculateDerivedFields } from '@sedgeline/domain/records/derivedFields.js';
 import { ENTITIES } from '@sedgeline/domain/records/entities.js';
 import { pick } from 'es-toolkit';
 
@@ -66,5 +67,5 @@ function buildInitialRecord({ entity, entityId, projectId, updatedAt }, user) {
 export function applyItems(serverCopy, items, user) {
   let record = serverCopy ?? buildInitialRecord(items[0], user);
   for (const item of items) record = applyChanges(record, item.changes);
-  return { ...record, updatedAt: items.at(-1).updatedAt };
+  return { ...record, ...calculateDerivedFields(items[0].entity, record), updatedAt: items.at(-1).updatedAt };
 }
