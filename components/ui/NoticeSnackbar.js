@@ -1,5 +1,8 @@
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { SnackbarContext } from '../../hooks/useSnackbar.js';
 import { radius } from '../../theme.js';
 
 const DURATION_MS = 4000;
@@ -8,18 +11,19 @@ const DURATION_WITH_ACTION_MS = 8000;
 // Clears the tallest group of bottom controls, so that the snackbar never covers a screen's main action.
 const BOTTOM_OFFSET = 156;
 
-/**
- * @param {object} props
- * @param {{message: string, actionLabel?: string, onAction?: () => void}} props.notice
- * @param {() => void} props.onDismiss
- */
-export default function NoticeSnackbar({ notice: { message, actionLabel, onAction }, onDismiss }) {
+/** Shows the notice that useSnackbar set. */
+export default function NoticeSnackbar() {
+  const { notice, noticeCount, dismissNotice } = useStore(use(SnackbarContext));
+  if (!notice) return null;
+
+  const { message, actionLabel, onAction } = notice;
   return (
     <Snackbar
+      key={noticeCount}
       visible
-      onDismiss={onDismiss}
+      onDismiss={dismissNotice}
       duration={actionLabel ? DURATION_WITH_ACTION_MS : DURATION_MS}
-      action={actionLabel ? { label: actionLabel, onPress: onAction } : undefined}
+      action={actionLabel ? { label: actionLabel, onPress: () => onAction() } : undefined}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >

@@ -10,7 +10,7 @@ import Overlay from './Overlay.js';
  *
  * @param {object} props
  * @param {string} props.title
- * @param {string} props.message
+ * @param {string} [props.message]
  * @param {string} props.confirmLabel - names the action, such as "Sign out"
  * @param {() => void} props.onConfirm
  * @param {() => void} props.onCancel
@@ -33,7 +33,7 @@ export default function PromptDialog({
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          <AppText color="textSecondary">{message}</AppText>
+          {message && <AppText color="textSecondary">{message}</AppText>}
           {children}
         </ScrollView>
         <Button

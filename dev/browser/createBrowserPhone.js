@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { createFakeServices } from '../fakes/index.js';
+import { FAKE_VIEWS } from '../fakes/views.js';
+import { createBrowserFileServices } from './fileServices.js';
+import { loadPersistentFiles } from './persistentFiles.js';
+
+/**
+ * Creates the preview's simulated phone. Its data survives a reload, as a phone's survives a restart.
+ *
+ * @returns {Promise<{services: object, controls: object}>}
+ */
+export async function createBrowserPhone() {
+  // The Playwright flows start a server each, and pass its address in the query string.
+  const apiBaseUrl = new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_API_BASE_URL;
+  const { services, controls } = createFakeServices({ apiBaseUrl, fetch, files: await loadPersistentFiles() });
+  window.phoneControls = controls;
+
+  return {
+    controls,
+    services: {
+      ...services,
+      ...FAKE_VIEWS,
+      ...createBrowserFileServices(services.fileSystem),
+      openDatabase: openDatabaseAsync,
+      openDatabaseFile: async (uri) =>
+        deserializeDatabaseAsync(await services.fileSystem.readBytes(uri), { useNewConnection: true }),
+      secureStore: AsyncStorage,
+      settingsStore: AsyncStorage,
+    },
+  };
+}

@@ -1,0 +1,35 @@
+/** Route names. The comments give each route's params. */
+export const ROUTES = {
+  signIn: 'SignIn',
+  home: 'Home',
+
+  // The tabs of `home`.
+  projects: 'Projects',
+  syncStatus: 'SyncStatus',
+  library: 'Library',
+  settings: 'Settings',
+
+  projectEditor: 'ProjectEditor', // { projectId? }
+  members: 'Members', // { projectId }
+  project: 'Project', // { projectId }
+  recentlyDeleted: 'RecentlyDeleted', // { projectId? }
+  mapLayers: 'MapLayers', // { projectId }
+  acreage: 'Acreage', // { projectId }
+  export: 'Export', // { projectId, datasheetIds? }
+
+  // The tabs of `project`.
+  projectMap: 'ProjectMap',
+  projectList: 'ProjectList',
+
+  newSamplePoint: 'NewSamplePoint', // { projectId, sourceDatasheetId?, mode? }
+  samplePoint: 'SamplePoint', // { samplePointId }
+  form: 'Form', // { datasheetId, fieldId? }
+  featureDrawing: 'FeatureDrawing', // { projectId, featureId? }
+  feature: 'Feature', // { featureId }
+
+  conflictReview: 'ConflictReview', // { conflictId }
+  document: 'Document', // { topic }
+  locationSettings: 'LocationSettings',
+  account: 'Account',
+  about: 'About',
+};

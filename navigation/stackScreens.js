@@ -1,0 +1,13 @@
+import MembersScreen from '../screens/members/MembersScreen.js';
+import ProjectEditorScreen from '../screens/projects/ProjectEditorScreen.js';
+import HomeTabs from './HomeTabs.js';
+import ProjectTabs from './ProjectTabs.js';
+import { ROUTES } from './routes.js';
+
+/** A signed-in user's screens, by route name. The first is the initial route. */
+export const STACK_SCREENS = {
+  [ROUTES.home]: HomeTabs,
+  [ROUTES.members]: MembersScreen,
+  [ROUTES.project]: ProjectTabs,
+  [ROUTES.projectEditor]: ProjectEditorScreen,
+};
