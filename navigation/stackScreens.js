@@ -1,3 +1,4 @@
+import FormScreen from '../screens/form/FormScreen.js';
 import MembersScreen from '../screens/members/MembersScreen.js';
 import ProjectEditorScreen from '../screens/projects/ProjectEditorScreen.js';
 import HomeTabs from './HomeTabs.js';
@@ -7,6 +8,7 @@ import { ROUTES } from './routes.js';
 /** A signed-in user's screens, by route name. The first is the initial route. */
 export const STACK_SCREENS = {
   [ROUTES.home]: HomeTabs,
+  [ROUTES.form]: FormScreen,
   [ROUTES.members]: MembersScreen,
   [ROUTES.project]: ProjectTabs,
   [ROUTES.projectEditor]: ProjectEditorScreen,

@@ -1,0 +1,94 @@
+import { findFieldOwner } from '@sedgeline/domain/forms/fields.js';
+import { formatCount } from '@sedgeline/domain/text.js';
+import { countBy } from 'es-toolkit';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import AppText from '../../components/ui/AppText.js';
+import Touchable from '../../components/ui/Touchable.js';
+import { useColors } from '../../hooks/useColors.js';
+import { contentColumn, radius, sizes, spacing } from '../../theme.js';
+import { selectErrors } from './formMessages.js';
+import { useFormState, useFormStore } from './formState.js';
+
+function selectTabs(state) {
+  const errors = state.showsErrors ? selectErrors(state) : [];
+  const errorCounts = countBy(errors, ({ fieldId }) => findFieldOwner(state.template, fieldId)?.section.id);
+  return state.template.sections.map(({ id, title }) => ({
+    id,
+    title,
+    isSelected: id === state.sectionId,
+    errorCount: errorCounts[id] ?? 0,
+  }));
+}
+
+function SectionTab({ tab: { title, isSelected, errorCount }, onPress }) {
+  const colors = useColors();
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={errorCount > 0 ? `${title}, ${formatCount(errorCount, 'error')}` : title}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isSelected && { backgroundColor: colors.primary }]}>
+        <AppText variant="label" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+          {title}
+        </AppText>
+      </View>
+      {errorCount > 0 && (
+        <View style={[styles.errorCount, { backgroundColor: colors.error }]}>
+          <AppText variant="badge" color="onError">
+            {errorCount}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+/** One tab for each section of the template, with its error count after Mark complete. */
+export default function SectionTabs() {
+  const colors = useColors();
+  const formStore = useFormStore();
+  const tabs = useFormState(selectTabs);
+
+  function openSection(sectionId) {
+    Keyboard.dismiss();
+    formStore.getState().openSection(sectionId);
+  }
+
+  return (
+    <View style={[styles.bar, { backgroundColor: colors.surface, borderBottomColor: colors.border }]}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={contentColumn}
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map((tab) => (
+          <SectionTab key={tab.id} tab={tab} onPress={() => openSection(tab.id)} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
+  tabs: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  tab: { flexGrow: 1, minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  pill: { alignItems: 'center', padding: 10, borderRadius: radius.pill },
+  errorCount: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,21 @@
+import AppText from '../../../components/ui/AppText.js';
+import { useRecord } from '../../../hooks/useRecords.js';
+import { useFormState } from '../formState.js';
+import FieldLabel from './FieldLabel.js';
+
+const COORDINATE_DECIMAL_COUNT = 6;
+
+/** Field type `position`. It shows the sample point's coordinates and stores nothing. */
+export default function PositionField({ field }) {
+  const samplePointId = useFormState((state) => state.datasheet.samplePointId);
+  const { data: samplePoint } = useRecord('samplePoint', samplePointId);
+  if (!samplePoint) return null;
+
+  return (
+    <FieldLabel field={{ ...field, hint: samplePoint.horizontalDatum }}>
+      <AppText selectable variant="smallNumber">
+        {samplePoint.lat.toFixed(COORDINATE_DECIMAL_COUNT)}, {samplePoint.lon.toFixed(COORDINATE_DECIMAL_COUNT)}
+      </AppText>
+    </FieldLabel>
+  );
+}

@@ -1,0 +1,136 @@
+import { identifyTypedPlant } from '@sedgeline/domain/forms/plants/plantIdentities.js';
+import { readPlants } from '@sedgeline/domain/forms/plants/plantRows.js';
+import { listRecentSpecies } from '@sedgeline/domain/forms/recentValues.js';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/ui/AppText.js';
+import Badge from '../../../components/ui/Badge.js';
+import ListRow from '../../../components/ui/ListRow.js';
+import QueryPlaceholder from '../../../components/ui/QueryPlaceholder.js';
+import SectionLabel from '../../../components/ui/SectionLabel.js';
+import Touchable from '../../../components/ui/Touchable.js';
+import { useColors } from '../../../hooks/useColors.js';
+import { searchPlants } from '../../../reference/plantSearch.js';
+import { spacing } from '../../../theme.js';
+import { useFormState } from '../formState.js';
+import PlantName from './PlantName.js';
+
+const TYPED_NAME_DESCRIPTIONS = {
+  unknown: 'Unidentified. You can name it later.',
+  genus: 'Identified to genus only',
+  species: 'As typed. You choose its status.',
+};
+
+function describeMatch({ matchedSynonym, requiresConfirmation, isApproximate }) {
+  if (requiresConfirmation)
+    return `${matchedSynonym} can also mean another plant. Choose this only if it is the one you saw.`;
+  if (matchedSynonym) return `Current name for ${matchedSynonym}`;
+  return isApproximate ? 'Similar spelling' : null;
+}
+
+function ResultRow({ identity, listedPlant, isAdded, onPress }) {
+  const colors = useColors();
+  const matchText = describeMatch(listedPlant);
+  const { species, commonName, indicatorStatus } = identity;
+  const labelParts = [species, commonName, indicatorStatus ?? 'no status', matchText, isAdded && 'added'];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.row, { borderBottomColor: colors.border }]}
+    >
+      <View style={styles.name}>
+        <PlantName plant={identity} />
+        {matchText && (
+          <AppText variant="caption" color={listedPlant.requiresConfirmation ? 'warning' : 'textSecondary'}>
+            {matchText}
+          </AppText>
+        )}
+      </View>
+      {isAdded && <Badge tone="success" icon="check" label="Added" />}
+    </Touchable>
+  );
+}
+
+/**
+ * The plants that match `query`, this project's recent ones first, then a row that takes the name as typed.
+ *
+ * @param {object} props
+ * @param {(identity: object) => void} props.onSelect - gets row fields from plantIdentities.js
+ */
+export default function SpeciesResults({ field, stratumId, query, onSelect }) {
+  const { answers, recentSheets } = useFormState((state) => ({
+    answers: state.answers,
+    recentSheets: state.recentSheets,
+  }));
+  const recentNames = useMemo(
+    () => listRecentSpecies([{ answers }, ...recentSheets], stratumId),
+    [answers, recentSheets, stratumId],
+  );
+  const search = useQuery({
+    queryKey: ['speciesSearch', field.region, query, recentNames],
+    queryFn: () => searchPlants(query, { region: field.region, recentNames }),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+
+  const isSearching = query.trim() !== '';
+  const addedNames = readPlants(answers, field.listStrata(answers))
+    .filter((plant) => plant.stratum === stratumId)
+    .map((plant) => plant.species);
+  const listedPlants = (search.data ?? []).filter((plant) => isSearching || !addedNames.includes(plant.scientificName));
+  const typedIdentity = identifyTypedPlant(query, addedNames);
+  const isListedName = listedPlants.some(
+    (plant) => plant.scientificName.toLowerCase() === typedIdentity.species.toLowerCase(),
+  );
+
+  return (
+    <View>
+      {!search.data && <QueryPlaceholder query={search} />}
+      {!isSearching && listedPlants.length > 0 && <SectionLabel>Recent in this project</SectionLabel>}
+      {search.data && listedPlants.length === 0 && (
+        <AppText color="textSecondary" style={styles.emptyText}>
+          {isSearching
+            ? 'No plant matches. Check the spelling, or use the name as you typed it.'
+            : 'Type a scientific or common name, a USDA symbol, or shorthand such as “ace rub” or “acru”.'}
+        </AppText>
+      )}
+      {listedPlants.map((listedPlant) => {
+        const identity = field.identifyPlant(listedPlant);
+        return (
+          <ResultRow
+            key={identity.species}
+            identity={identity}
+            listedPlant={listedPlant}
+            isAdded={addedNames.includes(identity.species)}
+            onPress={() => onSelect(identity)}
+          />
+        );
+      })}
+      {!isListedName && (
+        <ListRow
+          icon="help-rhombus-outline"
+          title={`Use “${typedIdentity.species}”`}
+          subtitle={TYPED_NAME_DESCRIPTIONS[typedIdentity.identification]}
+          color="primary"
+          trailing={null}
+          onPress={() => onSelect(typedIdentity)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+  },
+  name: { flex: 1 },
+  emptyText: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,71 @@
+import { readText } from '@sedgeline/domain/forms/answerTypes.js';
+import { listStatusChoices } from '@sedgeline/domain/forms/plants/plantIdentities.js';
+import { hasStatusOverride } from '@sedgeline/domain/forms/plants/plantRows.js';
+import { View } from 'react-native';
+import RadioChips from '../../../components/ui/RadioChips.js';
+import RadioRow from '../../../components/ui/RadioRow.js';
+import AnswerInput from '../fields/AnswerInput.js';
+import FieldLabel from '../fields/FieldLabel.js';
+import FieldStack from '../fields/FieldStack.js';
+import { useListedPlants } from './useListedPlants.js';
+
+const REMARK_LABEL = 'Reason for this status';
+
+function describeListing(row, statusChoices) {
+  if (row.listedStatus) return `The plant list rates it ${readText(row.listedStatus)}. Another status needs a reason.`;
+  if (statusChoices.length > 1)
+    return 'The plant list does not rate it in this region. Use the nearest region’s rating, or UPL.';
+  if (statusChoices.length === 1)
+    return 'It is not on the plant list. If it is not listed under a synonym either, it is UPL.';
+  return 'No rating was found for this name. Leave it without a status, or set one and give your reason.';
+}
+
+/** A plant's indicator status. One that differs from the plant list's needs a remark; none is ever assumed. */
+export default function StatusEditor({ field, row, onChange }) {
+  const species = readText(row.species);
+  const { data: listedPlants } = useListedPlants([species], field.region);
+  const listedPlant = listedPlants?.get(species);
+  const statusChoices = listedPlant && !row.listedStatus ? listStatusChoices(listedPlant) : [];
+
+  function chooseStatus(status) {
+    const indicatorStatus = status === row.indicatorStatus ? (row.listedStatus ?? null) : status;
+    // A remark that a one-tap choice wrote is not true of another status. One that the user typed is kept.
+    const isStockRemark = statusChoices.some((choice) => choice.statusRemark === row.statusRemark);
+    onChange({ indicatorStatus, hasAdaptations: false, ...(isStockRemark && { statusRemark: '' }) });
+  }
+
+  return (
+    <FieldStack>
+      <FieldLabel field={{ label: 'Indicator status', hint: describeListing(row, statusChoices) }} />
+      <View>
+        {statusChoices.map((choice) => (
+          <RadioRow
+            key={choice.statusRemark}
+            label={choice.indicatorStatus}
+            aria-label={`${choice.indicatorStatus}. ${choice.statusRemark}`}
+            description={choice.statusRemark}
+            isSelected={choice.statusRemark === row.statusRemark}
+            onPress={() => onChange({ ...choice, hasAdaptations: false })}
+          />
+        ))}
+      </View>
+      <RadioChips
+        label="Indicator status"
+        options={field.statuses.map((status) => ({ value: status, label: status }))}
+        value={row.indicatorStatus}
+        onChange={chooseStatus}
+      />
+      {hasStatusOverride(row) && (
+        <>
+          <FieldLabel field={{ label: REMARK_LABEL }} />
+          <AnswerInput
+            aria-label={REMARK_LABEL}
+            value={row.statusRemark}
+            toAnswer={(text) => text.trim()}
+            onChange={(statusRemark) => onChange({ statusRemark })}
+          />
+        </>
+      )}
+    </FieldStack>
+  );
+}

@@ -1,0 +1,89 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../../../components/ui/Icon.js';
+import Touchable from '../../../components/ui/Touchable.js';
+import { useBackButton } from '../../../hooks/useBackButton.js';
+import { useColors } from '../../../hooks/useColors.js';
+import { contentColumn, radius, shadows, spacing } from '../../../theme.js';
+import { useFormState, useFormStore } from '../formState.js';
+import ResultDetails from './ResultDetails.js';
+import ResultTiles from './ResultTiles.js';
+
+/** The height of the handle and the tiles at the default text size, used until they are measured. */
+const ESTIMATED_COLLAPSED_HEIGHT = 84;
+
+/**
+ * Lays out the form (`children`) over a bottom sheet that always shows the results and expands to their details.
+ * `footer` stays below both.
+ */
+export default function ResultsPanel({ footer, children }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const formStore = useFormStore();
+  const [collapsedHeight, setCollapsedHeight] = useState(ESTIMATED_COLLAPSED_HEIGHT);
+  const isExpanded = useFormState((state) => state.showsResultDetails);
+  const setIsExpanded = (showsResultDetails) => formStore.setState({ showsResultDetails });
+  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+
+  function toggleSheet() {
+    Keyboard.dismiss();
+    setIsExpanded(!isExpanded);
+  }
+
+  useBackButton(toggleSheet, isExpanded);
+
+  return (
+    <>
+      <View style={styles.body}>
+        <View style={[styles.form, { marginBottom: collapsedHeight - radius.sheet }]}>{children}</View>
+        <BottomSheet
+          index={isExpanded ? 1 : 0}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          handleComponent={null}
+          // The library's default makes the sheet one element, which hides its content from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          onChange={(index) => setIsExpanded(index > 0)}
+          backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
+        >
+          <Pressable
+            accessible={false}
+            onPress={toggleSheet}
+            onLayout={({ nativeEvent }) => setCollapsedHeight(nativeEvent.layout.height)}
+          >
+            <Touchable
+              aria-label="Worksheets and warnings"
+              aria-expanded={isExpanded}
+              onPress={toggleSheet}
+              style={styles.handle}
+            >
+              <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="textSecondary" />
+            </Touchable>
+            <ResultTiles style={styles.tiles} />
+          </Pressable>
+          <BottomSheetScrollView contentContainerStyle={styles.details}>
+            {isExpanded && <ResultDetails />}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      <View style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}>
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  form: { flex: 1 },
+  background: { ...shadows.sheet, borderRadius: radius.sheet },
+  handle: { height: spacing.xl, alignItems: 'center', justifyContent: 'center' },
+  tiles: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: 2 },
+  details: { ...contentColumn, gap: spacing.lg, padding: spacing.lg },
+  footer: { ...contentColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+});
