@@ -9,6 +9,7 @@ import ThemeProvider from './components/ThemeProvider.js';
 import KeyboardBar from './components/ui/KeyboardBar.js';
 import NoticeSnackbar from './components/ui/NoticeSnackbar.js';
 import { useAppFonts } from './hooks/useAppFonts.js';
+import { LocationProvider } from './hooks/useLocation.js';
 import { ServicesContext } from './hooks/useServices.js';
 import { SessionProvider } from './hooks/useSession.js';
 import { createSnackbarStore, SnackbarContext } from './hooks/useSnackbar.js';
@@ -34,7 +35,9 @@ export default function App({ services }) {
                   <StatusBar style="light" />
                   <RecoveryBoundary>
                     <SessionProvider>
-                      <RootNavigator />
+                      <LocationProvider>
+                        <RootNavigator />
+                      </LocationProvider>
                     </SessionProvider>
                   </RecoveryBoundary>
                   <NoticeSnackbar />

@@ -1,5 +1,7 @@
 import FormScreen from '../screens/form/FormScreen.js';
+import LocationSettingsScreen from '../screens/locationSettings/LocationSettingsScreen.js';
 import MembersScreen from '../screens/members/MembersScreen.js';
+import NewSamplePointScreen from '../screens/newSamplePoint/NewSamplePointScreen.js';
 import ProjectEditorScreen from '../screens/projects/ProjectEditorScreen.js';
 import HomeTabs from './HomeTabs.js';
 import ProjectTabs from './ProjectTabs.js';
@@ -9,7 +11,9 @@ import { ROUTES } from './routes.js';
 export const STACK_SCREENS = {
   [ROUTES.home]: HomeTabs,
   [ROUTES.form]: FormScreen,
+  [ROUTES.locationSettings]: LocationSettingsScreen,
   [ROUTES.members]: MembersScreen,
+  [ROUTES.newSamplePoint]: NewSamplePointScreen,
   [ROUTES.project]: ProjectTabs,
   [ROUTES.projectEditor]: ProjectEditorScreen,
 };

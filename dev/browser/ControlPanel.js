@@ -5,6 +5,7 @@ import CheckboxRow from '../../components/ui/CheckboxRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
 import { TEST_LOGINS } from '../testLogins.js';
+import LocationControls from './LocationControls.js';
 
 /** Switches for the simulated phone, and the test logins. */
 export default function ControlPanel({ controls }) {
@@ -29,6 +30,7 @@ export default function ControlPanel({ controls }) {
         <CheckboxRow label="Network on" isChecked={isOnline} onChange={controls.network.setOnline} />
         <CheckboxRow label="App in the foreground" isChecked={isActive} onChange={controls.appState.setActive} />
       </RowGroup>
+      <LocationControls controls={controls} />
     </>
   );
 }
