@@ -1,5 +1,6 @@
 import FormScreen from '../screens/form/FormScreen.js';
 import LocationSettingsScreen from '../screens/locationSettings/LocationSettingsScreen.js';
+import MapLayersScreen from '../screens/layers/MapLayersScreen.js';
 import MembersScreen from '../screens/members/MembersScreen.js';
 import NewSamplePointScreen from '../screens/newSamplePoint/NewSamplePointScreen.js';
 import ProjectEditorScreen from '../screens/projects/ProjectEditorScreen.js';
@@ -12,6 +13,7 @@ export const STACK_SCREENS = {
   [ROUTES.home]: HomeTabs,
   [ROUTES.form]: FormScreen,
   [ROUTES.locationSettings]: LocationSettingsScreen,
+  [ROUTES.mapLayers]: MapLayersScreen,
   [ROUTES.members]: MembersScreen,
   [ROUTES.newSamplePoint]: NewSamplePointScreen,
   [ROUTES.project]: ProjectTabs,
