@@ -18,8 +18,9 @@ import Overlay from './Overlay.js';
  * @param {import('react').ReactNode} [props.toolbar] - fixed above the children
  * @param {import('react').ReactNode} [props.footer] - fixed below the children
  * @param {boolean} [props.isFullHeight] - keeps the height steady while a search changes the content
+ * @param {string} [props.contentKey] - a new value scrolls back to the top, for a sheet with several steps
  */
-export default function ModalSheet({ title, onClose, toolbar, footer, isFullHeight = false, children }) {
+export default function ModalSheet({ title, onClose, toolbar, footer, isFullHeight = false, contentKey, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const surfaceStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom };
@@ -34,7 +35,7 @@ export default function ModalSheet({ title, onClose, toolbar, footer, isFullHeig
           <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
         </View>
         {toolbar && <View style={styles.section}>{toolbar}</View>}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+        <ScrollView key={contentKey} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
           {children}
         </ScrollView>
         {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}

@@ -10,6 +10,8 @@ import TextAnswerField from './fields/TextAnswerField.js';
 import VerdictField from './fields/VerdictField.js';
 import YesNoField from './fields/YesNoField.js';
 import PlantTableField from './plants/PlantTableField.js';
+import SoilIndicatorsField from './soil/SoilIndicatorsField.js';
+import SoilProfileField from './soil/SoilProfileField.js';
 
 /** The editor of each field type. An editor takes the prop `field`, and reads and writes through formState.js. */
 export const FIELD_EDITORS = {
@@ -22,6 +24,8 @@ export const FIELD_EDITORS = {
   number: NumberField,
   plantTable: PlantTableField,
   position: PositionField,
+  soilIndicators: SoilIndicatorsField,
+  soilProfile: SoilProfileField,
   text: TextAnswerField,
   verdict: VerdictField,
   yesNo: YesNoField,

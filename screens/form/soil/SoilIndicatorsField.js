@@ -1,0 +1,71 @@
+import { describeLocation, readLocation } from '@sedgeline/domain/calc/soil/areas.js';
+import { evaluateSoilBoxes, readSoilLayers } from '@sedgeline/domain/forms/soil/index.js';
+import { groupSoilBoxes, listProfileRequests } from '@sedgeline/domain/forms/soil/soilBoxes.js';
+import { useMemo, useState } from 'react';
+import AppText from '../../../components/ui/AppText.js';
+import Banner from '../../../components/ui/Banner.js';
+import Icon from '../../../components/ui/Icon.js';
+import ListRow from '../../../components/ui/ListRow.js';
+import RowGroup from '../../../components/ui/RowGroup.js';
+import SectionLabel from '../../../components/ui/SectionLabel.js';
+import FieldStack from '../fields/FieldStack.js';
+import { useFormState } from '../formState.js';
+import IndicatorRow from './IndicatorRow.js';
+import IndicatorSheet from './IndicatorSheet.js';
+
+// A checked box stays visible while its group is collapsed.
+function CollapsedGroup({ title, boxes, renderRow }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (boxes.length === 0) return null;
+
+  return (
+    <RowGroup>
+      <ListRow
+        aria-label={title}
+        aria-expanded={isExpanded}
+        title={`${title} · ${boxes.length}`}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {boxes.filter((box) => isExpanded || box.isChecked).map(renderRow)}
+    </RowGroup>
+  );
+}
+
+/** Field type `soilIndicators`: the sheet's boxes, with those that the profile supports first. */
+export default function SoilIndicatorsField({ field }) {
+  const answers = useFormState((state) => state.answers);
+  const boxes = useMemo(() => evaluateSoilBoxes(answers, field.items), [answers, field.items]);
+  const [openBoxId, setOpenBoxId] = useState(null);
+
+  const hasLayers = readSoilLayers(answers).length > 0;
+  const { supported, questioned, other, problematic } = groupSoilBoxes(boxes, { hasLayers });
+  const location = describeLocation(readLocation({ lrr: answers.lrr }));
+  const openBox = boxes.find((box) => box.id === openBoxId);
+  const renderRow = (box) => <IndicatorRow key={box.id} box={box} onOpen={setOpenBoxId} />;
+
+  return (
+    <FieldStack>
+      <SectionLabel>{`Indicators this profile supports${location && ` · ${location}`}`}</SectionLabel>
+      {supported.map((box) => (
+        <RowGroup key={box.id}>{renderRow(box)}</RowGroup>
+      ))}
+      {supported.length === 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {hasLayers
+            ? 'None so far. A soil can be hydric without an indicator; if so, explain in the remarks.'
+            : 'Add the layers of the pit to see which indicators they meet.'}
+        </AppText>
+      )}
+      {hasLayers &&
+        listProfileRequests(boxes).map((message) => (
+          <Banner key={message} tone="calculated" icon="shovel" message={message} />
+        ))}
+      {questioned.length > 0 && <SectionLabel>Decided by an observation</SectionLabel>}
+      {questioned.length > 0 && <RowGroup>{questioned.map(renderRow)}</RowGroup>}
+      <CollapsedGroup title="Other indicators" boxes={other} renderRow={renderRow} />
+      <CollapsedGroup title="For problematic soils" boxes={problematic} renderRow={renderRow} />
+      {openBox && <IndicatorSheet box={openBox} onClose={() => setOpenBoxId(null)} />}
+    </FieldStack>
+  );
+}
