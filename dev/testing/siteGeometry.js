@@ -1,15 +1,23 @@
 /** Builds test shapes in meters, and measures them with GeographicLib as a reference that is independent of Turf. */
 import geographicLib from 'geographiclib-geodesic';
+import { DEFAULT_POSITION } from '../fakes/phoneLocation.js';
 
 const { WGS84 } = geographicLib.Geodesic;
 
-export const SITE_ORIGIN = [-76.2, 43.1];
+/** Where a simulated phone starts. */
+export const SITE_ORIGIN = [DEFAULT_POSITION.lon, DEFAULT_POSITION.lat];
 
 /** Returns the `[lon, lat]` that is `eastM` and `northM` meters from `origin`. */
 export function buildPosition([eastM, northM], origin = SITE_ORIGIN) {
   const azimuthDeg = (Math.atan2(eastM, northM) * 180) / Math.PI;
   const { lon2, lat2 } = WGS84.Direct(origin[1], origin[0], azimuthDeg, Math.hypot(eastM, northM));
   return [lon2, lat2];
+}
+
+/** Returns the `{ lon, lat }` that is `offsetM`, `[east, north]` in meters, from SITE_ORIGIN. */
+export function buildLocation(offsetM) {
+  const [lon, lat] = buildPosition(offsetM);
+  return { lon, lat };
 }
 
 /** Converts `text`, pairs of meters east and north of `origin` such as "0,0 20,0 20,20", to positions. */

@@ -5,6 +5,7 @@ import {
   HGM_CLASSES,
   WATERS_TYPES,
 } from '@sedgeline/domain/features/classifications.js';
+import { joinDetails } from '@sedgeline/domain/text.js';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
@@ -12,7 +13,7 @@ import { useRecord } from '../../hooks/useRecords.js';
 import { ROUTES } from '../../navigation/routes.js';
 
 function describeCode(codes, code) {
-  return [code, getCodeLabel(codes, code)].filter(Boolean).join(' · ');
+  return joinDetails([code, getCodeLabel(codes, code)]);
 }
 
 /** The linked sample point and the aquatic resource fields of `feature` that have a value. */

@@ -28,7 +28,11 @@ export default function FeatureMenu({ feature }) {
   const { id, name, projectId } = feature;
 
   const actions = [
-    { label: 'Project acreage', icon: 'sigma', onPress: () => navigation.navigate(ROUTES.acreage, { projectId }) },
+    {
+      label: 'Project acreage',
+      icon: 'ruler-square',
+      onPress: () => navigation.navigate(ROUTES.acreage, { projectId }),
+    },
     studyAreaAction,
     {
       label: 'Delete feature',

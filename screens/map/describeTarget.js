@@ -1,15 +1,16 @@
 import { FEATURE_KIND_LABELS } from '@sedgeline/domain/features/kinds.js';
 import { formatMeasurement } from '@sedgeline/domain/features/measureFeature.js';
 import { DATASHEET_STATUS_LABELS, OBSERVATION_TYPE_LABELS } from '@sedgeline/domain/records/displayNames.js';
+import { joinDetails } from '@sedgeline/domain/text.js';
 import { describeVertex } from '../../components/map/describeVertex.js';
 import { ROUTES } from '../../navigation/routes.js';
 
-const joinDetails = (...details) => details.filter(Boolean).join(' · ');
-
 function summarizeSamplePoint({ observationType, datasheets }) {
-  if (observationType) return joinDetails('Observation', OBSERVATION_TYPE_LABELS[observationType]);
+  if (observationType) return joinDetails(['Observation', OBSERVATION_TYPE_LABELS[observationType]]);
   if (datasheets.length === 0) return 'No data sheet yet';
-  return datasheets.map((sheet) => joinDetails(sheet.outcome?.label, DATASHEET_STATUS_LABELS[sheet.status])).join('; ');
+  return datasheets
+    .map((sheet) => joinDetails([sheet.outcome?.label, DATASHEET_STATUS_LABELS[sheet.status]]))
+    .join('; ');
 }
 
 const DESCRIBERS = {
@@ -20,7 +21,7 @@ const DESCRIBERS = {
   }),
   feature: ({ feature }) => ({
     title: feature.name,
-    subtitle: joinDetails(FEATURE_KIND_LABELS[feature.kind], feature.cowardinClass, formatMeasurement(feature)),
+    subtitle: joinDetails([FEATURE_KIND_LABELS[feature.kind], feature.cowardinClass, formatMeasurement(feature)]),
     route: { name: ROUTES.feature, params: { featureId: feature.id } },
   }),
   flag: ({ feature, flag }) => ({

@@ -1,4 +1,10 @@
-import { buildFeature, buildPath, buildPosition, buildSquare } from '../../../dev/testing/siteGeometry.js';
+import {
+  buildFeature,
+  buildLocation,
+  buildPath,
+  buildPosition,
+  buildSquare,
+} from '../../../dev/testing/siteGeometry.js';
 import { convertDraftToFeature, createDraft, createDraftFromFeature } from '../drawing/draft.js';
 import {
   deletePoint,
@@ -20,11 +26,6 @@ import { listFlags } from '../flags.js';
 
 const SECOND_POINT = { ringIndex: 0, index: 1 };
 const MAP_POINT = createMapPoint(buildPosition([50, -10]));
-
-function buildFix(offsetM, accuracyM = 0.5) {
-  const [lon, lat] = buildPosition(offsetM);
-  return { lon, lat, accuracyM, fixSource: 'gnss' };
-}
 
 function buildFlaggedDraft() {
   return buildPath('0,0 100,0 0,100').reduce((draft, [lon, lat]) => {
@@ -82,7 +83,7 @@ describe('spacing', () => {
     [4.4, 3, false],
     [4.6, 3, true],
   ])('after %f m at an accuracy of %f m, adding a walked point is %s', (distanceM, accuracyM, expected) => {
-    expect(hasWalkedFarEnough(ring, buildFix([distanceM, 0], accuracyM))).toBe(expected);
+    expect(hasWalkedFarEnough(ring, { ...buildLocation([distanceM, 0]), accuracyM })).toBe(expected);
   });
 
   it('refuses a point on top of its neighbor', () => {

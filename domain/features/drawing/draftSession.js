@@ -1,6 +1,20 @@
-import { hasUnsavedWork } from './draft.js';
-import { createDraftWriter, getDraftKey } from './draftStorage.js';
+import { createDraft, createDraftFromFeature, hasUnsavedWork } from './draft.js';
+import { createDraftWriter, getDraftKey, readDraft } from './draftStorage.js';
 import { saveDraft } from './saveDraft.js';
+
+/**
+ * @param {object} store - the record store
+ * @param {{projectId: string, featureId?: string}} target - without `featureId`, a new feature
+ * @returns {Promise<{initialDraft: object, storedDraft: object|null}|null>} null when the feature does not exist
+ */
+export async function readDrafts(store, { projectId, featureId }) {
+  const storedDraft = await readDraft(store, getDraftKey({ projectId, featureId }));
+  if (storedDraft) return { storedDraft, initialDraft: storedDraft };
+  if (!featureId) return { storedDraft, initialDraft: createDraft(await store.listRecords('feature', { projectId })) };
+
+  const feature = await store.getRecord('feature', featureId);
+  return feature && { storedDraft, initialDraft: createDraftFromFeature(feature) };
+}
 
 /**
  * Holds the draft that a screen edits, and stores each change as it is made.
@@ -8,8 +22,8 @@ import { saveDraft } from './saveDraft.js';
  * @param {object} store - the record store
  * @param {object} options
  * @param {{projectId: string, featureId?: string}} options.target
- * @param {object} options.initialDraft
- * @param {object|null} options.storedDraft - the result of readDraft
+ * @param {object} options.initialDraft - from readDrafts
+ * @param {object|null} options.storedDraft - from readDrafts
  * @param {(draft: object) => void} options.onChange
  * @param {(error: Error|null) => void} options.onWrite - called after each attempt to store a change
  * @returns {object} `getDraft`, and the async `saveFeature`, `discardDraft` and `updateDraft`, which takes a function

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FEATURE_KIND_LABELS } from '@sedgeline/domain/features/kinds.js';
+import { joinDetails } from '@sedgeline/domain/text.js';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../../components/ui/Banner.js';
 import ContentList from '../../../components/ui/ContentList.js';
@@ -22,11 +23,10 @@ const NO_STUDY_AREA_MESSAGE = 'No study area is set. The project lead can choose
 function describeRow({ feature, exclusionReason }) {
   if (exclusionReason) return `Not counted. ${exclusionReason}.`;
 
-  const details = [
+  return joinDetails([
     feature.cowardinClass ?? FEATURE_KIND_LABELS[feature.kind],
     feature.continuesOffSite && 'continues off site',
-  ];
-  return details.filter(Boolean).join(' · ');
+  ]);
 }
 
 function AcreageList({ project, features }) {

@@ -38,8 +38,8 @@ export default function PointPanel({ draft, tools, camera }) {
     <>
       <View style={styles.header}>
         <IconButton icon="chevron-left" label="Previous point" onPress={() => selectNeighbor(-1)} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="heading" numberOfLines={1}>
+        <View accessible aria-label={`${title}: ${describeVertex(vertex)}`} style={styles.titles}>
+          <AppText variant="heading" numberOfLines={1}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
