@@ -8,7 +8,7 @@ import globals from 'globals';
 const UI_DIRECTORIES = ['navigation', 'screens', 'components', 'hooks'];
 const LOGIC_DIRECTORIES = ['db', 'sync', 'auth', 'location', 'reference', 'formats', 'files'];
 const APP_DIRECTORIES = [...UI_DIRECTORIES, ...LOGIC_DIRECTORIES];
-const TEST_FILES = ['**/__tests__/**', 'conformance/**'];
+const TEST_FILES = ['**/__tests__/**', 'conformance/**', 'e2e/bundles/**'];
 
 const NATIVE_LIBRARIES = [
   '@react-native-async-storage/*',

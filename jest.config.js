@@ -45,5 +45,6 @@ export default {
     createPhoneProject('ios'),
     createPhoneProject('android'),
     createNodeProject('conformance', 'conformance'),
+    createNodeProject('bundles', 'e2e/bundles'),
   ],
 };

@@ -6,6 +6,11 @@ import { runBuilders } from './assets/runBuilders.js';
 // when one of its `inputPaths` (files or directories) has changed, so a run with nothing to do is quick.
 const BUILDERS = [
   {
+    name: 'icons',
+    inputPaths: ['tools/assets/icons.js', 'assets/logo.json'],
+    importModule: () => import('./assets/icons.js'),
+  },
+  {
     name: 'plants',
     inputPaths: [
       'tools/assets/plants',

@@ -1,26 +1,29 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createRequire } from 'node:module';
+/** Runs the Expo CLI from the repository root, without its calls to Expo's servers. */
+import { execFile, spawn } from 'node:child_process';
+import path from 'node:path';
+import { promisify } from 'node:util';
 
-const CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const CLI_PATH = path.resolve('node_modules/expo/bin/cli');
+
+function addEnvironment({ env, ...options } = {}) {
+  return { ...options, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env } };
+}
 
 /**
- * Starts the Expo CLI, without its calls to Expo's servers.
- *
  * @param {string[]} cliArguments
  * @param {import('node:child_process').SpawnOptions} [options] - `env` adds to this process's environment
  * @returns {import('node:child_process').ChildProcess}
  */
-export function spawnExpo(cliArguments, { env, ...options } = {}) {
-  return spawn(process.execPath, [CLI_PATH, ...cliArguments], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    ...options,
-  });
+export function spawnExpo(cliArguments, options) {
+  return spawn(process.execPath, [CLI_PATH, ...cliArguments], addEnvironment(options));
 }
 
-/** Runs the Expo CLI to its end, and rejects when it fails. Takes the parameters of spawnExpo. */
+/**
+ * @param {string[]} cliArguments
+ * @param {{cwd?: string, env?: object}} [options] - `env` adds to this process's environment
+ * @returns {Promise<string>} standard output; rejects with standard error when the command fails
+ */
 export async function runExpo(cliArguments, options) {
-  const [exitCode] = await once(spawnExpo(cliArguments, options), 'close');
-  if (exitCode !== 0) throw new Error(`expo ${cliArguments.join(' ')} exited with code ${exitCode}`);
+  const { stdout } = await promisify(execFile)(process.execPath, [CLI_PATH, ...cliArguments], addEnvironment(options));
+  return stdout;
 }
