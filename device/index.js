@@ -7,11 +7,13 @@ import { appState } from './appState.js';
 import { bluetooth } from './bluetooth.js';
 import DatePicker from './DatePicker.js';
 import { fileSystem } from './fileSystem.js';
+import HtmlView from './HtmlView.js';
 import { keepAwake } from './keepAwake.js';
 import { loadAssetFile } from './loadAssetFile.js';
 import MapView from './map/MapView.js';
 import { networkMonitor } from './networkMonitor.js';
 import { openDatabaseFile } from './openDatabaseFile.js';
+import PdfView from './PdfView.js';
 import { phoneLocation } from './phoneLocation.js';
 import { pickDocument } from './pickDocument.js';
 import { secureStore } from './secureStore.js';
@@ -29,6 +31,7 @@ export function createDeviceServices() {
     DatePicker,
     fetch,
     fileSystem,
+    HtmlView,
     keepAwake,
     loadAssetFile,
     MapView,
@@ -36,6 +39,7 @@ export function createDeviceServices() {
     openDatabase: openDatabaseAsync,
     openDatabaseFile,
     phoneLocation,
+    PdfView,
     pickDocument,
     secureStore,
     settingsStore: AsyncStorage,

@@ -29,6 +29,7 @@ export const ROUTES = {
 
   conflictReview: 'ConflictReview', // { conflictId }
   document: 'Document', // { topic }
+  plantList: 'PlantList',
   locationSettings: 'LocationSettings',
   account: 'Account',
   about: 'About',

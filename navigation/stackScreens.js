@@ -1,4 +1,6 @@
 import FormScreen from '../screens/form/FormScreen.js';
+import DocumentScreen from '../screens/library/DocumentScreen.js';
+import PlantListScreen from '../screens/library/PlantListScreen.js';
 import LocationSettingsScreen from '../screens/locationSettings/LocationSettingsScreen.js';
 import MapLayersScreen from '../screens/layers/MapLayersScreen.js';
 import MembersScreen from '../screens/members/MembersScreen.js';
@@ -11,11 +13,13 @@ import { ROUTES } from './routes.js';
 /** A signed-in user's screens, by route name. The first is the initial route. */
 export const STACK_SCREENS = {
   [ROUTES.home]: HomeTabs,
+  [ROUTES.document]: DocumentScreen,
   [ROUTES.form]: FormScreen,
   [ROUTES.locationSettings]: LocationSettingsScreen,
   [ROUTES.mapLayers]: MapLayersScreen,
   [ROUTES.members]: MembersScreen,
   [ROUTES.newSamplePoint]: NewSamplePointScreen,
+  [ROUTES.plantList]: PlantListScreen,
   [ROUTES.project]: ProjectTabs,
   [ROUTES.projectEditor]: ProjectEditorScreen,
 };

@@ -68,7 +68,7 @@ export function createPlantCatalog(asset) {
     const matches =
       words.length === 0
         ? [...recentPlants].map((plant) => ({ plant }))
-        : matchPlants(plantList, words, { region, recentPlants });
+        : matchPlants(plantList, words, { region, recentPlants, limit });
     return matches.slice(0, limit).map((match) => createResult(plantList, match, region));
   }
 

@@ -22,9 +22,10 @@ const KIND_PENALTIES = {
 // A name typed in full outranks the plants for which it is only a synonym, whatever their bonuses.
 const WHOLE_SCIENTIFIC_NAME_SCORE = 400;
 
-// Plants are stored with the commonly recorded ones first, so a broad query can stop after this many matches.
-const MAX_RATED_MATCH_COUNT = 60;
-const MAX_MATCH_COUNT = 300;
+// Plants are stored with the commonly recorded ones first, so a broad query can stop early: at this many matches, or
+// matches rated in the region, for each result that is asked for.
+const MATCHES_PER_RESULT = 10;
+const RATED_MATCHES_PER_RESULT = 2;
 // Enough for every plant that shares one symbol or shorthand.
 const MAX_WHOLE_WORD_CANDIDATE_COUNT = 20;
 const MIN_CORRECTED_WORD_LENGTH = 3;
@@ -67,7 +68,7 @@ function matchPlant(plant, query) {
   return bestMatch;
 }
 
-function findMatches({ records, wordIndex, getPlant }, words, { region, recentPlants }) {
+function findMatches({ records, wordIndex, getPlant }, words, { region, recentPlants, limit }) {
   const query = createQuery(words);
   const wholeWordIndexes = findByWord(wordIndex, words.join('')).slice(0, MAX_WHOLE_WORD_CANDIDATE_COUNT);
   const firstPlants = new Set([...recentPlants, ...wholeWordIndexes.map(getPlant)]);
@@ -85,7 +86,7 @@ function findMatches({ records, wordIndex, getPlant }, words, { region, recentPl
     if (!match) continue;
     matches.push(match);
     if (plant.ratings[region]) ratedMatchCount += 1;
-    if (ratedMatchCount >= MAX_RATED_MATCH_COUNT || matches.length >= MAX_MATCH_COUNT) break;
+    if (ratedMatchCount >= RATED_MATCHES_PER_RESULT * limit || matches.length >= MATCHES_PER_RESULT * limit) break;
   }
   return matches;
 }
@@ -128,7 +129,7 @@ function rankMatches(matches, context, { isApproximate }) {
 /**
  * @param {{records: string[], wordIndex: object, getPlant: function(number): object}} plantList
  * @param {string[]} words - the query, from `splitWords`; at least one
- * @param {{region?: string, recentPlants: Set<object>}} context
+ * @param {{region?: string, recentPlants: Set<object>, limit: number}} context
  * @returns {Array<{plant: object, name: object, isApproximate: boolean}>} one match per plant, best first
  */
 export function matchPlants(plantList, words, context) {

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { createFakeServices } from '../fakes/index.js';
 import { FAKE_VIEWS } from '../fakes/views.js';
+import BrowserHtmlView from './BrowserHtmlView.js';
+import BrowserPdfView from './BrowserPdfView.js';
 import { createBrowserFileServices } from './fileServices.js';
 import { loadPersistentFiles } from './persistentFiles.js';
 
@@ -22,9 +24,11 @@ export async function createBrowserPhone() {
       ...services,
       ...FAKE_VIEWS,
       ...createBrowserFileServices(services.fileSystem),
+      HtmlView: BrowserHtmlView,
       openDatabase: openDatabaseAsync,
       openDatabaseFile: async (uri) =>
         deserializeDatabaseAsync(await services.fileSystem.readBytes(uri), { useNewConnection: true }),
+      PdfView: BrowserPdfView,
       secureStore: AsyncStorage,
       settingsStore: AsyncStorage,
     },
