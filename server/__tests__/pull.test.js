@@ -1,9 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { MAX_TEXT_LENGTH } from '@sedgeline/domain/records/limits.js';
 import { range, sortBy } from 'es-toolkit';
 import { createWetlandAnswers } from '../../dev/sampleAnswers.js';
 import { reviseEntry, saveProjectChanges } from '../services/entries.js';
-import { buildEdit, buildPoint, buildSheet, MINUTE_MS } from './support/items.js';
+import { buildEdit, buildLargeAnswers, buildPoint, buildSheet, MINUTE_MS } from './support/items.js';
 import { setUpApi, STORE_TYPES } from './support/testApi.js';
 
 const listIds = (changes) => changes.map((change) => change.record.id);
@@ -87,7 +86,7 @@ describe.each(STORE_TYPES)('GET /sync/pull on the %s store', (storeType) => {
   });
 
   it('ends a page of very large records before its limit', async () => {
-    const answers = Object.fromEntries(range(90).map((index) => [`text${index}`, 'x'.repeat(MAX_TEXT_LENGTH)]));
+    const answers = buildLargeAnswers(90);
     for (const sheet of range(11).map(() => buildSheet(point, { answers }))) await lead.pushItem(sheet);
 
     const page = await member.pullPage({ projectId });

@@ -41,11 +41,16 @@ export async function saveRecordFile(context, user, { entity, id, declaredByteCo
   const fileType = getFileType(entity, record);
   requireWithinLimit(declaredByteCount, fileType);
 
+  async function* readUpload() {
+    yield* verifyChunks(chunks, fileType);
+    // An upload can take minutes. A member who was removed meanwhile must leave no file behind.
+    await loadRecord(context.store, user, entity, id);
+  }
+
   const remoteKey = record.remoteKey ?? `${record.projectId}/${record.id}.${fileType.extension}`;
-  await context.fileStorage.createFile(remoteKey, verifyChunks(chunks, fileType));
+  await context.fileStorage.createFile(remoteKey, readUpload());
 
   await context.store.runTransaction(async (transaction) => {
-    // An upload can take minutes, so the membership and the record are read again.
     const [projectEntry] = await transaction.lockProjects([record.projectId], 'update');
     requireMember(projectEntry?.record, user.id);
     const [entry] = await transaction.listEntries(entity, [id]);

@@ -1,5 +1,7 @@
 /** Builders of push items that hold only the fields of the specification's data model. */
 import { randomUUID } from 'node:crypto';
+import { MAX_TEXT_LENGTH } from '@sedgeline/domain/records/limits.js';
+import { range } from 'es-toolkit';
 
 const START_TIME_MS = Date.parse('2027-05-04T12:00:00.000Z');
 export const MINUTE_MS = 60 * 1000;
@@ -65,4 +67,9 @@ export function buildPhoto(parent, changes) {
 
 export function buildMapLayer(projectId, changes) {
   return buildCreation('mapLayer', projectId, { name: 'Parcels', kind: 'vector', ...changes });
+}
+
+/** Builds `answerCount` answers of the longest text. */
+export function buildLargeAnswers(answerCount) {
+  return Object.fromEntries(range(answerCount).map((index) => [`text${index}`, 'x'.repeat(MAX_TEXT_LENGTH)]));
 }

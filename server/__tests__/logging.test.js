@@ -1,0 +1,61 @@
+import { createLogger } from '../logger.js';
+import { PASSWORD, setUpApi } from './support/testApi.js';
+import { waitUntil } from './support/waitUntil.js';
+
+describe('request logs and headers', () => {
+  const lines = [];
+  const logger = createLogger({ level: 'info', destination: { write: (line) => lines.push(line) } });
+  const api = setUpApi('postgres', { logger });
+
+  async function waitForEntry(text) {
+    return JSON.parse(await waitUntil(() => lines.find((line) => line.includes(text))));
+  }
+
+  beforeEach(() => {
+    lines.length = 0;
+  });
+
+  it('logs a request as JSON with its path, status and user', async () => {
+    const client = await api.signUp();
+
+    await client.pullPage({ limit: 1 });
+
+    const expected = { req: { method: 'GET', path: '/sync/pull' }, res: { statusCode: 200, userId: client.user.id } };
+    expect(await waitForEntry('/sync/pull')).toMatchObject(expected);
+  });
+
+  it('logs no password, token or email', async () => {
+    const { lead, member, projectId } = await api.createTeam();
+    await lead.request('POST', '/auth/login', `{"password": "${PASSWORD}"`);
+    await lead.request('POST', '/auth/refresh', { refreshToken: lead.refreshToken });
+    await lead.removeMember(projectId, member.user.email);
+    await waitForEntry('DELETE');
+
+    const loggedSecrets = [PASSWORD, lead.accessToken, lead.refreshToken, 'example.com'].filter((secret) =>
+      lines.join().includes(secret),
+    );
+
+    expect(loggedSecrets).toEqual([]);
+  });
+
+  it("logs a failed query's cause without its parameters", async () => {
+    const error = await api.server.store
+      .insertUser({ id: 'not a uuid', passwordHash: 'secret hash' })
+      .catch((queryError) => queryError);
+
+    logger.error({ err: error }, 'query failed');
+
+    expect((await waitForEntry('query failed')).err.message).toContain('invalid input syntax');
+    expect(lines.join()).not.toContain('secret hash');
+  });
+
+  it('sets security headers and forbids caching', async () => {
+    const { headers } = await api.anonymous.request('GET', '/health');
+
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'strict-transport-security': expect.stringContaining('max-age'),
+      'x-content-type-options': 'nosniff',
+      'cache-control': 'no-store',
+    });
+  });
+});
