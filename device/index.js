@@ -3,6 +3,7 @@ import { fetch } from 'expo/fetch';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { getApiBaseUrl } from './apiBaseUrl.js';
 import { appState } from './appState.js';
 import { bluetooth } from './bluetooth.js';
 import DatePicker from './DatePicker.js';
@@ -23,7 +24,7 @@ import { uploadFile } from './uploadFile.js';
 /** @returns {object} the phone's services, for App */
 export function createDeviceServices() {
   return {
-    apiBaseUrl: Constants.expoConfig.extra.apiBaseUrl,
+    apiBaseUrl: getApiBaseUrl(),
     appVersion: Constants.expoConfig.version,
     appState,
     bluetooth,
