@@ -1,3 +1,5 @@
+import { getRefusalMessage } from './refusalMessages.js';
+
 const MIN_SERVER_ERROR_STATUS = 500;
 
 // A refusal answers the request itself, so repeating the request cannot succeed.
@@ -39,5 +41,5 @@ export function createReplyError(status, body) {
 
   const { code, message } = body?.error ?? {};
   if (typeof code !== 'string' || typeof message !== 'string') return new ApiError('foreignReply');
-  return new ApiError('rejected', { status, code, userMessage: message });
+  return new ApiError('rejected', { status, code, userMessage: getRefusalMessage(body.error) });
 }

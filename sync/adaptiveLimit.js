@@ -16,14 +16,17 @@ export function createAdaptiveLimit({ initialSize, maxSize, timeoutMs }) {
   return {
     getSize: () => size,
 
-    /** Resolves to the reply of `sendRequest()`, or to null after a timeout that a smaller request may avoid. */
-    async measureRequest(requestSize, sendRequest) {
+    /**
+     * Resolves to the reply of `sendRequest()`, or to null after a timeout that a smaller request may avoid.
+     * `getActualSize(reply)` is for a request that can transfer less than `requestSize`.
+     */
+    async measureRequest(requestSize, sendRequest, getActualSize = () => requestSize) {
       const startTime = performance.now();
       try {
         const reply = await sendRequest();
         const isFast = performance.now() - startTime < timeoutMs * FAST_REQUEST_FRACTION;
         // Growing straight after a timeout would return to the size that just failed.
-        if (isFast && timeoutCount === 0) size = Math.min(maxSize, Math.max(size, requestSize * 2));
+        if (isFast && timeoutCount === 0) size = Math.min(maxSize, Math.max(size, getActualSize(reply) * 2));
         timeoutCount = 0;
         return reply;
       } catch (error) {

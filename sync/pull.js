@@ -6,6 +6,7 @@ import { listSyncedProjects } from '../db/recordQueries.js';
 import { saveServerCopies } from '../db/serverCopies.js';
 
 const getId = (record) => record.id;
+const countChanges = (page) => page.changes.length;
 const buildUpdate = (entity, record) => ({ entity, id: record.id, serverCopy: record });
 
 /** Makes the phone's projects match the server's list, and returns the records that left the phone. */
@@ -35,7 +36,7 @@ async function pullProject({ api, database, pullLimit, user }, projectId, initia
 
   while (cursor.hasMore) {
     const query = { projectId, since: cursor.since, afterId: cursor.afterId, limit: pullLimit.getSize() };
-    const page = await pullLimit.measureRequest(query.limit, () => api.pullChanges(query));
+    const page = await pullLimit.measureRequest(query.limit, () => api.pullChanges(query), countChanges);
     if (!page) continue;
 
     const nextCursor = { ...page.nextCursor, hasMore: page.hasMore };

@@ -4,6 +4,7 @@ import { listRecordItems, MEMBER_ENTITY, removeItems, saveItems } from '../db/qu
 import { applyItems, mergeItems } from '../db/queueItem.js';
 import { getServerCopies } from '../db/records.js';
 import { saveServerCopies } from '../db/serverCopies.js';
+import { getRefusalMessage } from './refusalMessages.js';
 
 export const ACCEPTED_STATUS = 200;
 const CONFLICT_STATUS = 409;
@@ -14,7 +15,7 @@ const isRefused = (result) => result.statusCode !== ACCEPTED_STATUS && result.st
 /** Returns the record's one item after `item` is answered, or undefined when nothing stays queued. */
 function getRemainingItem(item, result, laterItem) {
   if (isRefused(result)) {
-    const refusedItem = { ...item, state: 'refused', lastError: result.error.message };
+    const refusedItem = { ...item, state: 'refused', lastError: getRefusalMessage(result.error) };
     return laterItem ? mergeItems(refusedItem, laterItem) : refusedItem;
   }
   // After a 409, or from an older baseVersion, the user has not seen a teammate's change: the later item stays stale.

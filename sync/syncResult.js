@@ -1,3 +1,4 @@
+import { formatCount } from '@sedgeline/domain/text.js';
 import { listItemHeaders } from '../db/queue.js';
 import { listUploads } from '../db/uploads.js';
 
@@ -5,9 +6,8 @@ const STORAGE_FAILURE_MESSAGE = 'This phone could not save the sync. Check its f
 
 function describeLeftovers(refusedCount, uploadCount) {
   const sentences = [];
-  if (refusedCount > 0)
-    sentences.push(`${refusedCount} ${refusedCount === 1 ? 'change was' : 'changes were'} not accepted.`);
-  if (uploadCount > 0) sentences.push(`${uploadCount} ${uploadCount === 1 ? 'file is' : 'files are'} not uploaded.`);
+  if (refusedCount > 0) sentences.push(`${formatCount(refusedCount, 'change was', 'changes were')} not accepted.`);
+  if (uploadCount > 0) sentences.push(`${formatCount(uploadCount, 'file is', 'files are')} not uploaded.`);
   return sentences.join(' ');
 }
 

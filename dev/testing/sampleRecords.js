@@ -51,3 +51,27 @@ export function addFeature(store, project, fields) {
     ...fields,
   });
 }
+
+/** Returns the coordinates of a right triangle whose legs are `sizeDeg` degrees long. */
+export function buildTriangle(sizeDeg) {
+  return [
+    [-73.911, 42.6524],
+    [-73.911 + sizeDeg, 42.6524],
+    [-73.911, 42.6524 + sizeDeg],
+  ];
+}
+
+/** A JPEG's first and last markers, which is all that the server checks. */
+export const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
+
+/** Writes `bytes` to a phone's file system, and creates their photo under the record `parent`. */
+export async function addPhoto({ store, services }, parent, bytes = JPEG_BYTES) {
+  const id = services.createId();
+  await services.fileSystem.writeBytes(store.getFileUri('photo', id), bytes);
+  return store.createRecord('photo', {
+    id,
+    projectId: parent.projectId,
+    parentId: parent.id,
+    takenAt: '2026-10-06T14:10:00.000Z',
+  });
+}

@@ -1,0 +1,80 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { createWetlandAnswers } from '../../../dev/sampleAnswers.js';
+import { addDatasheet, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
+import { startTestServer } from '../../../dev/testing/startTestServer.js';
+import { TEST_LOGINS } from '../../../dev/testLogins.js';
+import { startTestClient } from './startTestClient.js';
+
+const POLL_INTERVAL_MS = 5;
+
+export async function syncInOrder(...phones) {
+  for (const phone of phones) await phone.startSync();
+}
+
+export function setAnswers(phone, sheet, answers) {
+  return phone.store.updateRecord('datasheet', sheet.id, { answers });
+}
+
+export function completeSheet(phone, sheet) {
+  const changeSet = { answers: createWetlandAnswers(), status: 'complete', completedAt: new Date().toISOString() };
+  return phone.store.updateRecord('datasheet', sheet.id, changeSet);
+}
+
+export function getSheet(phone, sheet) {
+  return phone.store.getRecord('datasheet', sheet.id);
+}
+
+export async function getAnswers(phone, sheet) {
+  return (await getSheet(phone, sheet)).answers;
+}
+
+export async function listRefusedItems(phone) {
+  return (await phone.store.getUnsyncedWork()).refusedItems;
+}
+
+export async function waitUntil(isDone) {
+  while (!(await isDone())) await delay(POLL_INTERVAL_MS);
+}
+
+export function waitForSync(phone) {
+  return waitUntil(() => !phone.workspace.engine.state.getState().isSyncing);
+}
+
+/** Gives each test of the file its own server, and closes the test's phones after it. */
+export function setUpServer() {
+  let server;
+  let phones;
+
+  beforeEach(async () => {
+    server = await startTestServer();
+    phones = [];
+  });
+
+  afterEach(async () => {
+    for (const phone of phones) await phone.close();
+    await server.close();
+  });
+
+  async function startPhone(login, clientOptions) {
+    const phone = await startTestClient({ apiBaseUrl: server.apiBaseUrl, login, ...clientOptions });
+    phones.push(phone);
+    return phone;
+  }
+
+  /** Starts a lead and a consultant who share one synced project, point and empty sheet at version 1. */
+  async function startTeam(clientOptions) {
+    const lead = await startPhone(TEST_LOGINS.lead, clientOptions);
+    const consultant = await startPhone(TEST_LOGINS.consultant, clientOptions);
+    const project = await addProject(lead.store);
+    await lead.store.addMember(project.id, TEST_LOGINS.consultant.email);
+    const point = await addSamplePoint(lead.store, project);
+    const sheet = await addDatasheet(lead.store, point);
+    await syncInOrder(lead, consultant);
+
+    lead.requests = [];
+    consultant.requests = [];
+    return { lead, consultant, project, point, sheet };
+  }
+
+  return { startPhone, startTeam };
+}
