@@ -18,6 +18,18 @@ function describeSide({ record, fieldUpdatedAt, updatedAt }, key, paths) {
 }
 
 /**
+ * @param {string} entity
+ * @param {object} copy - a conflict's `serverCopy` or `incomingCopy`
+ * @returns {string[]} the paths that the copy changed, with GEOMETRY_KEY for the atomic fields, and without `status`
+ *   and `completedAt`
+ */
+export function listChangedKeys(entity, copy) {
+  const { atomicFields = [] } = ENTITIES[entity];
+  const paths = difference(copy.changedFields, COMPLETION_FIELDS);
+  return uniq(paths.map((path) => (atomicFields.includes(path) ? GEOMETRY_KEY : path)));
+}
+
+/**
  * Lists what there is to decide: each field that both sides changed, or that a lock kept out, unless both copies have
  * the same value.
  *
@@ -28,10 +40,8 @@ function describeSide({ record, fieldUpdatedAt, updatedAt }, key, paths) {
  */
 export function listContestedFields({ entity, wasLocked, serverCopy, incomingCopy }, record) {
   const { atomicFields = [] } = ENTITIES[entity];
-  const listKeys = (copy) =>
-    uniq(copy.changedFields.map((path) => (atomicFields.includes(path) ? GEOMETRY_KEY : path)));
-  const incomingKeys = difference(listKeys(incomingCopy), COMPLETION_FIELDS);
-  const keys = wasLocked ? incomingKeys : intersection(incomingKeys, listKeys(serverCopy));
+  const incomingKeys = listChangedKeys(entity, incomingCopy);
+  const keys = wasLocked ? incomingKeys : intersection(incomingKeys, listChangedKeys(entity, serverCopy));
 
   const fields = keys.map((key) => {
     const paths = key === GEOMETRY_KEY ? atomicFields : [key];
