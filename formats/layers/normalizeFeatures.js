@@ -71,6 +71,16 @@ function listGeometries(geometry, progress) {
 const isDisplayable = (value) => ['string', 'number', 'boolean'].includes(typeof value) && value !== '';
 
 /**
+ * @param {number} shapeCount
+ * @throws {LayerFileError} when `shapeCount` exceeds MAX_SHAPE_COUNT
+ */
+export function assertShapeCount(shapeCount) {
+  if (shapeCount > MAX_SHAPE_COUNT) {
+    throw new LayerFileError('too_many_items', { maxCount: MAX_SHAPE_COUNT, itemName: 'shapes' });
+  }
+}
+
+/**
  * Validates features from any reader and reduces them to what the map draws: two-dimensional positions, closed rings,
  * no empty geometries or geometry collections, and only text, number and boolean attributes.
  *
@@ -78,7 +88,7 @@ const isDisplayable = (value) => ['string', 'number', 'boolean'].includes(typeof
  * @returns {object} a GeoJSON FeatureCollection with at least one feature
  */
 export function normalizeFeatures(sourceFeatures) {
-  assertShapeCount(sourceFeatures);
+  assertShapeCount(sourceFeatures.length);
 
   const progress = { shapeNumber: 0, vertexCount: 0 };
   const features = sourceFeatures.flatMap((feature) => {
@@ -87,13 +97,7 @@ export function normalizeFeatures(sourceFeatures) {
     return listGeometries(feature?.geometry, progress).map((geometry) => ({ type: 'Feature', properties, geometry }));
   });
 
-  assertShapeCount(features);
+  assertShapeCount(features.length);
   if (features.length === 0) throw new LayerFileError('no_shapes');
   return { type: 'FeatureCollection', features };
-}
-
-function assertShapeCount(features) {
-  if (features.length > MAX_SHAPE_COUNT) {
-    throw new LayerFileError('too_many_items', { maxCount: MAX_SHAPE_COUNT, itemName: 'shapes' });
-  }
 }

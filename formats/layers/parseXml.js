@@ -1,13 +1,20 @@
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { strFromU8 } from 'fflate';
 import { LayerFileError } from './layerErrors.js';
+import { assertShapeCount } from './normalizeFeatures.js';
+
+const SHAPE_START_TAG = /<(Placemark|wpt|rte|trk)[\s>]/g;
 
 /**
- * @param {Uint8Array} bytes - UTF-8 XML
+ * @param {Uint8Array} bytes - KML or GPX in UTF-8
  * @param {string} formatName - named in the error message
  * @returns {Document}
  */
 export function parseXml(bytes, formatName) {
+  const text = strFromU8(bytes).trim();
+  // Parsing takes seconds per megabyte on a phone, so a file with too many shapes is refused first.
+  assertShapeCount(text.match(SHAPE_START_TAG)?.length ?? 0);
+
   const parser = new DOMParser({
     onError: onErrorStopParsing,
     locator: false,
@@ -15,7 +22,7 @@ export function parseXml(bytes, formatName) {
     xmlns: { xsi: 'http://www.w3.org/2001/XMLSchema-instance' },
   });
   try {
-    return parser.parseFromString(strFromU8(bytes).trim(), 'text/xml');
+    return parser.parseFromString(text, 'text/xml');
   } catch (error) {
     throw new LayerFileError('invalid_text', { formatName, cause: error });
   }

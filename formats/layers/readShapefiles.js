@@ -5,7 +5,7 @@ import { strFromU8 } from 'fflate';
 // The package's main entry requires Node's streams.
 import { open as openShapefile } from 'shapefile/dist/shapefile.js';
 import { LayerFileError } from './layerErrors.js';
-import { MAX_SHAPE_COUNT } from './limits.js';
+import { assertShapeCount } from './normalizeFeatures.js';
 import { createDegreeConverter } from './projection.js';
 
 export const SHAPEFILE_EXTENSIONS = ['shp', 'dbf', 'prj'];
@@ -31,16 +31,14 @@ function assertCompleteShp(bytes) {
   if (bytes.length < declaredLength) throw new RangeError(`shp has ${bytes.length} bytes, expected ${declaredLength}`);
 }
 
-// Stops one record past MAX_SHAPE_COUNT, which is enough for the layer to be refused.
 async function readRecords(shpBytes, dbfBytes) {
   assertCompleteShp(shpBytes);
   // The phone's TextDecoder supports only UTF-8.
   const source = await openShapefile(shpBytes, dbfBytes, { encoding: 'utf-8' });
   const records = [];
-  while (records.length <= MAX_SHAPE_COUNT) {
-    const { done, value } = await source.read();
-    if (done) break;
-    records.push(value);
+  for (let result = await source.read(); !result.done; result = await source.read()) {
+    records.push(result.value);
+    assertShapeCount(records.length);
   }
   return records;
 }
@@ -60,6 +58,7 @@ async function readShapefile(shpEntry, entries) {
       properties: mapValues(properties, convertAttribute),
     }));
   } catch (error) {
+    if (error instanceof LayerFileError) throw error;
     throw new LayerFileError('damaged_file', { formatName: `shapefile ${shapefileName}`, cause: error });
   }
 }
