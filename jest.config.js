@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@gorhom',
   'react-error-boundary',
+  'image-dimensions',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
 
