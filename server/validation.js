@@ -1,10 +1,9 @@
+import { MAX_PASSWORD_LENGTH } from '@sedgeline/domain/passwords.js';
 import { z } from 'zod';
 import { ApiError } from './errors.js';
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_KEY_LENGTH = 100;
-const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 256;
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
@@ -15,11 +14,6 @@ export const keySchema = z
   .regex(/^[ -~]+$/, 'Expected printable ASCII characters');
 
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
-
-export const newPasswordSchema = z
-  .string()
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
-  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
 /**
  * @param {import('zod').ZodType} schema

@@ -1,7 +1,8 @@
+import { newPasswordSchema } from '@sedgeline/domain/passwords.js';
 import { Router } from 'express';
 import { z } from 'zod';
 import { changePassword, logIn, logOut, refreshSession } from '../services/sessions.js';
-import { emailSchema, newPasswordSchema, parseInput, passwordSchema } from '../validation.js';
+import { emailSchema, parseInput, passwordSchema } from '../validation.js';
 import { getBearerToken, readJsonBody, requireUser } from './middleware.js';
 
 const loginSchema = z.object({ email: emailSchema, password: passwordSchema });

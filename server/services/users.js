@@ -1,9 +1,10 @@
 /** Account administration, for the operator commands. */
 import { randomUUID } from 'node:crypto';
+import { newPasswordSchema } from '@sedgeline/domain/passwords.js';
 import { z } from 'zod';
 import { formatTime } from '../clock.js';
 import { ApiError } from '../errors.js';
-import { emailSchema, newPasswordSchema, parseInput } from '../validation.js';
+import { emailSchema, parseInput } from '../validation.js';
 
 const MAX_DISPLAY_NAME_LENGTH = 120;
 
