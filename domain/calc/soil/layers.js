@@ -7,8 +7,8 @@ import { readTextureClass } from './textures.js';
 // Removes binary floating-point error, so that 6.1 - 2.1 equals 4.
 const DECIMAL_PLACES = 6;
 
-// A designation is a master horizon with optional prefixes and suffixes: Ap, 2Btg1, ^Cu, Bhs.
-const HORIZON_PATTERN = /^[\d^]*([OLAEBCRMWV])[A-Z/']*([a-z]*)/;
+// A designation is a master horizon with optional prefixes and suffixes: Ap, 2Btg1, ^Cu, BCg, Bt/E.
+const HORIZON_PATTERN = /^[\d^]*([OLAEBCR])[AEBC]?['\d]*([a-km-z]{0,5})\d*(?:\/\w+)?$/i;
 
 /**
  * @param {number} amount - a sum or difference of depths or percents
@@ -34,11 +34,12 @@ function readHorizon(horizon) {
   const match = typeof horizon === 'string' && HORIZON_PATTERN.exec(horizon.trim());
   if (!match) return { isAEOrCalcic: null, isSpodic: null };
 
-  const [, masterHorizon, suffixes] = match;
+  const masterHorizon = match[1].toUpperCase();
+  const suffixes = match[2].toLowerCase();
   return {
     isAEOrCalcic: masterHorizon === 'A' || masterHorizon === 'E' || suffixes.includes('k'),
-    // The doubled suffix "ss" means slickensides.
-    isSpodic: masterHorizon === 'B' && /[hs]/.test(suffixes.replace('ss', '')),
+    // The suffixes "ss" (slickensides) and "se" (sulfides) are not "s".
+    isSpodic: masterHorizon === 'B' && /[hs]/.test(suffixes.replace(/s[se]/g, '')),
   };
 }
 

@@ -1,7 +1,7 @@
 /** Text for soil answers, in the abbreviations of the Corps sheet. */
 import { readEntries, readLayer } from '../../calc/soil/layers.js';
 import { readMunsellColor } from '../../calc/soil/munsell.js';
-import { LAYER_OBSERVATIONS, NOT_FOUND } from '../../calc/soil/observations.js';
+import { LAYER_OBSERVATIONS } from '../../calc/soil/observations.js';
 import { TEXTURE_CLASS_LABELS, readTextureClass } from '../../calc/soil/textures.js';
 
 export const REDOX_TYPES = [
@@ -99,14 +99,4 @@ export function describeSoilLayer(row) {
   const matrixTexts = matrixColors.map(({ color, percent }) => joinPresent([color, percent && `${percent}%`], ' '));
   const featureTexts = redoxFeatures.map((feature) => `redox ${describeRedoxFeature(feature)}`);
   return joinPresent([`${depth} in`, ...matrixTexts, ...featureTexts, texture, remarks], '; ');
-}
-
-/**
- * @param {*} answer - to a site observation
- * @returns {string} empty when unanswered
- */
-export function describeSoilObservation(answer) {
-  if (typeof answer === 'boolean') return answer ? 'Yes' : 'No';
-  if (answer === NOT_FOUND) return 'None found';
-  return Number.isFinite(answer) ? `${answer} in` : toText(answer);
 }

@@ -1,12 +1,23 @@
 /** Reads the soil section's answers. Depths on a sheet are in inches from the actual surface. */
 import { isInArea, readLocation } from '../../calc/soil/areas.js';
 import { evaluateSoilIndicators } from '../../calc/soil/index.js';
+import { readText } from '../answerTypes.js';
 import { readNumber } from '../parseNumber.js';
 import { listTableRows } from '../tableRows.js';
 
 export const LAYER_ROW_PREFIX = 'layer';
 export const PROFILE_FIELD_ID = 'soilProfile';
 export const INDICATORS_FIELD_ID = 'soilIndicators';
+
+const BEDROCK_PATTERN = /^(bedrock|ledge)$/i;
+
+/**
+ * @param {object} answers
+ * @returns {*} the bedrock observation or, without one, the depth of a restrictive layer that is bedrock
+ */
+export function getBedrockAnswer({ bedrockDepth, restrictiveLayerType, restrictiveLayerDepth }) {
+  return bedrockDepth ?? (BEDROCK_PATTERN.test(readText(restrictiveLayerType)) ? restrictiveLayerDepth : null);
+}
 
 /**
  * @param {object} answers
@@ -37,8 +48,9 @@ export function listProblematicCodes(boxes, location) {
  */
 export function evaluateSoilAnswers(answers, boxes = []) {
   const { lrr, mlra, state } = answers;
+  const observations = { ...answers, bedrockDepth: getBedrockAnswer(answers) };
   return evaluateSoilIndicators(
-    { lrr, mlra, state, depthUnit: 'in', layers: listTableRows(answers, LAYER_ROW_PREFIX), observations: answers },
+    { lrr, mlra, state, depthUnit: 'in', layers: listTableRows(answers, LAYER_ROW_PREFIX), observations },
     { additionalCodes: listProblematicCodes(boxes, readLocation(answers)) },
   );
 }

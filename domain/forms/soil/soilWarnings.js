@@ -4,7 +4,7 @@ import { DEPLETED } from '../../calc/soil/colorRules.js';
 import { isIndicatorMet } from '../../calc/soil/index.js';
 import { readLayer } from '../../calc/soil/layers.js';
 import { readNumber } from '../parseNumber.js';
-import { PROFILE_FIELD_ID, readSoilLayers } from './soilAnswers.js';
+import { PROFILE_FIELD_ID, getBedrockAnswer, readSoilLayers } from './soilAnswers.js';
 import { evaluateSoilBoxes } from './soilBoxes.js';
 
 const USUAL_PIT_DEPTH_INCHES = 20;
@@ -51,7 +51,7 @@ function findPitWarning(answers, layers, evaluatedBoxes) {
   if (layers.length === 0) return 'No soil profile is described. If no pit could be dug, say why in the remarks.';
 
   const pitDepth = layers.at(-1).bottom;
-  const bedrockDepth = readNumber(answers.bedrockDepth);
+  const bedrockDepth = readNumber(getBedrockAnswer(answers));
   if (pitDepth === null) return null;
   if (bedrockDepth !== null && bedrockDepth < pitDepth)
     return `The profile continues below the bedrock at ${bedrockDepth} in.`;

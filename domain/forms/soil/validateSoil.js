@@ -4,17 +4,15 @@ import { parseMunsellColor } from '../../calc/soil/munsell.js';
 import { NOT_FOUND, SITE_OBSERVATIONS } from '../../calc/soil/observations.js';
 import { findProfileSizeError } from '../../calc/soil/profile.js';
 import { ORGANIC, hasTexture } from '../../calc/soil/textures.js';
+import { isAnswered } from '../answerTypes.js';
 import { parseNumber, readNumber } from '../parseNumber.js';
 import { listTableRows } from '../tableRows.js';
 import { INDICATORS_FIELD_ID, LAYER_ROW_PREFIX, PROFILE_FIELD_ID } from './soilAnswers.js';
 
 const MAX_DEPTH_INCHES = 120;
 
-const isBlank = (answer) =>
-  answer === undefined || answer === null || (typeof answer === 'string' && answer.trim() === '');
-
 function findNumberError(answer, { unit, max, rangeMessage }) {
-  if (isBlank(answer)) return null;
+  if (!isAnswered(answer)) return null;
   if (typeof answer === 'string') return parseNumber(answer, { unit }).error ?? 'Enter the number again.';
   return Number.isFinite(answer) && answer >= 0 && answer <= max ? null : rangeMessage;
 }
@@ -41,13 +39,13 @@ export function findPercentError(answer) {
  * @returns {string|null} a user-facing message; null when valid or blank
  */
 export function findColorError(answer) {
-  if (isBlank(answer)) return null;
+  if (!isAnswered(answer)) return null;
   return parseMunsellColor(typeof answer === 'string' ? answer : '').error ?? null;
 }
 
 function findLayerDepthError({ topDepth, bottomDepth }, previousRow) {
-  if (isBlank(topDepth)) return 'Enter the top depth.';
-  if (isBlank(bottomDepth)) return 'Enter the bottom depth.';
+  if (!isAnswered(topDepth)) return 'Enter the top depth.';
+  if (!isAnswered(bottomDepth)) return 'Enter the bottom depth.';
   if (findDepthError(topDepth)) return `Top depth: ${findDepthError(topDepth)}`;
   if (findDepthError(bottomDepth)) return `Bottom depth: ${findDepthError(bottomDepth)}`;
   if (bottomDepth <= topDepth)
@@ -62,7 +60,7 @@ function findLayerDepthError({ topDepth, bottomDepth }, previousRow) {
 
 function listEntryErrors(entries, label) {
   return readEntries(entries).flatMap(({ color, percent }) => {
-    const colorError = isBlank(color) ? 'Choose a color.' : findColorError(color);
+    const colorError = isAnswered(color) ? findColorError(color) : 'Choose a color.';
     return [colorError, findPercentError(percent)].filter(Boolean).map((error) => `${label}: ${error}`);
   });
 }

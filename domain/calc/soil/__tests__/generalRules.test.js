@@ -98,6 +98,8 @@ describe('colors and features', () => {
     ['Btg', 'met'],
     ['Eg', 'not_met'],
     ['2Bk', 'not_met'],
+    ['BK', 'not_met'],
+    ['Calcic', 'undetermined'],
     [null, 'undetermined'],
   ])('rates 10YR 6/1 without concentrations in horizon %s as %s', (horizon, expected) => {
     expect(evaluateIndicator('F3', { layers: [buildLoam([0, 20], '10YR 6/1', [], { horizon })] }).status).toBe(

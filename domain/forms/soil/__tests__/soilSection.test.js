@@ -105,6 +105,12 @@ describe('evaluateSoilBoxes', () => {
 
     expect(boxes.find((box) => box.id === boxId).status).toBe(expected);
   });
+
+  it('does not ask for a deeper pit when the restrictive layer is bedrock', () => {
+    const answers = buildAnswers([topsoil], { restrictiveLayerType: 'Bedrock', restrictiveLayerDepth: 5 });
+
+    expect(evaluateSoilBoxes(answers, BOXES)[0]).toMatchObject({ id: 'soilF3', status: 'not_met' });
+  });
 });
 
 describe('describeSoilLayer', () => {
