@@ -1,13 +1,15 @@
 import { CHART_PAGES } from '@sedgeline/domain/calc/soil/colorCharts.js';
-import { partition } from 'es-toolkit';
+import { difference, union } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import Chip from '../../../components/ui/Chip.js';
 import ChipRow from '../../../components/ui/ChipRow.js';
 import { spacing } from '../../../theme.js';
 
-const COMMON_PAGE_NAMES = ['5YR', '7.5YR', '10YR', '2.5Y', '5Y'];
-const [COMMON_PAGES, OTHER_PAGES] = partition(CHART_PAGES, (page) => COMMON_PAGE_NAMES.includes(page.name));
-const FIRST_GLEY_PAGE = OTHER_PAGES.find((page) => page.name === 'Gley 1');
+const listPages = (names) => CHART_PAGES.filter((page) => names.includes(page.name));
+
+const COMMON_PAGES = listPages(['5YR', '7.5YR', '10YR', '2.5Y', '5Y']);
+const GLEY_PAGES = listPages(['Gley 1', 'Gley 2']);
+const OTHER_PAGES = union(GLEY_PAGES, difference(CHART_PAGES, COMMON_PAGES));
 
 /** Chooses a page of the color book. The last tab opens the gley pages and reveals the other rarely used ones. */
 export default function ChartTabs({ page, onChange }) {
@@ -31,7 +33,7 @@ export default function ChartTabs({ page, onChange }) {
         <Chip
           label="Gley…"
           aria-label="Gley and other pages"
-          onPress={() => onChange(FIRST_GLEY_PAGE)}
+          onPress={() => onChange(GLEY_PAGES[0])}
           style={styles.tab}
         />
       )}

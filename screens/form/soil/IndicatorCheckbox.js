@@ -15,7 +15,7 @@ const STATUS_BADGES = {
 };
 
 /** A `box` from evaluateSoilBoxes, with its status and reason. Only the user checks it. */
-export default function IndicatorCheckbox({ box, style }) {
+export default function IndicatorCheckbox({ box, showsReason = true, style }) {
   const setAnswers = useSetAnswers();
   const isReadOnly = useIsReadOnly();
   const badge = STATUS_BADGES[box.status];
@@ -39,9 +39,11 @@ export default function IndicatorCheckbox({ box, style }) {
         </View>
         <Icon name={box.isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} />
       </View>
-      <AppText variant="caption" color="textSecondary">
-        {box.isProblematic ? `For problematic soils. ${box.reason}` : box.reason}
-      </AppText>
+      {showsReason && (
+        <AppText variant="caption" color="textSecondary">
+          {box.isProblematic ? `For problematic soils. ${box.reason}` : box.reason}
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -49,7 +49,7 @@ export default function IndicatorSheet({ box, onClose }) {
   return (
     <ModalSheet title={`Indicator ${box.code}`} footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
       <RowGroup>
-        <IndicatorCheckbox box={box} />
+        <IndicatorCheckbox box={box} showsReason={box.reason !== box.request || !box.question} />
       </RowGroup>
       {layerQuestions.map((question) => (
         <LayerQuestion
@@ -61,7 +61,7 @@ export default function IndicatorSheet({ box, onClose }) {
       {box.observationKeys?.map((key) => (
         <SiteQuestion key={key} observationKey={key} />
       ))}
-      <SectionLabel>Criteria · minimum amounts</SectionLabel>
+      <SectionLabel>Criteria</SectionLabel>
       <AppText>{box.criteria}</AppText>
       <Button variant="text" icon="book-open-variant" label="Open in the library" onPress={openLibrary} />
     </ModalSheet>

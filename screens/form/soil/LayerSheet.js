@@ -80,13 +80,7 @@ export default function LayerSheet({ fieldId, layerNumber, onAddAbove, onAddBelo
     </EqualColumns>
   );
   return (
-    <ModalSheet
-      isFullHeight
-      contentKey={name}
-      title={`Layer ${layerNumber} · ${title}`}
-      footer={footer}
-      onClose={onClose}
-    >
+    <ModalSheet contentKey={name} title={`Layer ${layerNumber} · ${title}`} footer={footer} onClose={onClose}>
       <Component fieldId={fieldId} listName={listName} index={index} onOpenStep={openStep} onDone={advanceStep} />
     </ModalSheet>
   );

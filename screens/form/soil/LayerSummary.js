@@ -13,6 +13,23 @@ function Caption({ isCalculated = false, children }) {
   );
 }
 
+function MatrixLines({ matrixColors, texture }) {
+  const textureSuffix = texture && ` · ${texture}`;
+
+  return (
+    <View style={styles.text}>
+      {matrixColors.length === 0 && <Caption>No color{textureSuffix}</Caption>}
+      {matrixColors.map(({ color, percent, isPercentCalculated }, index) => (
+        <Caption key={index}>
+          <AppText variant="number" style={styles.number}>{`${color} `}</AppText>
+          {percent !== '' && <Caption isCalculated={isPercentCalculated}>{percent}%</Caption>}
+          {index === 0 && textureSuffix}
+        </Caption>
+      ))}
+    </View>
+  );
+}
+
 /** One line of the profile table: the layer's colors, redox features, texture and depths. */
 export default function LayerSummary({ row }) {
   const layer = readLayer(row);
@@ -22,16 +39,12 @@ export default function LayerSummary({ row }) {
     <View style={styles.row}>
       <Swatch color={layer.dominantColor} spotColors={layer.features.map((feature) => feature.color).filter(Boolean)} />
       <View style={styles.text}>
-        {matrixColors.length === 0 && <Caption>{texture ? `No color · ${texture}` : 'No color'}</Caption>}
-        {matrixColors.map(({ color, percent, isPercentCalculated }, index) => (
-          <Caption key={index}>
-            <AppText variant="number" style={styles.number}>
-              {color}
-            </AppText>
-            {percent !== '' && <Caption isCalculated={isPercentCalculated}> {percent}%</Caption>}
-            {index === 0 && texture !== '' && ` · ${texture}`}
-          </Caption>
-        ))}
+        <View style={styles.titleRow}>
+          <MatrixLines matrixColors={matrixColors} texture={texture} />
+          <AppText variant="number" style={[styles.number, styles.depth]}>
+            {depth}
+          </AppText>
+        </View>
         {redoxFeatures.length === 0 && <Caption>No redox features</Caption>}
         {redoxFeatures.map((feature, index) => (
           <Caption key={index}>
@@ -41,15 +54,13 @@ export default function LayerSummary({ row }) {
         ))}
         {remarks !== '' && <Caption>{remarks}</Caption>}
       </View>
-      <AppText variant="number" style={[styles.number, styles.depth]}>
-        {depth}
-      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
+  titleRow: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1, gap: 2 },
   number: { fontSize: typography.label.fontSize, lineHeight: typography.caption.lineHeight },
   depth: { maxWidth: '30%' },

@@ -13,7 +13,7 @@ import { getChipColors } from './chipColors.js';
 // Lengths are in units of the viewBox.
 const WIDTH = 300;
 const MARGIN = 8;
-const COLUMN = { left: 46, width: 88, height: 112 };
+const COLUMN = { left: 42, width: 108, height: 112 };
 const HEIGHT = COLUMN.height + 2 * MARGIN;
 const TICK_LENGTH = 5;
 const FONT_SIZE = typography.badge.fontSize;

@@ -14,8 +14,8 @@ import IndicatorRow from './IndicatorRow.js';
 import IndicatorSheet from './IndicatorSheet.js';
 
 // A checked box stays visible while its group is collapsed.
-function CollapsedGroup({ title, boxes, renderRow }) {
-  const [isExpanded, setIsExpanded] = useState(false);
+function CollapsibleGroup({ title, boxes, isExpandedByDefault = false, renderRow }) {
+  const [isExpanded = isExpandedByDefault, setIsExpanded] = useState();
   if (boxes.length === 0) return null;
 
   return (
@@ -40,6 +40,8 @@ export default function SoilIndicatorsField({ field }) {
 
   const hasLayers = readSoilLayers(answers).length > 0;
   const { supported, questioned, other, problematic } = groupSoilBoxes(boxes, { hasLayers });
+  // One indicator is enough, so requests for more observations recede once one is met.
+  const needsIndicator = hasLayers && supported.every((box) => box.isProblematic);
   const location = describeLocation(readLocation({ lrr: answers.lrr }));
   const openBox = boxes.find((box) => box.id === openBoxId);
   const renderRow = (box) => <IndicatorRow key={box.id} box={box} onOpen={setOpenBoxId} />;
@@ -57,14 +59,18 @@ export default function SoilIndicatorsField({ field }) {
             : 'Add the layers of the pit to see which indicators they meet.'}
         </AppText>
       )}
-      {hasLayers &&
+      {needsIndicator &&
         listProfileRequests(boxes).map((message) => (
           <Banner key={message} tone="calculated" icon="shovel" message={message} />
         ))}
-      {questioned.length > 0 && <SectionLabel>Decided by an observation</SectionLabel>}
-      {questioned.length > 0 && <RowGroup>{questioned.map(renderRow)}</RowGroup>}
-      <CollapsedGroup title="Other indicators" boxes={other} renderRow={renderRow} />
-      <CollapsedGroup title="For problematic soils" boxes={problematic} renderRow={renderRow} />
+      <CollapsibleGroup
+        title="Need an observation"
+        boxes={questioned}
+        isExpandedByDefault={needsIndicator}
+        renderRow={renderRow}
+      />
+      <CollapsibleGroup title="Other indicators" boxes={other} renderRow={renderRow} />
+      <CollapsibleGroup title="For problematic soils" boxes={problematic} renderRow={renderRow} />
       {openBox && <IndicatorSheet box={openBox} onClose={() => setOpenBoxId(null)} />}
     </FieldStack>
   );

@@ -17,14 +17,14 @@ import LayerSheet from './LayerSheet.js';
 import LayerSummary from './LayerSummary.js';
 import ProfileDrawing from './ProfileDrawing.js';
 
-function LayerRow({ fieldId, previousFieldId, onPress }) {
+function LayerRow({ fieldId, previousFieldId, isOpen, onPress }) {
   const isReadOnly = useIsReadOnly();
   const row = useAnswer(fieldId) ?? {};
   const previousRow = useAnswer(previousFieldId);
   const summary = <LayerSummary row={row} />;
 
   return (
-    <FieldAnchor fieldId={fieldId} error={listLayerErrors(row, previousRow).join(' ')}>
+    <FieldAnchor fieldId={fieldId} error={isOpen ? null : listLayerErrors(row, previousRow).join(' ')}>
       {!previousFieldId && <ProfileDrawing />}
       {isReadOnly ? (
         summary
@@ -68,6 +68,7 @@ export default function SoilProfileField({ field }) {
             key={fieldId}
             fieldId={fieldId}
             previousFieldId={fieldIds[index - 1]}
+            isOpen={fieldId === openFieldId}
             onPress={() => setOpenFieldId(fieldId)}
           />
         ))}
