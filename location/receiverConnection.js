@@ -49,7 +49,9 @@ export function createReceiverConnection({ bluetooth, onStatus, onBytes }) {
     scheduleRetry();
   }
 
-  function handleBytes(bytes) {
+  function handleBytes(bytes, signal) {
+    // Notifications that were already queued still arrive after a monitor is stopped.
+    if (signal.aborted) return;
     restartSilenceTimeout();
     onBytes(bytes);
   }
@@ -80,7 +82,12 @@ export function createReceiverConnection({ bluetooth, onStatus, onBytes }) {
 
     onStatus('connected');
     restartSilenceTimeout();
-    stopMonitor = bluetooth.monitor({ deviceId, ...profile, onBytes: handleBytes, onEnd: () => handleFailure(signal) });
+    stopMonitor = bluetooth.monitor({
+      deviceId,
+      ...profile,
+      onBytes: (bytes) => handleBytes(bytes, signal),
+      onEnd: () => handleFailure(signal),
+    });
   }
 
   function reconnect() {

@@ -1,3 +1,5 @@
+import { calculateLengthM } from '@sedgeline/domain/calc/geometry.js';
+import { formatDistance } from '@sedgeline/domain/calc/units.js';
 import FixChip from '../../components/location/FixChip.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
@@ -5,6 +7,11 @@ import Card from '../../components/ui/Card.js';
 import EqualColumns from '../../components/ui/EqualColumns.js';
 import StatTile from '../../components/ui/StatTile.js';
 import { formatAccuracy, formatCoordinates } from '../../location/fixLabels.js';
+
+function describeDistance(coordinates, sourcePoint) {
+  const distanceM = calculateLengthM([coordinates, sourcePoint].map(({ lon, lat }) => [lon, lat]));
+  return `${formatDistance(distanceM)} from ${sourcePoint.label}. Stand at the new point before you create it.`;
+}
 
 function AverageProgress({ averagedFix: { averagedFixCount, accuracyM }, onCancel }) {
   return (
@@ -25,8 +32,9 @@ function AverageProgress({ averagedFix: { averagedFixCount, accuracyM }, onCance
  * @param {object} props
  * @param {object} props.position - from usePositionEntry
  * @param {number|null} props.accuracyTargetM
+ * @param {object} [props.sourcePoint] - the point that is duplicated or paired
  */
-export default function MeasuredPositionCard({ position, accuracyTargetM }) {
+export default function MeasuredPositionCard({ position, accuracyTargetM, sourcePoint }) {
   const { coordinates, liveFix, averagedFix } = position;
 
   return (
@@ -35,6 +43,11 @@ export default function MeasuredPositionCard({ position, accuracyTargetM }) {
       <AppText variant="number" color={liveFix ? 'text' : 'textSecondary'}>
         {coordinates ? formatCoordinates(coordinates) : '–'}
       </AppText>
+      {coordinates && sourcePoint && (
+        <AppText variant="caption" color="textSecondary">
+          {describeDistance(coordinates, sourcePoint)}
+        </AppText>
+      )}
       {averagedFix ? (
         <AverageProgress averagedFix={averagedFix} onCancel={position.stopAveraging} />
       ) : (

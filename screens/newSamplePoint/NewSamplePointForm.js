@@ -11,6 +11,7 @@ import FieldError from '../../components/ui/FieldError.js';
 import FormTextField from '../../components/ui/FormTextField.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
+import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { buildTypedFix } from '../../location/fixes.js';
 import CopiedSections from './CopiedSections.js';
 import FormChoices from './FormChoices.js';
@@ -30,13 +31,18 @@ const TYPED_FIELDS = ['label', 'note', 'resourceNames'];
  * @param {object} [props.source] - `{ mode, datasheetId, samplePoint, template }` of the sheet to duplicate or pair
  */
 export default function NewSamplePointForm({ title, project, samplePoints, nextLabel, source }) {
+  const showNotice = useSnackbar();
   const position = usePositionEntry();
   const coordinatesInputRef = useRef(null);
   const { approveFix, approvalDialog } = useFixApproval(project);
   const { confirmPosition, stateDialog } = useStateCheck(project, samplePoints);
 
-  const resolver = useMemo(() => zodResolver(createFormSchema(samplePoints)), [samplePoints]);
-  const form = useForm({ defaultValues: getDefaultValues(nextLabel, source), resolver, mode: 'onChange' });
+  const schema = useMemo(() => createFormSchema(samplePoints), [samplePoints]);
+  const form = useForm({
+    defaultValues: getDefaultValues(nextLabel, source),
+    resolver: zodResolver(schema),
+    mode: 'onChange',
+  });
   const { control, formState } = form;
   const hasTypedText = TYPED_FIELDS.some((name) => formState.dirtyFields[name]) || position.text !== '';
 
@@ -50,8 +56,15 @@ export default function NewSamplePointForm({ title, project, samplePoints, nextL
   }
 
   async function collectEntries() {
-    const isValid = await form.trigger(undefined, { shouldFocus: true });
-    const capturedFix = isValid && (await captureFix());
+    const { error } = schema.safeParse(form.getValues());
+    if (error) {
+      // The field that shows the error can be scrolled out of view.
+      showNotice({ message: error.issues[0].message });
+      await form.trigger(undefined, { shouldFocus: true });
+      return null;
+    }
+
+    const capturedFix = await captureFix();
     const fix = capturedFix && (await confirmPosition(capturedFix));
     return fix ? { fix, values: form.getValues() } : null;
   }
@@ -70,7 +83,11 @@ export default function NewSamplePointForm({ title, project, samplePoints, nextL
         {position.isTyping ? (
           <TypedPositionCard position={position} inputRef={coordinatesInputRef} />
         ) : (
-          <MeasuredPositionCard position={position} accuracyTargetM={project.accuracyTargetM} />
+          <MeasuredPositionCard
+            position={position}
+            accuracyTargetM={project.accuracyTargetM}
+            sourcePoint={source?.samplePoint}
+          />
         )}
         <Card>
           <FormTextField control={control} name="label" label="Label" autoCapitalize="characters" autoCorrect={false} />

@@ -22,7 +22,7 @@ export function useStateCheck(project, samplePoints) {
     return requestAnswer((answer) => (
       <PromptDialog
         title={title}
-        message={`${formatCoordinates(fix)} may have a wrong minus sign or swapped values. Did you mean this?`}
+        message={`You entered ${formatCoordinates(fix)}. A minus sign may be missing, or the values swapped.`}
         confirmLabel={`Use ${formatCoordinates(likelyPosition)}`}
         onConfirm={() => answer({ ...fix, ...likelyPosition })}
         onCancel={() => answer(null)}
