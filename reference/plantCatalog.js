@@ -1,8 +1,8 @@
 import { memoize } from 'es-toolkit';
 import { matchPlants } from './plantMatching.js';
-import { joinWords, NAME_KINDS, splitWords } from './plantNames.js';
+import { isBinomial, joinWords, NAME_KINDS, splitWords } from './plantNames.js';
 import { decodePlant } from './plantRecord.js';
-import { findByRarestPrefix } from './wordIndex.js';
+import { decodeWordIndex, findByRarestPrefix } from './wordIndex.js';
 
 const DEFAULT_RESULT_LIMIT = 30;
 // Longer than any plant name; the rest of a pasted text is ignored.
@@ -59,7 +59,11 @@ function findByScientificName({ wordIndex, getPlant }, scientificName) {
  * @returns {{searchPlants: Function, findPlant: Function, listRegionPlants: Function}}
  */
 export function createPlantCatalog(asset) {
-  const plantList = { ...asset, getPlant: memoize((plantIndex) => decodePlant(asset.records[plantIndex])) };
+  const plantList = {
+    ...asset,
+    wordIndex: decodeWordIndex(asset.wordIndex),
+    getPlant: memoize((plantIndex) => decodePlant(asset.records[plantIndex])),
+  };
   const findRecentPlant = memoize((scientificName) => findByScientificName(plantList, scientificName));
 
   function searchPlants(query, { region, recentNames = [], limit = DEFAULT_RESULT_LIMIT } = {}) {
@@ -75,7 +79,8 @@ export function createPlantCatalog(asset) {
   function findPlant(scientificName, { region } = {}) {
     const plant = findByScientificName(plantList, scientificName);
     if (!plant) return null;
-    const synonyms = plant.names.map((name) => name.label).filter(Boolean);
+    const labels = plant.names.map((name) => name.label).filter(Boolean);
+    const synonyms = labels.filter((label) => isBinomial(label)).sort();
     return { ...createResult(plantList, { plant }, region), synonyms };
   }
 

@@ -26,3 +26,11 @@ export function splitWords(text) {
 export function joinWords(words) {
   return words.map((word) => ` ${word}`).join('');
 }
+
+/**
+ * @param {string} scientificName
+ * @returns {boolean} whether it is a genus and an epithet, with no subspecies or variety
+ */
+export function isBinomial(scientificName) {
+  return scientificName.split(' ').length === 2;
+}

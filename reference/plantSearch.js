@@ -23,7 +23,7 @@ export async function searchPlants(query, options) {
 /**
  * @param {string} scientificName - the plant's own name in any case or spacing, not a synonym
  * @param {{region?: string}} [options]
- * @returns {Promise<import('./plantCatalog.js').PlantResult|null>} with `synonyms`, a list of names
+ * @returns {Promise<import('./plantCatalog.js').PlantResult|null>} with `synonyms`, its other species names
  */
 export async function findPlant(scientificName, options) {
   const catalog = await loadCatalog();

@@ -8,6 +8,24 @@ const LOWEST_CHARACTER = ' ';
 const HIGHEST_CHARACTER = '~';
 const MIN_SPLIT_WORD_LENGTH = 3;
 
+/**
+ * Stores the number arrays as text. Hermes compiles a long array literal to several instructions per element.
+ *
+ * @param {{words: string[], offsets: number[], plantIndexes: number[]}} wordIndex
+ * @returns {object} the index as the asset holds it
+ */
+export function encodeWordIndex({ words, offsets, plantIndexes }) {
+  return { words, offsets: JSON.stringify(offsets), plantIndexes: JSON.stringify(plantIndexes) };
+}
+
+/**
+ * @param {object} encodedIndex - from `encodeWordIndex`
+ * @returns {{words: string[], offsets: number[], plantIndexes: number[]}}
+ */
+export function decodeWordIndex({ words, offsets, plantIndexes }) {
+  return { words, offsets: JSON.parse(offsets), plantIndexes: JSON.parse(plantIndexes) };
+}
+
 function findLowerBound(words, target) {
   let low = 0;
   let high = words.length;

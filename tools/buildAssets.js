@@ -17,6 +17,8 @@ const BUILDERS = [
       'assets/data/commonPlants.csv',
       'reference/plantNames.js',
       'reference/plantRecord.js',
+      'reference/wordIndex.js',
+      'tools/assets/agencyFiles.js',
       'domain/regions.js',
     ],
     usesAgencyData: true,
@@ -24,7 +26,7 @@ const BUILDERS = [
   },
   {
     name: 'sites',
-    inputPaths: ['tools/assets/sites', 'reference/areaIndex.js', 'domain/states.js'],
+    inputPaths: ['tools/assets/sites', 'tools/assets/agencyFiles.js', 'reference/areaIndex.js', 'domain/states.js'],
     usesAgencyData: true,
     importModule: () => import('./assets/sites/index.js'),
   },
@@ -37,6 +39,7 @@ const BUILDERS = [
     name: 'documents',
     inputPaths: [
       'tools/assets/documents',
+      'tools/assets/agencyFiles.js',
       'tools/assets/writePdfModule.js',
       'domain',
       'reference',

@@ -16,11 +16,15 @@ const FONT_FILES = {
   700: 'node_modules/@expo-google-fonts/manrope/700Bold/Manrope_700Bold.ttf',
 };
 
+// All but < and >, which Manrope draws too small to read as limits.
+const FONT_UNICODE_RANGE = 'U+0-3B, U+3D, U+3F-FFFF';
+
 async function readStyleSheet(rootDirectory) {
   const rules = [await readFile(path.join(rootDirectory, 'tools/assets/documents/reader.css'), 'utf8')];
   for (const [weight, fontPath] of Object.entries(FONT_FILES)) {
     const data = await readFile(path.join(rootDirectory, fontPath), 'base64');
-    rules.push(`@font-face { font-family: Manrope; font-weight: ${weight}; src: url(data:font/ttf;base64,${data}); }`);
+    const descriptors = `font-family: Manrope; font-weight: ${weight}; unicode-range: ${FONT_UNICODE_RANGE};`;
+    rules.push(`@font-face { ${descriptors} src: url(data:font/ttf;base64,${data}); }`);
   }
   return rules.join('\n');
 }

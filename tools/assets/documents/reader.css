@@ -63,7 +63,8 @@ figcaption {
   line-height: 1.25;
   text-align: center;
 }
-.source {
+.source,
+aside {
   color: var(--textSecondary);
   font-size: 0.85rem;
 }

@@ -22,14 +22,19 @@ import { marked } from 'marked';
  * @property {Section[]} sections
  */
 
+/** Keeps "2 in" and "≤ 3" on one line. */
+function addNoBreakSpaces(text) {
+  return text.replace(/(?<=\d) (?=(?:in|cm|ft|m)\b)|(?<=[≤≥]) /g, '\u00a0');
+}
+
 function renderBody(blocks) {
   const markdown = blocks.filter(Boolean).join('\n\n');
-  return marked.parse(markdown.replace(/^ +/gm, ''));
+  return marked.parse(addNoBreakSpaces(markdown.replace(/^ +/gm, '')));
 }
 
 function extractText(html) {
   const text = html
-    .replace(/<(figure|thead)\b.*?<\/\1>/g, '')
+    .replace(/<(aside|figure|thead)\b.*?<\/\1>/g, '')
     .replace(/<\/?(a|em|strong)\b[^>]*>/g, '')
     .replace(/<\/tr><tr>|<\/li><li>/g, '; ')
     .replace(/<[^>]+>/g, ' ');

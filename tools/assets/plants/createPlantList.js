@@ -1,6 +1,7 @@
 import { range, sortBy, uniq, uniqBy } from 'es-toolkit';
-import { joinWords, NAME_KINDS, splitWords } from '../../../reference/plantNames.js';
+import { isBinomial, joinWords, NAME_KINDS, splitWords } from '../../../reference/plantNames.js';
 import { encodePlant } from '../../../reference/plantRecord.js';
+import { encodeWordIndex } from '../../../reference/wordIndex.js';
 
 // Field shorthand takes this many letters from the genus and from the epithet: "acru", "acerub".
 const SHORTHAND_LENGTHS = [2, 3];
@@ -20,10 +21,6 @@ function createCommonName(commonName) {
   return { kind: NAME_KINDS.common, text: joinWords(words), aliases: joinWords(compounds) };
 }
 
-function isBinomial({ name }) {
-  return splitWords(name).length === 2;
-}
-
 function createSynonymName(synonym, options) {
   const kind = synonym.isAmbiguous ? NAME_KINDS.ambiguous : NAME_KINDS.synonym;
   return { ...createScientificName(kind, synonym, options), label: synonym.name };
@@ -39,7 +36,7 @@ function createPlant({ scientificName, commonNames, symbol, ratings, synonyms, i
       { hasShorthands: isListed || isCommon },
     ),
     ...commonNames.map(createCommonName),
-    ...synonyms.map((synonym) => createSynonymName(synonym, { hasShorthands: isCommon && isBinomial(synonym) })),
+    ...synonyms.map((synonym) => createSynonymName(synonym, { hasShorthands: isCommon && isBinomial(synonym.name) })),
   ];
   const commonName = commonNames[0] ?? '';
   return { scientificName, commonName, symbol, ratings, isCommon, isListed, names: uniqBy(names, (name) => name.text) };
@@ -89,6 +86,6 @@ export function createPlantList({ edition, regions, taxa }) {
     regions,
     records: plants.map(encodePlant),
     listedIndexes: alphabeticalIndexes.filter((index) => plants[index].isListed),
-    wordIndex: createWordIndex(plants),
+    wordIndex: encodeWordIndex(createWordIndex(plants)),
   };
 }

@@ -33,6 +33,10 @@ const RETIRED_CODES = [
   ['TF12', 'F22'],
 ];
 
+// Help opens a single indicator, so each one points to the rules that it depends on.
+const RULES_NOTE =
+  '<aside>Thicknesses and percents are minimums. The <a href="hydric-soils#rules">general rules</a> also apply.</aside>';
+
 function linkDefinedTerms(criteria) {
   return DEFINED_TERMS.reduce((text, { pattern, topic }) => text.replace(pattern, `[$&](${topic})`), criteria);
 }
@@ -44,7 +48,7 @@ function createIndicatorSection({ code, name, criteria, approvedIn, testedIn }) 
     anchor: code,
     title: `${code} ${name}`,
     isEntry: true,
-    body: [linkDefinedTerms(criteria), renderTags(tags)],
+    body: [linkDefinedTerms(criteria), renderTags(tags), RULES_NOTE],
   };
 }
 

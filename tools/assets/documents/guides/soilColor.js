@@ -35,15 +35,19 @@ function describeDepletedChip(color) {
   return { caption: `${caption}\nNo`, isDimmed: true };
 }
 
+function formatMaximum(maximum) {
+  return maximum === 0 ? '0' : `≤ ${maximum}`;
+}
+
 const gleyRows = GLEYED_MATRIX_TABLE.map(({ hues, minValue, maxChroma }) => [
   hues.join(', '),
   `≥ ${minValue}`,
-  maxChroma === 0 ? 'None' : `≤ ${maxChroma}`,
+  formatMaximum(maxChroma),
 ]);
 
 const contrastRows = CONTRAST_TABLE.map(({ hueStepCount, faintAtMost, distinctBelow }) => [
   hueStepCount,
-  `Value ≤ ${faintAtMost.value} and chroma ≤ ${faintAtMost.chroma}`,
+  `Value ${formatMaximum(faintAtMost.value)} and chroma ${formatMaximum(faintAtMost.chroma)}`,
   `Value < ${distinctBelow.value} and chroma < ${distinctBelow.chroma}`,
 ]);
 
