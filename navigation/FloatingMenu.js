@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/ui/AppText.js';
+import Badge from '../components/ui/Badge.js';
 import Icon from '../components/ui/Icon.js';
 import Touchable from '../components/ui/Touchable.js';
 import { useColors } from '../hooks/useColors.js';
@@ -13,7 +14,7 @@ export default function FloatingMenu({ state, descriptors, navigation, insets })
     <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <View role="tablist" style={[styles.menu, { backgroundColor: colors.header }]}>
         {state.routes.map((route, index) => {
-          const { title, icon } = descriptors[route.key].options;
+          const { title, icon, badgeCount } = descriptors[route.key].options;
           const isSelected = index === state.index;
           const color = isSelected ? 'onHeader' : 'onHeaderSecondary';
 
@@ -22,6 +23,7 @@ export default function FloatingMenu({ state, descriptors, navigation, insets })
               key={route.key}
               role="tab"
               aria-label={title}
+              aria-valuetext={badgeCount > 0 ? `${badgeCount} to sync or review` : undefined}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name)}
               style={[styles.item, isSelected && { backgroundColor: colors.headerHighlight }]}
@@ -30,6 +32,7 @@ export default function FloatingMenu({ state, descriptors, navigation, insets })
               <AppText variant="badge" color={color} numberOfLines={1}>
                 {title}
               </AppText>
+              {badgeCount > 0 && <Badge tone="warning" label={String(badgeCount)} style={styles.badge} />}
             </Touchable>
           );
         })}
@@ -48,5 +51,6 @@ const styles = StyleSheet.create({
     padding: 6,
     borderRadius: radius.pill,
   },
+  badge: { position: 'absolute', top: 0, left: '58%', paddingHorizontal: 6, paddingVertical: 1 },
   item: { flex: 1, minHeight: sizes.button, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 });

@@ -1,11 +1,16 @@
+import AboutScreen from '../screens/about/AboutScreen.js';
+import AccountScreen from '../screens/account/AccountScreen.js';
+import ConflictReviewScreen from '../screens/conflict/ConflictReviewScreen.js';
 import FormScreen from '../screens/form/FormScreen.js';
+import MapLayersScreen from '../screens/layers/MapLayersScreen.js';
 import DocumentScreen from '../screens/library/DocumentScreen.js';
 import PlantListScreen from '../screens/library/PlantListScreen.js';
 import LocationSettingsScreen from '../screens/locationSettings/LocationSettingsScreen.js';
-import MapLayersScreen from '../screens/layers/MapLayersScreen.js';
 import MembersScreen from '../screens/members/MembersScreen.js';
 import NewSamplePointScreen from '../screens/newSamplePoint/NewSamplePointScreen.js';
 import ProjectEditorScreen from '../screens/projects/ProjectEditorScreen.js';
+import RecentlyDeletedScreen from '../screens/recentlyDeleted/RecentlyDeletedScreen.js';
+import SamplePointScreen from '../screens/samplePoint/SamplePointScreen.js';
 import HomeTabs from './HomeTabs.js';
 import ProjectTabs from './ProjectTabs.js';
 import { ROUTES } from './routes.js';
@@ -13,6 +18,9 @@ import { ROUTES } from './routes.js';
 /** A signed-in user's screens, by route name. The first is the initial route. */
 export const STACK_SCREENS = {
   [ROUTES.home]: HomeTabs,
+  [ROUTES.about]: AboutScreen,
+  [ROUTES.account]: AccountScreen,
+  [ROUTES.conflictReview]: ConflictReviewScreen,
   [ROUTES.document]: DocumentScreen,
   [ROUTES.form]: FormScreen,
   [ROUTES.locationSettings]: LocationSettingsScreen,
@@ -20,6 +28,8 @@ export const STACK_SCREENS = {
   [ROUTES.members]: MembersScreen,
   [ROUTES.newSamplePoint]: NewSamplePointScreen,
   [ROUTES.plantList]: PlantListScreen,
-  [ROUTES.project]: ProjectTabs,
   [ROUTES.projectEditor]: ProjectEditorScreen,
+  [ROUTES.project]: ProjectTabs,
+  [ROUTES.recentlyDeleted]: RecentlyDeletedScreen,
+  [ROUTES.samplePoint]: SamplePointScreen,
 };

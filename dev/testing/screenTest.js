@@ -29,12 +29,14 @@ export async function submitSignIn({ email, password }) {
  * - `server` and `phone`: the current test's (see startTestServer.js and testPhone.js).
  * - `launch()`: starts the app on `phone`; a second call kills and restarts it.
  * - `signIn(login)`: launches, signs in (as the lead by default) and waits for the first sync to end.
+ * - `switchToNewPhone()`: makes a second phone the one that the next launch uses.
  * - `addTeammate(login)` and `seed(task)`: headless phones (see createTeam).
  *
  * @returns {object}
  */
 export function setUpScreenTest() {
   let team;
+  let phones;
 
   const app = {
     async launch() {
@@ -48,6 +50,12 @@ export function setUpScreenTest() {
       await waitFor(() => screen.getAllByText(/^(Synced |No projects yet)/));
     },
 
+    switchToNewPhone() {
+      app.phone = createTestPhone(app.server.apiBaseUrl);
+      phones.push(app.phone);
+      return app.phone;
+    },
+
     addTeammate: (login) => team.addTeammate(login),
     seed: (task) => team.seed(task),
   };
@@ -57,14 +65,15 @@ export function setUpScreenTest() {
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     app.server = await startTestServer();
     team = createTeam(app.server.apiBaseUrl);
-    app.phone = createTestPhone(app.server.apiBaseUrl);
+    phones = [];
+    app.switchToNewPhone();
   });
 
   afterEach(async () => {
     await cleanupAsync();
     await team.close();
     await app.server.close();
-    app.phone.removeStorage();
+    for (const phone of phones) phone.removeStorage();
   });
 
   return app;

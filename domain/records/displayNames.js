@@ -8,3 +8,6 @@ export const FORM_TYPE_LABELS = {
   ohwm: 'OHWM sheet',
   stream: 'Stream assessment',
 };
+
+/** The surface that an elevation is measured from. */
+export const ELEVATION_DATUM_LABELS = { ellipsoid: 'Ellipsoid', mean_sea_level: 'Mean sea level', unknown: 'Unknown' };

@@ -57,8 +57,31 @@ test('a project', async ({ openPhone, team }) => {
   await phone.saveScreenshot('members');
 });
 
+test('sample points', async ({ openPhone, team }) => {
+  await team.seed(addProjects);
+  const phone = await openPhone(TEST_LOGINS.lead);
+  await phone.pressControl(/Cedar Run Solar/);
+  await phone.pressControl(/SP-10/);
+  await phone.saveScreenshot('point-observation');
+  await phone.pressControl('Back');
+
+  await phone.pressControl(/SP-2/);
+  await phone.pressControl('More actions');
+  await phone.pressControl('Point details');
+  await phone.saveScreenshot('point');
+
+  await phone.pressControl('Delete point');
+  await expect(phone.getControl('Undo')).toBeVisible();
+  await phone.saveScreenshot('point-deleted');
+  await phone.pressControl('Project menu');
+  await phone.pressControl('Recently deleted');
+  await phone.saveScreenshot('point-recently-deleted');
+});
+
 test('settings', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.lead);
   await phone.pressControl('Settings', 'tab');
   await phone.saveScreenshot('settings');
+  await phone.pressControl(/About Sedgeline/);
+  await phone.saveScreenshot('about');
 });

@@ -36,6 +36,12 @@ export default function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate(ROUTES.account)}
           />
           <ListRow
+            icon="delete-restore"
+            title="Deleted projects"
+            subtitle="A project’s lead can restore it"
+            onPress={() => navigation.navigate(ROUTES.recentlyDeleted, {})}
+          />
+          <ListRow
             icon="information-outline"
             title="About Sedgeline"
             subtitle="Version and data credits"

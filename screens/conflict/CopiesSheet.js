@@ -1,0 +1,35 @@
+import { describeAllFields } from '@sedgeline/domain/records/describeField.js';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Badge from '../../components/ui/Badge.js';
+import ListRow from '../../components/ui/ListRow.js';
+import ModalSheet from '../../components/ui/ModalSheet.js';
+import RadioChips from '../../components/ui/RadioChips.js';
+
+/** Shows either whole copy of a conflict, and marks where it differs from the other. */
+export default function CopiesSheet({ entity, copies, pointLabels, onClose }) {
+  const [copyIndex, setCopyIndex] = useState(0);
+  const fieldLists = copies.map(({ copy }) => describeAllFields({ entity, record: copy.record, pointLabels }));
+  const otherTexts = new Map(fieldLists[1 - copyIndex].map(({ key, text }) => [key, text]));
+  const options = copies.map(({ name }, index) => ({ value: index, label: name }));
+
+  return (
+    <ModalSheet
+      title="Both copies"
+      isFullHeight
+      onClose={onClose}
+      toolbar={<RadioChips label="Copy" options={options} value={copyIndex} onChange={setCopyIndex} />}
+    >
+      <View>
+        {fieldLists[copyIndex].map(({ key, label, text }) => (
+          <ListRow
+            key={key}
+            title={label}
+            subtitle={text}
+            trailing={text !== otherTexts.get(key) && <Badge tone="warning" label="Differs" />}
+          />
+        ))}
+      </View>
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import OfflineBadge from '../../components/OfflineBadge.js';
+import ContentList from '../../components/ui/ContentList.js';
+import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
+import Screen from '../../components/ui/Screen.js';
+import SectionLabel from '../../components/ui/SectionLabel.js';
+import { useOpenConflicts } from '../../hooks/useConflicts.js';
+import { useReadOnlyProjects, useUnsyncedWork } from '../../hooks/useUnsyncedWork.js';
+import AcceptMergesButton from './AcceptMergesButton.js';
+import ConflictRow from './ConflictRow.js';
+import PendingRow from './PendingRow.js';
+import ReadOnlyProjectCard from './ReadOnlyProjectCard.js';
+import RefusedItemCard from './RefusedItemCard.js';
+import RetryAllButton from './RetryAllButton.js';
+import { listStatusItems } from './statusItems.js';
+import SyncSummary from './SyncSummary.js';
+import UploadRow from './UploadRow.js';
+
+const ROW_RENDERERS = {
+  heading: (title) => <SectionLabel>{title}</SectionLabel>,
+  conflict: (review) => <ConflictRow review={review} />,
+  acceptMerges: (mergeCount) => <AcceptMergesButton mergeCount={mergeCount} />,
+  readOnlyProject: (project) => <ReadOnlyProjectCard key={project.id} project={project} />,
+  retryAll: (items) => <RetryAllButton items={items} />,
+  // The keys reset a card's open dialog when FlashList reuses the card for another entry.
+  refusedItem: (item) => <RefusedItemCard key={item.id} item={item} />,
+  pendingItem: (item) => <PendingRow item={item} />,
+  upload: (upload) => <UploadRow upload={upload} />,
+};
+
+/** The last sync's result, and every record that is waiting, was not accepted or is in conflict. */
+export default function SyncStatusScreen() {
+  const workQuery = useUnsyncedWork();
+  const conflictsQuery = useOpenConflicts();
+  const projectsQuery = useReadOnlyProjects();
+  const unloadedQuery = [workQuery, conflictsQuery, projectsQuery].find((query) => !query.data);
+
+  return (
+    <Screen title="Sync status" isRoot actions={<OfflineBadge />}>
+      {unloadedQuery ? (
+        <QueryPlaceholder query={unloadedQuery} />
+      ) : (
+        <ContentList
+          data={listStatusItems({
+            ...workQuery.data,
+            reviews: conflictsQuery.data,
+            readOnlyProjects: projectsQuery.data,
+          })}
+          renderItem={({ item }) => ROW_RENDERERS[item.type](item.value)}
+          getItemType={(item) => item.type}
+          ListHeaderComponent={<SyncSummary conflictCount={conflictsQuery.data.length} />}
+        />
+      )}
+    </Screen>
+  );
+}

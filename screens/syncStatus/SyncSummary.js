@@ -1,0 +1,80 @@
+import { formatCount, formatTimestamp } from '@sedgeline/domain/text.js';
+import { formatDistanceStrict } from 'date-fns';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/ui/AppText.js';
+import Banner from '../../components/ui/Banner.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
+import ProgressBar from '../../components/ui/ProgressBar.js';
+import { useFileTransfers } from '../../hooks/useRecordFile.js';
+import { useSync, useUnsyncedCount } from '../../hooks/useSync.js';
+import { spacing } from '../../theme.js';
+
+const PHASE_LABELS = { push: 'Sending records', pull: 'Receiving projects', upload: 'Uploading files' };
+const OUTCOME_TONES = { synced: 'success', incomplete: 'warning', failed: 'error', canceled: 'neutral' };
+
+function getHeadline(unsyncedCount, conflictCount) {
+  if (unsyncedCount > 0) return `${formatCount(unsyncedCount, 'record')} only on this phone`;
+  if (conflictCount > 0) return `${formatCount(conflictCount, 'conflict')} to review`;
+  return 'All your work is on the server';
+}
+
+function describeClockError(clockErrorMs) {
+  const offset = `${formatDistanceStrict(clockErrorMs, 0)} ${clockErrorMs > 0 ? 'ahead' : 'behind'}`;
+  return `This phone’s clock is ${offset}. Correct it in the phone’s settings, and check your sampling dates.`;
+}
+
+function SyncProgress({ progress }) {
+  if (!progress?.totalCount) return <ProgressBar label="Connecting" />;
+
+  const { phase, completedCount, totalCount, fileFraction = 0 } = progress;
+  return (
+    <ProgressBar
+      label={`${PHASE_LABELS[phase]}: ${completedCount} of ${totalCount}`}
+      fraction={(completedCount + fileFraction) / totalCount}
+    />
+  );
+}
+
+/** What is unsynced, how the last sync ended or how the current one is going, and the button that starts one. */
+export default function SyncSummary({ conflictCount }) {
+  const { isSyncing, progress, lastResult, clockErrorMs, startSync, cancelSync } = useSync();
+  const { retryUploads } = useFileTransfers();
+  const unsyncedCount = useUnsyncedCount();
+  const needsRetry = ['failed', 'incomplete'].includes(lastResult?.outcome);
+
+  return (
+    <View style={styles.summary}>
+      {clockErrorMs !== null && <Banner icon="clock-alert-outline" message={describeClockError(clockErrorMs)} />}
+      <Card>
+        <View>
+          <AppText role="heading" variant="heading">
+            {getHeadline(unsyncedCount, conflictCount)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {lastResult ? `Last attempt ${formatTimestamp(lastResult.finishedAt)}` : 'Not synced yet'}
+          </AppText>
+        </View>
+        {isSyncing ? (
+          <>
+            <SyncProgress progress={progress} />
+            <Button variant="outlined" label="Cancel sync" onPress={() => cancelSync()} />
+          </>
+        ) : (
+          <>
+            {lastResult && <Banner tone={OUTCOME_TONES[lastResult.outcome]} message={lastResult.message} />}
+            <Button
+              icon="sync"
+              label={needsRetry ? 'Retry' : 'Sync now'}
+              onPress={() => (needsRetry ? retryUploads() : startSync())}
+            />
+          </>
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
+});
