@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import MapTab from '../screens/map/MapTab.js';
 import ListTab from '../screens/project/ListTab.js';
 import ProjectFrame from '../screens/project/ProjectFrame.js';
 import ProjectTabBar from '../screens/project/ProjectTabBar.js';
@@ -18,6 +19,9 @@ export default function ProjectTabs({ route }) {
         tabBar={(tabBarProps) => <ProjectTabBar projectId={projectId} {...tabBarProps} />}
         screenOptions={{ headerShown: false }}
       >
+        <Tabs.Screen name={ROUTES.projectMap} options={{ title: 'Map', icon: 'map-outline' }}>
+          {() => <MapTab projectId={projectId} />}
+        </Tabs.Screen>
         <Tabs.Screen name={ROUTES.projectList} options={{ title: 'List', icon: 'format-list-bulleted' }}>
           {() => <ListTab projectId={projectId} />}
         </Tabs.Screen>

@@ -1,3 +1,6 @@
+import AcreageScreen from '../screens/feature/acreage/AcreageScreen.js';
+import FeatureDrawingScreen from '../screens/feature/drawing/FeatureDrawingScreen.js';
+import FeatureScreen from '../screens/feature/FeatureScreen.js';
 import AboutScreen from '../screens/about/AboutScreen.js';
 import AccountScreen from '../screens/account/AccountScreen.js';
 import ConflictReviewScreen from '../screens/conflict/ConflictReviewScreen.js';
@@ -18,6 +21,9 @@ import { ROUTES } from './routes.js';
 /** A signed-in user's screens, by route name. The first is the initial route. */
 export const STACK_SCREENS = {
   [ROUTES.home]: HomeTabs,
+  [ROUTES.acreage]: AcreageScreen,
+  [ROUTES.feature]: FeatureScreen,
+  [ROUTES.featureDrawing]: FeatureDrawingScreen,
   [ROUTES.about]: AboutScreen,
   [ROUTES.account]: AccountScreen,
   [ROUTES.conflictReview]: ConflictReviewScreen,
