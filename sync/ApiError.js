@@ -5,6 +5,9 @@ const MIN_SERVER_ERROR_STATUS = 500;
 // A refusal answers the request itself, so repeating the request cannot succeed.
 const REFUSAL_STATUSES = [400, 403, 404, 409, 413, 415, 422];
 
+// These 4xx replies come from a misconfigured deployment and say nothing about the items in the request.
+const DEPLOYMENT_ERROR_CODES = ['https_required', 'route_not_found'];
+
 const USER_MESSAGES = {
   offline: 'Connect to sign in.',
   unreachable: 'The server can’t be reached. Check your connection, then try again.',
@@ -37,9 +40,8 @@ export class ApiError extends Error {
  * @returns {ApiError}
  */
 export function createReplyError(status, body) {
-  if (status >= MIN_SERVER_ERROR_STATUS) return new ApiError('serverFailure');
-
   const { code, message } = body?.error ?? {};
+  if (status >= MIN_SERVER_ERROR_STATUS || DEPLOYMENT_ERROR_CODES.includes(code)) return new ApiError('serverFailure');
   if (typeof code !== 'string' || typeof message !== 'string') return new ApiError('foreignReply');
   return new ApiError('rejected', { status, code, userMessage: getRefusalMessage(body.error) });
 }

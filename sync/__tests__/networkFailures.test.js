@@ -26,6 +26,7 @@ describe.each([
   ['a timeout', timeOutRequest],
   ['a 429', replyWithError(429)],
   ['a 500', replyWithError(500)],
+  ['a 403 for a misconfigured proxy', replyWithError(403, 'https_required')],
   ['a proxy’s 502 page', replyWithPortalPage(502)],
   ['a captive portal’s 200', replyWithPortalPage(200)],
   ['a captive portal’s 401', replyWithPortalPage(401)],
