@@ -39,6 +39,8 @@ function buildRow({ entity, serverCopy, localCopy }) {
   };
 }
 
+const getVisibleSummary = (row) => (row && !row.deleted ? row.summary : null);
+
 function reportChange({ changedTopics }, previousRow, nextRow) {
   const { id, entity, project_id: projectId, parent_id: parentId } = nextRow ?? previousRow;
   changedTopics.add(TOPICS.record(id));
@@ -46,7 +48,7 @@ function reportChange({ changedTopics }, previousRow, nextRow) {
   changedTopics.add(TOPICS.list(entity, projectId));
   changedTopics.add(TOPICS.list(entity, parentId));
   if (previousRow?.deleted !== nextRow?.deleted) changedTopics.add(TOPICS.visibility(entity));
-  if (previousRow?.summary !== nextRow?.summary) changedTopics.add(TOPICS.summary(projectId));
+  if (getVisibleSummary(previousRow) !== getVisibleSummary(nextRow)) changedTopics.add(TOPICS.summary(projectId));
 }
 
 /**

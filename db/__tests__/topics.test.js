@@ -22,13 +22,22 @@ it('reports only the sheet and its lists for a keystroke', async () => {
   ]);
 });
 
-it('reports the summary when a sheet changes its status', async () => {
+it.each([{ status: 'complete' }, { deleted: true }])('reports the summary when a sheet gets %j', async (changeSet) => {
   const { database, store, project, sheet } = await openSeededStore();
   const topics = collectTopics(database);
 
-  await store.updateRecord('datasheet', sheet.id, { status: 'complete' });
+  await store.updateRecord('datasheet', sheet.id, changeSet);
 
   expect(topics).toContain(TOPICS.summary(project.id));
+});
+
+it('reports the queue when a member is added', async () => {
+  const { database, store, project } = await openSeededStore();
+  const topics = collectTopics(database);
+
+  await store.addMember(project.id, 'botanist@example.com');
+
+  expect(topics).toEqual([TOPICS.queue]);
 });
 
 it('reports a topic of the photo list when an ancestor is deleted', async () => {
