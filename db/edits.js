@@ -3,12 +3,11 @@ import { flattenFields, getAnswerFieldId, getFieldValue } from '@sedgeline/domai
 import { ENTITIES } from '@sedgeline/domain/records/entities.js';
 import { isEqual, mapValues, partition, pick, pickBy } from 'es-toolkit';
 import { RecordError } from './RecordError.js';
-import { listRecordItems, saveItems } from './queue.js';
+import { listRecordItems, saveItems, saveMergedItem } from './queue.js';
 import { applyItems, buildItem, mergeItems } from './queueItem.js';
 import { assertProjectWritable } from './readOnlyProjects.js';
 import { getRecord } from './recordQueries.js';
 import { getServerCopies, saveRecords } from './records.js';
-import { TOPICS } from './topics.js';
 import { addUpload } from './uploads.js';
 
 function parseValue(schema, value, name) {
@@ -36,9 +35,9 @@ async function writeEdit(sql, context, edit, maxBaseVersion = Infinity) {
   const item = openItem ? mergeItems(openItem, newItem) : newItem;
   const localCopy = applyItems(serverCopy, [...sentItems, item], context.user);
 
-  await saveItems(sql, [item]);
+  if (openItem) await saveMergedItem(sql, item);
+  else await saveItems(sql, [item]);
   await saveRecords(sql, [{ entity, serverCopy, localCopy }]);
-  if (item.op !== openItem?.op) sql.changedTopics.add(TOPICS.queue);
   return localCopy;
 }
 

@@ -5,7 +5,6 @@ import { listMemberItems, listRecordItems, MEMBER_ENTITY, removeItems, saveItems
 import { buildItem } from './queueItem.js';
 import { assertProjectWritable } from './readOnlyProjects.js';
 import { getRecord } from './recordQueries.js';
-import { TOPICS } from './topics.js';
 
 const emailSchema = z.string().trim().toLowerCase().pipe(z.email());
 
@@ -47,7 +46,6 @@ export async function queueMemberChange(sql, context, { projectId, emailText, de
 
   const edit = { entity: MEMBER_ENTITY, entityId, projectId, baseVersion: 0, changes: { email, deleted } };
   await saveItems(sql, [buildItem(context, edit)]);
-  sql.changedTopics.add(TOPICS.queue);
 }
 
 /**

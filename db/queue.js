@@ -67,9 +67,8 @@ export async function countPendingItems(sql) {
   return count;
 }
 
-/** Inserts `items`, or overwrites those whose `id` exists. The caller reports `TOPICS.queue` when it applies. */
-export function saveItems(sql, items) {
-  const rows = items.map((item) => ({
+function buildRow(item) {
+  return {
     id: item.id,
     entity: item.entity,
     entity_id: item.entityId,
@@ -82,8 +81,18 @@ export function saveItems(sql, items) {
     updated_at: item.updatedAt,
     field_updated_at: JSON.stringify(item.fieldUpdatedAt),
     changes: JSON.stringify(item.changes),
-  }));
-  return upsertRows(sql, 'queue_items', rows);
+  };
+}
+
+/** Inserts `items`, or overwrites those whose `id` exists. */
+export async function saveItems(sql, items) {
+  await upsertRows(sql, 'queue_items', items.map(buildRow));
+  sql.changedTopics.add(TOPICS.queue);
+}
+
+/** Overwrites `item` after an edit merged into it. It reports no topic, because a keystroke changes no count. */
+export async function saveMergedItem(sql, item) {
+  await upsertRows(sql, 'queue_items', [buildRow(item)]);
 }
 
 /** Marks the items `itemIds` as sent and counts the attempt. This must commit before their request starts. */
