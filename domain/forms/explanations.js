@@ -4,7 +4,7 @@ import { listTableRows } from './tableRows.js';
 
 const ROW_PREFIX = 'explanation';
 
-/** Rows are `{ sortIndex, warningMessage, text }`. Add this field to a template to let users explain its warnings. */
+/** Rows are `{ sortIndex, warningFieldId, warningMessage, text }`. Add this field to a template to let users explain its warnings. */
 export const EXPLANATIONS_FIELD = {
   id: 'explanations',
   type: 'explanations',
@@ -19,12 +19,13 @@ export const EXPLANATIONS_FIELD = {
 /**
  * An explanation matches the warning's whole message, so the warning returns when the numbers in it change.
  *
- * @param {Array<{message: string}>} warnings
+ * @param {Array<{fieldId: string, message: string}>} warnings
  * @param {object} answers
  * @returns {object[]} the warnings that have no explanation
  */
 export function omitExplainedWarnings(warnings, answers) {
   const explainedRows = listTableRows(answers, ROW_PREFIX).filter((row) => readText(row.text) !== '');
-  const explainedMessages = new Set(explainedRows.map((row) => row.warningMessage));
-  return warnings.filter((warning) => !explainedMessages.has(warning.message));
+  const isExplained = ({ fieldId, message }) =>
+    explainedRows.some((row) => row.warningFieldId === fieldId && row.warningMessage === message);
+  return warnings.filter((warning) => !isExplained(warning));
 }

@@ -1,6 +1,7 @@
 import { findFieldOwner } from '@sedgeline/domain/forms/fields.js';
 import { formatCount } from '@sedgeline/domain/text.js';
 import { countBy } from 'es-toolkit';
+import { useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText.js';
 import Touchable from '../../components/ui/Touchable.js';
@@ -20,7 +21,7 @@ function selectTabs(state) {
   }));
 }
 
-function SectionTab({ tab: { title, isSelected, errorCount }, onPress }) {
+function SectionTab({ tab: { title, isSelected, errorCount }, ...touchableProps }) {
   const colors = useColors();
 
   return (
@@ -28,8 +29,8 @@ function SectionTab({ tab: { title, isSelected, errorCount }, onPress }) {
       role="tab"
       aria-label={errorCount > 0 ? `${title}, ${formatCount(errorCount, 'error')}` : title}
       aria-selected={isSelected}
-      onPress={onPress}
       style={styles.tab}
+      {...touchableProps}
     >
       <View style={[styles.pill, isSelected && { backgroundColor: colors.primary }]}>
         <AppText variant="label" color={isSelected ? 'onPrimary' : 'textSecondary'}>
@@ -52,6 +53,19 @@ export default function SectionTabs() {
   const colors = useColors();
   const formStore = useFormStore();
   const tabs = useFormState(selectTabs);
+  const selectedId = useFormState((state) => state.sectionId);
+  const scrollViewRef = useRef(null);
+  const tabOffsetsRef = useRef({});
+
+  // With large text the tabs overflow, and a jump to an error can select one that is off screen.
+  useEffect(() => {
+    const tabOffset = tabOffsetsRef.current[selectedId] ?? 0;
+    scrollViewRef.current.scrollTo({ x: Math.max(0, tabOffset - sizes.touchTarget) });
+  }, [selectedId]);
+
+  function recordTabOffset(sectionId, { nativeEvent }) {
+    tabOffsetsRef.current[sectionId] = nativeEvent.layout.x;
+  }
 
   function openSection(sectionId) {
     Keyboard.dismiss();
@@ -61,6 +75,7 @@ export default function SectionTabs() {
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderBottomColor: colors.border }]}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -69,7 +84,12 @@ export default function SectionTabs() {
         contentContainerStyle={styles.tabs}
       >
         {tabs.map((tab) => (
-          <SectionTab key={tab.id} tab={tab} onPress={() => openSection(tab.id)} />
+          <SectionTab
+            key={tab.id}
+            tab={tab}
+            onPress={() => openSection(tab.id)}
+            onLayout={(event) => recordTabOffset(tab.id, event)}
+          />
         ))}
       </ScrollView>
     </View>

@@ -26,16 +26,15 @@ export function createHydrologyBoxes({ region, primaryHydrology, secondaryHydrol
  * @param {object} sheet
  * @param {object[]} boxes - hydrology boxes of `sheet`
  * @param {object} answers
- * @param {object} results - calculated from `answers`
- * @returns {Array<{id: string, label: string, reason: string, condition: string|null}>} the boxes that the entered
- *   data support, checked or not
+ * @param {object} vegetation - the result of calculateVegetation
+ * @returns {object[]} the boxes that the entered data support, checked or not, each with a `reason` and a `condition`
  */
-export function listSupportedBoxes(sheet, boxes, answers, results) {
-  const suggestions = suggestHydrologyIndicators(readHydrologyObservations(answers, results.vegetation), sheet);
+export function listSupportedBoxes(sheet, boxes, answers, vegetation) {
+  const suggestions = suggestHydrologyIndicators(readHydrologyObservations(answers, vegetation), sheet);
   return suggestions.flatMap(({ code, reason, condition }) =>
     boxes
       .filter((box) => box.code === code && appliesAtSite(box, answers))
-      .map(({ id, label }) => ({ id, label, reason, condition })),
+      .map((box) => ({ ...box, reason, condition })),
   );
 }
 
@@ -56,7 +55,7 @@ function createIndicatorList(sheet, field) {
   return {
     ...field,
     type: 'checklist',
-    listSuggestions: (answers, results) => listSupportedBoxes(sheet, field.items, answers, results),
+    listSuggestions: (answers, results) => listSupportedBoxes(sheet, field.items, answers, results.vegetation),
   };
 }
 
@@ -74,7 +73,7 @@ export function createHydrologySection(sheet) {
       createIndicatorList(sheet, {
         id: 'primaryIndicators',
         label: 'Primary indicators',
-        hint: '1 required',
+        hint: 'need 1',
         items: sheet.primaryBoxes,
       }),
       createIndicatorList(sheet, {

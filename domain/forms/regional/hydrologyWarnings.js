@@ -49,7 +49,7 @@ function listDepthWarnings(answers, { saturationDepthIn, waterTableDepthIn }) {
 export function listHydrologyWarnings(sheet, answers, results) {
   const boxes = [...sheet.primaryBoxes, ...sheet.secondaryBoxes];
   const observations = readHydrologyObservations(answers, results.vegetation);
-  const supportedBoxes = listSupportedBoxes(sheet, boxes, answers, results);
+  const supportedBoxes = listSupportedBoxes(sheet, boxes, answers, results.vegetation);
 
   const unsupportedWarnings = listCheckedItems(boxes, answers)
     .filter((box) => box.code in REQUIRED_DATA && !supportedBoxes.some(({ id }) => id === box.id))

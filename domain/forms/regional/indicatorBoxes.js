@@ -4,6 +4,7 @@
  */
 import { isInArea, readLocation } from '../../calc/soil/areas.js';
 import { readText } from '../answerTypes.js';
+import { listCheckedItems } from '../fields.js';
 
 function describeRestriction({ lrr, mlra, excludedMlra, states }, setting) {
   const parts = [
@@ -44,7 +45,7 @@ export function createIndicatorBoxes(category, entries, catalog) {
  */
 export function createOtherBox(category, remarksFieldId) {
   const label = 'Other (Explain in Remarks)';
-  return { id: `${category}Other`, code: null, label, restriction: null, appliesTo: null, remarksFieldId };
+  return { id: `${category}Other`, code: null, category, label, restriction: null, appliesTo: null, remarksFieldId };
 }
 
 /**
@@ -65,4 +66,21 @@ export function appliesAtSite({ appliesTo }, answers) {
   if (!appliesTo) return true;
   if (appliesTo.states) return appliesTo.states.includes(answers.state);
   return isInArea(readLocation(answers), appliesTo) === true;
+}
+
+/**
+ * @param {object[]} boxes
+ * @param {object} answers
+ * @returns {object[]} the checked boxes, without those that lack their remark
+ */
+export function listCountedBoxes(boxes, answers) {
+  return listCheckedItems(boxes, answers).filter((box) => !lacksRemark(box, answers));
+}
+
+/**
+ * @param {object[]} boxes
+ * @returns {string} such as "A11, F3"
+ */
+export function formatBoxCodes(boxes) {
+  return boxes.map((box) => box.code ?? box.label).join(', ');
 }

@@ -1,13 +1,10 @@
 import { mapValues } from 'es-toolkit';
 import { CONDITION, determineWetland, EVIDENCE } from '../../calc/determination.js';
-import { hasWetlandHydrology } from '../../calc/hydrology.js';
 import { calculateVegetation } from '../../calc/vegetation.js';
-import { listCheckedItems } from '../fields.js';
 import { readPlants, readSparseStrataOptions } from '../plants/plantRows.js';
-import { readSoilLayers } from '../soil/index.js';
-import { WATER_OBSERVATIONS } from './hydrologyObservations.js';
-import { lacksRemark } from './indicatorBoxes.js';
+import { assessHydrology } from './hydrologyFinding.js';
 import { isFactorAtypical } from './siteSection.js';
+import { assessSoil } from './soilFinding.js';
 import { assessVegetation } from './vegetationFinding.js';
 
 const NEEDED_FACTORS = {
@@ -15,47 +12,12 @@ const NEEDED_FACTORS = {
   soil: 'hydrophytic vegetation and wetland hydrology',
 };
 
-const listCodes = (boxes) => boxes.map((box) => box.code ?? box.label).join(', ');
-const listCountedBoxes = (boxes, answers) =>
-  listCheckedItems(boxes, answers).filter((box) => !lacksRemark(box, answers));
-
 function calculatePlants({ plantTable }, answers) {
   const strata = plantTable.listStrata(answers);
   const plants = readPlants(answers, strata)
     .filter((plant) => plant.stratum !== null)
     .map((plant) => (plantTable.offersAdaptations ? plant : { ...plant, hasAdaptations: false }));
   return calculateVegetation(plants, readSparseStrataOptions(answers, strata));
-}
-
-function assessSoil({ soilBoxes }, answers) {
-  const checkedBoxes = listCountedBoxes(soilBoxes, answers);
-  const hydricBoxes = checkedBoxes.filter((box) => !box.isProblematic);
-  if (hydricBoxes.length > 0) return { evidence: EVIDENCE.present, reason: `Hydric (${listCodes(hydricBoxes)}).` };
-  if (checkedBoxes.length > 0) {
-    const basis = `problematic soil indicator ${listCodes(checkedBoxes)}`;
-    return { evidence: EVIDENCE.conditional, basis, reason: `Hydric (${basis}).` };
-  }
-  return readSoilLayers(answers).length > 0
-    ? { evidence: EVIDENCE.absent, reason: 'No hydric soil indicator is checked.' }
-    : { evidence: EVIDENCE.unanswered, reason: 'Describe the soil profile.' };
-}
-
-// A checked D5 stops counting when the plants, edited since, fail the test.
-function countHydrologyIndicators({ primaryBoxes, secondaryBoxes }, answers, vegetation) {
-  const failsFacNeutralTest = vegetation.ratedCover > 0 && !vegetation.passesFacNeutralTest;
-  const isContradicted = (box) => box.code === 'D5' && failsFacNeutralTest;
-  return {
-    primaryCount: listCountedBoxes(primaryBoxes, answers).length,
-    secondaryCount: listCountedBoxes(secondaryBoxes, answers).filter((box) => !isContradicted(box)).length,
-  };
-}
-
-function assessHydrology(counts, answers) {
-  const countText = `${counts.primaryCount} primary and ${counts.secondaryCount} secondary indicators`;
-  if (hasWetlandHydrology(counts)) return { evidence: EVIDENCE.present, reason: `${countText}.` };
-  return WATER_OBSERVATIONS.every(({ presentFieldId }) => typeof answers[presentFieldId] === 'boolean')
-    ? { evidence: EVIDENCE.absent, reason: `${countText}. It takes one primary or two secondary.` }
-    : { evidence: EVIDENCE.unanswered, reason: 'Answer the three field observations and check any indicators.' };
 }
 
 function describeFinding(factor, { evidence, reason, basis }, condition) {
@@ -82,11 +44,10 @@ export function describeWetlandOutcome(isWetland) {
  */
 export function calculateRegionalResults(sheet, answers) {
   const vegetation = calculatePlants(sheet, answers);
-  const hydrology = countHydrologyIndicators(sheet, answers, vegetation);
   const findings = {
     vegetation: assessVegetation(sheet.vegetationIndicators, answers, vegetation),
-    soil: assessSoil(sheet, answers),
-    hydrology: assessHydrology(hydrology, answers),
+    soil: assessSoil(sheet.soilBoxes, answers),
+    hydrology: assessHydrology(sheet, answers, vegetation),
   };
   const { verdicts, isWetland } = determineWetland(
     mapValues(findings, ({ evidence }, factor) => ({
@@ -104,6 +65,6 @@ export function calculateRegionalResults(sheet, answers) {
       reason: describeFinding(factor, findings[factor], verdict.condition),
     })),
     vegetation,
-    hydrology,
+    hydrology: findings.hydrology.counts,
   };
 }

@@ -52,9 +52,10 @@ function createSummaryWorksheet({ verdicts, isWetland }) {
 function createIndicatorWorksheet(sheet, answers, { vegetation, verdicts }) {
   const isConditionFailed = verdicts.vegetation.condition === CONDITION.failed;
   const rows = sheet.vegetationIndicators.map((id) => {
-    const { label, isConditional, isMet } = VEGETATION_INDICATORS[id];
-    const counts = isMet(vegetation, answers) && !(isConditional && isConditionFailed);
-    return [isConditional ? `${label}*` : label, counts ? 'Met' : 'Not met'];
+    const { label, isConditional, isMet, isUsed = () => true } = VEGETATION_INDICATORS[id];
+    const rowLabel = isConditional ? `${label}*` : label;
+    if (!isMet(vegetation, answers)) return [rowLabel, isUsed(vegetation, answers) ? 'Not met' : 'Not used'];
+    return [rowLabel, isConditional && isConditionFailed ? 'Not counted' : 'Met'];
   });
   return {
     id: 'vegetationIndicators',

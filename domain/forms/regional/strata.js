@@ -10,6 +10,7 @@ const TREE = defineStratum({
 const SAPLING_SHRUB = defineStratum({
   id: 'sapling_shrub',
   label: 'Sapling/Shrub',
+  shortLabel: 'Sap/Shrub',
   definition: 'Woody plants under 3 in DBH and at least 3.28 ft tall.',
   plotRadiusFt: 15,
   combinedIds: ['sapling', 'shrub'],
@@ -39,6 +40,7 @@ const HERB = defineStratum({
 const WOODY_VINE = defineStratum({
   id: 'woody_vine',
   label: 'Woody vine',
+  shortLabel: 'Vine',
   definition: 'Woody vines over 3.28 ft tall.',
   plotRadiusFt: 30,
 });

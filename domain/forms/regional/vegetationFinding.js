@@ -6,6 +6,7 @@ function defineJudgment(fieldId, label) {
   return {
     label,
     isConditional: true,
+    isUsed: (vegetation, answers) => answers[fieldId] === true,
     isMet: (vegetation, answers) => answers[fieldId] === true && readText(answers.vegetationRemarks) !== '',
     describe: () => label.toLowerCase(),
   };
@@ -32,6 +33,7 @@ export const VEGETATION_INDICATORS = {
   adaptations: {
     label: 'Morphological adaptations',
     isConditional: true,
+    isUsed: ({ withAdaptations }) => withAdaptations !== null,
     isMet: ({ withAdaptations }) =>
       Boolean(withAdaptations?.passesDominanceTest || withAdaptations?.passesPrevalenceTest),
     describe: () => 'morphological adaptations',

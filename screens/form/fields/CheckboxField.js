@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { joinDetails } from '@sedgeline/domain/text.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
@@ -56,7 +57,7 @@ export default function CheckboxField({ field, suggestion }) {
     <View style={styles.row}>
       <CheckboxRow
         label={field.label}
-        description={[field.restriction, suggestion].filter(Boolean).join(' · ')}
+        description={joinDetails([field.restriction, suggestion])}
         isChecked={isChecked}
         disabled={isReadOnly}
         trailing={suggestion && !isChecked ? <Badge tone="calculated" label="Suggested" /> : null}

@@ -1,9 +1,8 @@
 import AppText from '../../../components/ui/AppText.js';
 import { useRecord } from '../../../hooks/useRecords.js';
+import { formatCoordinates } from '../../../location/fixLabels.js';
 import { useFormState } from '../formState.js';
 import FieldLabel from './FieldLabel.js';
-
-const COORDINATE_DECIMAL_COUNT = 6;
 
 /** Field type `position`. It shows the sample point's coordinates and stores nothing. */
 export default function PositionField({ field }) {
@@ -14,7 +13,7 @@ export default function PositionField({ field }) {
   return (
     <FieldLabel field={{ ...field, hint: samplePoint.horizontalDatum }}>
       <AppText selectable variant="smallNumber">
-        {samplePoint.lat.toFixed(COORDINATE_DECIMAL_COUNT)}, {samplePoint.lon.toFixed(COORDINATE_DECIMAL_COUNT)}
+        {formatCoordinates(samplePoint)}
       </AppText>
     </FieldLabel>
   );

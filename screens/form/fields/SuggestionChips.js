@@ -1,19 +1,23 @@
-import { ANSWER_TYPES } from '@sedgeline/domain/forms/answerTypes.js';
+import { ANSWER_TYPES, isAnswered } from '@sedgeline/domain/forms/answerTypes.js';
 import { listRecentValues } from '@sedgeline/domain/forms/recentValues.js';
 import { uniq } from 'es-toolkit';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '../../../components/ui/Chip.js';
-import { spacing } from '../../../theme.js';
+import { radius, spacing } from '../../../theme.js';
 import { useFormState } from '../formState.js';
 import { useAnswerField } from './useAnswerField.js';
 
-/** One-tap answers for a text or number field: those of the project's recent sheets, then the field's presets. */
+/** One-tap answers for a field: those of the project's recent sheets, then the field's presets. */
 export default function SuggestionChips({ field }) {
   const { value, setValue, isReadOnly } = useAnswerField(field.id);
   const recentSheets = useFormState((state) => state.recentSheets);
+  // A field that opened with an answer needs no chips. One answered just now keeps them, so that nothing jumps.
+  const [wasAnswered] = useState(isAnswered(value));
+
   const recentValues = listRecentValues(field, recentSheets);
   const suggestions = uniq([...recentValues, ...(field.presets ?? [])]);
-  if (isReadOnly || suggestions.length === 0) return null;
+  if (isReadOnly || suggestions.length === 0 || (wasAnswered && isAnswered(value))) return null;
 
   return (
     <ScrollView
@@ -34,6 +38,7 @@ export default function SuggestionChips({ field }) {
             icon={recentValues.includes(suggestion) ? 'history' : undefined}
             isSelected={suggestion === value}
             onPress={() => setValue(suggestion === value ? null : suggestion)}
+            style={styles.chip}
           />
         );
       })}
@@ -44,5 +49,6 @@ export default function SuggestionChips({ field }) {
 const styles = StyleSheet.create({
   // Runs to the card's edges, where a cut-off chip shows that the row scrolls.
   scrollView: { marginHorizontal: -spacing.lg },
+  chip: { borderRadius: radius.pill },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

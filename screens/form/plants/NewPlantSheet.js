@@ -16,6 +16,7 @@ export default function NewPlantSheet({ field, fieldId, onDone }) {
 
   const footer = asksStatus ? (
     <Button
+      variant={row.indicatorStatus ? 'primary' : 'outlined'}
       label={row.indicatorStatus ? 'Continue' : 'Continue without a status'}
       onPress={() => setAsksStatus(false)}
     />

@@ -7,12 +7,12 @@ import CheckboxRow from '../../../components/ui/CheckboxRow.js';
 import EqualColumns from '../../../components/ui/EqualColumns.js';
 import FieldFrame from '../../../components/ui/FieldFrame.js';
 import ModalSheet from '../../../components/ui/ModalSheet.js';
-import RadioChips from '../../../components/ui/RadioChips.js';
 import { useRemoveRow } from '../useRemoveRow.js';
 import CoverEditor from './CoverEditor.js';
 import PlantName from './PlantName.js';
 import SpeciesSearchSheet from './SpeciesSearchSheet.js';
 import StatusEditor from './StatusEditor.js';
+import StratumChips from './StratumChips.js';
 import { usePlantRow } from './usePlantRow.js';
 
 /** Edits one plant: its species, stratum, status, adaptations and cover. */
@@ -62,12 +62,7 @@ export default function PlantSheet({ field, strata, fieldId, onClose }) {
         <Button variant="outlined" label="Change" aria-label="Change species" onPress={() => setIsSearching(true)} />
       </View>
       <FieldFrame label="Stratum">
-        <RadioChips
-          label="Stratum"
-          options={strata.map(({ id, label }) => ({ value: id, label }))}
-          value={stratumId}
-          onChange={(stratum) => updateRow({ stratum })}
-        />
+        <StratumChips strata={strata} value={stratumId} onChange={(stratum) => updateRow({ stratum })} />
       </FieldFrame>
       <StatusEditor field={field} row={row} onChange={updateRow} />
       {field.offersAdaptations && row.indicatorStatus === 'FACU' && (

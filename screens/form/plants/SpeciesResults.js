@@ -89,7 +89,9 @@ export default function SpeciesResults({ field, stratumId, query, onSelect }) {
   return (
     <View>
       {!search.data && <QueryPlaceholder query={search} />}
-      {!isSearching && listedPlants.length > 0 && <SectionLabel>Recent in this project</SectionLabel>}
+      {!isSearching && listedPlants.length > 0 && (
+        <SectionLabel style={styles.recentLabel}>Recent in this project</SectionLabel>
+      )}
       {search.data && listedPlants.length === 0 && (
         <AppText color="textSecondary" style={styles.emptyText}>
           {isSearching
@@ -132,5 +134,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   name: { flex: 1 },
+  recentLabel: { marginBottom: spacing.xs },
   emptyText: { paddingVertical: spacing.md },
 });

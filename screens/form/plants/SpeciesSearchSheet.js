@@ -28,10 +28,24 @@ function SpeciesSearchField({ onSearch, autoFocus }) {
 /**
  * @param {object} props - and `title`, `footer` and `onClose` of ModalSheet
  * @param {import('react').ReactNode} [props.header] - above the search field
+ * @param {boolean} [props.isPaused] - another sheet is on top; the search field is reset, and focused again after it
  * @param {(identity: object, query: string) => void} props.onSelect
  */
-export default function SpeciesSearchSheet({ field, stratumId, header, autoFocus, onSelect, ...sheetProps }) {
+export default function SpeciesSearchSheet({
+  field,
+  stratumId,
+  header,
+  autoFocus,
+  isPaused = false,
+  onSelect,
+  ...sheetProps
+}) {
   const [query, setQuery] = useState('');
+
+  function selectPlant(identity) {
+    onSelect(identity, query);
+    setQuery('');
+  }
 
   return (
     <ModalSheet
@@ -39,17 +53,12 @@ export default function SpeciesSearchSheet({ field, stratumId, header, autoFocus
       toolbar={
         <>
           {header}
-          <SpeciesSearchField onSearch={setQuery} autoFocus={autoFocus} />
+          <SpeciesSearchField key={String(isPaused)} onSearch={setQuery} autoFocus={autoFocus && !isPaused} />
         </>
       }
       {...sheetProps}
     >
-      <SpeciesResults
-        field={field}
-        stratumId={stratumId}
-        query={query}
-        onSelect={(identity) => onSelect(identity, query)}
-      />
+      <SpeciesResults field={field} stratumId={stratumId} query={query} onSelect={selectPlant} />
     </ModalSheet>
   );
 }

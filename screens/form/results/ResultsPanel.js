@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../../../components/ui/AppText.js';
 import Icon from '../../../components/ui/Icon.js';
 import Touchable from '../../../components/ui/Touchable.js';
 import { useBackButton } from '../../../hooks/useBackButton.js';
@@ -12,7 +13,7 @@ import ResultDetails from './ResultDetails.js';
 import ResultTiles from './ResultTiles.js';
 
 /** The height of the handle and the tiles at the default text size, used until they are measured. */
-const ESTIMATED_COLLAPSED_HEIGHT = 84;
+const ESTIMATED_COLLAPSED_HEIGHT = 86;
 
 /**
  * Lays out the form (`children`) over a bottom sheet that always shows the results and expands to their details.
@@ -48,21 +49,21 @@ export default function ResultsPanel({ footer, children }) {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          onAnimate={(fromIndex, toIndex) => setIsExpanded(toIndex > 0)}
           onChange={(index) => setIsExpanded(index > 0)}
           backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
         >
+          {/* The tiles extend the handle's touch target, and stay separate elements for a screen reader. */}
           <Pressable
             accessible={false}
             onPress={toggleSheet}
             onLayout={({ nativeEvent }) => setCollapsedHeight(nativeEvent.layout.height)}
           >
-            <Touchable
-              aria-label="Worksheets and warnings"
-              aria-expanded={isExpanded}
-              onPress={toggleSheet}
-              style={styles.handle}
-            >
-              <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="textSecondary" />
+            <Touchable aria-expanded={isExpanded} onPress={toggleSheet} style={styles.handle}>
+              <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="textSecondary" size={18} />
+              <AppText variant="badge" color="textSecondary">
+                Worksheets and warnings
+              </AppText>
             </Touchable>
             <ResultTiles style={styles.tiles} />
           </Pressable>
@@ -82,7 +83,13 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   form: { flex: 1 },
   background: { ...shadows.sheet, borderRadius: radius.sheet },
-  handle: { height: spacing.xl, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   tiles: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: 2 },
   details: { ...contentColumn, gap: spacing.lg, padding: spacing.lg },
   footer: { ...contentColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },

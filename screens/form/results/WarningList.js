@@ -25,7 +25,7 @@ export default function WarningList() {
   const template = useFormState((state) => state.template);
   const canExplain = !useIsReadOnly() && findFieldOwner(template, EXPLANATIONS_FIELD.id) !== null;
   const addRow = useAddRow();
-  const [explainedMessage, setExplainedMessage] = useState(null);
+  const [explainedWarning, setExplainedWarning] = useState(null);
 
   return (
     <FieldStack>
@@ -46,20 +46,20 @@ export default function WarningList() {
               <IconButton
                 icon="comment-edit-outline"
                 label={`Explain: ${message}`}
-                onPress={() => setExplainedMessage(message)}
+                onPress={() => setExplainedWarning({ warningFieldId: fieldId, warningMessage: message })}
               />
             )}
           </View>
         ))}
       </RowGroup>
-      {explainedMessage && (
+      {explainedWarning && (
         <TextPromptDialog
           title="Explain to the reviewer"
-          message={explainedMessage}
+          message={explainedWarning.warningMessage}
           label="Explanation"
           schema={explanationSchema}
-          onSubmit={(text) => addRow(EXPLANATIONS_FIELD.rowPrefix, { warningMessage: explainedMessage, text })}
-          onClose={() => setExplainedMessage(null)}
+          onSubmit={(text) => addRow(EXPLANATIONS_FIELD.rowPrefix, { ...explainedWarning, text })}
+          onClose={() => setExplainedWarning(null)}
         />
       )}
     </FieldStack>

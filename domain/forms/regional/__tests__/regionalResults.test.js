@@ -100,6 +100,10 @@ describe('five strata', () => {
 });
 
 describe('soil', () => {
+  it('is unanswered, not No, while the profile supports an indicator that is not checked', () => {
+    expect(getVerdicts({ ...createWetlandAnswers(), soilA11: null, soilF3: null }).soil.value).toBeNull();
+  });
+
   it('is not hydric by a problematic indicator on an upland', () => {
     expect(getVerdicts({ ...createUplandAnswers(), problematicF22: true }).soil.value).toBe(false);
   });
@@ -117,6 +121,9 @@ describe('hydrology', () => {
     ['Other with a remark', { primaryOther: true, hydrologyRemarks: 'Well data attached.' }, true],
     ['D2 and a D5 that the plants pass', { secondaryD2: true, secondaryD5: true, ...createHerbs(['OBL', 50]) }, true],
     ['D2 and a D5 that the plants fail', { secondaryD2: true, secondaryD5: true, ...createHerbs(['UPL', 50]) }, false],
+    ['a shallow water table whose A2 is not checked', { waterTablePresent: true, waterTableDepth: 6 }, null],
+    ['D2 and a passed D5 that is not checked', { secondaryD2: true, ...createHerbs(['OBL', 50]) }, null],
+    ['only a passed D5 that is not checked', createHerbs(['OBL', 50]), false],
     ["another region's box", { primaryB6: true }, false],
   ])('is judged with %s', (name, answers, expected) => {
     expect(getVerdicts({ ...DRY_PIT, ...answers }).hydrology.value).toBe(expected);

@@ -123,7 +123,11 @@ describe('warnings', () => {
   });
 
   it('clears only the warning that an explanation names', () => {
-    const explanation = { warningMessage: 'Soil map unit name is blank.', text: 'Not mapped.' };
+    const explanation = {
+      warningFieldId: 'soilMapUnit',
+      warningMessage: 'Soil map unit name is blank.',
+      text: 'Not mapped.',
+    };
     const answers = { ...WETLAND, soilMapUnit: null, slopePercent: null, 'explanation:1': explanation };
 
     expect(template.listWarnings(answers)).toEqual([matchMessage('slopePercent', 'is blank')]);
