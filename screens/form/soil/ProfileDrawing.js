@@ -116,10 +116,11 @@ export default function ProfileDrawing() {
           x={COLUMN.left}
           y={MARGIN}
           width={COLUMN.width}
-          height={COLUMN.height}
+          height={pitDepth * scale}
           fill="none"
           stroke={colors.outline}
         />
+        <Line x1={COLUMN.left} x2={COLUMN.left} y1={MARGIN} y2={MARGIN + COLUMN.height} stroke={colors.outline} />
         {range(TICK_INTERVAL_COUNT + 1).map((index) => (
           <DepthTick key={index} depth={index * tickInterval} scale={scale} />
         ))}

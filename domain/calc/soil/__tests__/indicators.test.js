@@ -1,6 +1,10 @@
 import { SOIL_INDICATORS } from '../catalog.js';
 import { evaluateIndicator } from './buildProfile.js';
-import { LIMIT_CASES } from './limitCases.js';
+import { ALL_SOIL_CASES } from './limitCases/allSoils.js';
+import { LOAMY_SOIL_CASES } from './limitCases/loamySoils.js';
+import { SANDY_SOIL_CASES } from './limitCases/sandySoils.js';
+
+const LIMIT_CASES = [...ALL_SOIL_CASES, ...SANDY_SOIL_CASES, ...LOAMY_SOIL_CASES];
 
 it('has a limit case for each of the 46 indicators', () => {
   const codes = SOIL_INDICATORS.map((indicator) => indicator.code);
