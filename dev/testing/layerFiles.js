@@ -1,9 +1,8 @@
 /** Builds small map layer files for tests. */
 import { readFileSync } from 'node:fs';
+import { Resvg } from '@resvg/resvg-js';
 import { strToU8 } from 'fflate';
 import { openNodeDatabaseBytes } from './openNodeDatabaseBytes.js';
-
-export const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47);
 
 export const PARCEL_RING = [
   [-76.5, 42.44],
@@ -30,12 +29,21 @@ export function buildParcelKml({ coordinateText = PARCEL_RING.join(' '), content
 }
 
 /**
+ * @param {number} [sizePx]
+ * @returns {Uint8Array} a square green PNG
+ */
+export function buildTileImage(sizePx = 256) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}"/>`;
+  return new Uint8Array(new Resvg(svg, { background: 'green', font: { loadSystemFonts: false } }).render().asPng());
+}
+
+/**
  * @param {{tileCount?: number, zoom?: number, column?: number, row?: number, tileBytes?: Uint8Array}} [options] - the
  *   tiles run east from `column`; `row` counts from the south
  * @returns {Promise<Uint8Array>} an MBTiles file
  */
 export async function buildMbtiles(options = {}) {
-  const { tileCount = 1, zoom = 16, column = 18841, row = 41316, tileBytes = PNG_SIGNATURE } = options;
+  const { tileCount = 1, zoom = 16, column = 18841, row = 41316, tileBytes = buildTileImage() } = options;
   const database = await openNodeDatabaseBytes(new Uint8Array());
   await database.execAsync(`
     BEGIN;

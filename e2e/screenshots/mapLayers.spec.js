@@ -38,7 +38,8 @@ test('map layers', async ({ openPhone, team }) => {
   await expect(phone.getText(/was not imported/)).toBeVisible();
   await phone.saveScreenshot('layers-refused');
 
-  await importFile(phone, 'Drone flight.mbtiles', await buildMbtiles({ tileCount: 15_000 }));
-  await expect(phone.getControl('Cancel import')).toBeVisible();
+  await importFile(phone, 'Drone flight.mbtiles', await buildMbtiles({ tileCount: 6000 }));
+  // The bar fades in.
+  await expect(phone.getControl(/^Importing/, 'progressbar').locator('> *')).toHaveCSS('opacity', '1');
   await phone.saveScreenshot('layers-importing');
 });

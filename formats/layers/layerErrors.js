@@ -31,6 +31,8 @@ const USER_MESSAGES = {
   only_network_links: () => 'The file only links to data online. Save the shapes themselves as KML or KMZ.',
   only_image_overlays: () => 'The file holds only an image overlay. Import imagery as MBTiles.',
   vector_tiles: () => 'The file holds vector tiles. Make raster MBTiles, with PNG or JPG tiles.',
+  unsupported_tile_size: ({ widthPx, expectedWidthPx }) =>
+    `The tiles are ${widthPx} pixels wide. Make the file again with ${expectedWidthPx}-pixel tiles.`,
   no_tiles: () => 'The file has no tiles. Check its extent and zoom levels, and make it again.',
 };
 

@@ -1,11 +1,12 @@
 /** Reads raster MBTiles 1.3. Its rows count from the south (TMS); the map's `y` counts from the north. */
+import { imageDimensionsFromData } from 'image-dimensions';
 import { LayerFileError } from './layerErrors.js';
 import { MAX_TILE_COUNT, MAX_TILE_ZOOM, MAX_UNPACKED_IMAGERY_BYTES } from './limits.js';
 
 const TILE_BATCH_SIZE = 32;
 
-// The first bytes of PNG, JPEG and WebP, in hexadecimal.
-const IMAGE_SIGNATURE = /^(89504E47|FFD8FF|52494646)/;
+// Android crops an enlarged tile as if it had this size, so a tile of another size would be drawn in the wrong place.
+const TILE_SIZE_PX = 256;
 
 // The LIMIT bounds the time that an oversized file takes to be refused.
 const SELECT_TOTALS = `
@@ -18,8 +19,7 @@ const SELECT_TOTALS = `
     SELECT zoom_level, tile_column, tile_row, LENGTH(tile_data) AS byte_count FROM tiles LIMIT ${MAX_TILE_COUNT + 1}
   )`;
 
-const SELECT_SIGNATURE = `
-  SELECT HEX(SUBSTR(tile_data, 1, 4)) AS signature FROM tiles WHERE LENGTH(tile_data) > 0 LIMIT 1`;
+const SELECT_FIRST_TILE = 'SELECT tile_data AS bytes FROM tiles WHERE LENGTH(tile_data) > 0 LIMIT 1';
 
 const SELECT_EXTENT = `
   SELECT MIN(tile_column) AS minColumn, MAX(tile_column) AS maxColumn, MIN(tile_row) AS minRow, MAX(tile_row) AS maxRow
@@ -37,6 +37,15 @@ async function selectRows(database, sql, parameters = []) {
     return await database.getAllAsync(sql, parameters);
   } catch (error) {
     throw createDamagedFileError(error);
+  }
+}
+
+async function assertTileFormat(database) {
+  const [{ bytes }] = await selectRows(database, SELECT_FIRST_TILE);
+  const image = imageDimensionsFromData(bytes);
+  if (!image) throw new LayerFileError('vector_tiles');
+  if (image.width !== TILE_SIZE_PX) {
+    throw new LayerFileError('unsupported_tile_size', { widthPx: image.width, expectedWidthPx: TILE_SIZE_PX });
   }
 }
 
@@ -75,9 +84,7 @@ export async function inspectMbtiles(database) {
   }
   if (validTileCount < tileCount || byteCount === 0) throw createDamagedFileError();
 
-  const [{ signature }] = await selectRows(database, SELECT_SIGNATURE);
-  if (!IMAGE_SIGNATURE.test(signature)) throw new LayerFileError('vector_tiles');
-
+  await assertTileFormat(database);
   return { tileCount, minZoom, maxZoom, bounds: await readBounds(database, maxZoom) };
 }
 

@@ -22,12 +22,17 @@ export function useLayerImport(projectId) {
   const showSnackbar = useSnackbar();
   const [fraction, setFraction] = useState();
 
+  // The screen shows the outcome itself for as long as it is open.
+  function notifyIfUnfocused(message) {
+    if (!navigation.isFocused()) showSnackbar({ message });
+  }
+
   async function importFile({ file, controller: { signal } }) {
     setFraction(undefined);
     const { importLayer } = await import('../../files/importLayer.js');
     try {
       const layer = await importLayer(context, { projectId, file, signal, onProgress: setFraction });
-      showSnackbar({ message: `${layer.name} added to the map.` });
+      notifyIfUnfocused(`${layer.name} added to the map.`);
     } catch (error) {
       if (!signal.aborted) throw error;
     }
@@ -36,9 +41,7 @@ export function useLayerImport(projectId) {
   const layerImport = useMutation({
     mutationFn: importFile,
     meta: { showsOwnError: true },
-    onError: (error, { file }) => {
-      if (!navigation.isFocused()) showSnackbar({ message: describeFailure(file, error) });
-    },
+    onError: (error, { file }) => notifyIfUnfocused(describeFailure(file, error)),
   });
   const picker = useMutation({
     mutationFn: () => pickDocument(),

@@ -9,7 +9,8 @@ const BADGES = {
   downloading: { label: 'Downloading', tone: 'warning', icon: 'cloud-download-outline' },
   notCached: { label: 'Not on this phone', tone: 'error', icon: 'cloud-off-outline' },
   awaitingTeammate: { label: 'Waiting for a teammate to upload', tone: 'warning', icon: 'clock-outline' },
-  uploadPending: { label: 'Only on this phone', tone: 'warning', icon: 'cloud-upload-outline' },
+  uploadPending: { label: 'Uploads when you sync', tone: 'warning', icon: 'cloud-upload-outline' },
+  uploading: { label: 'Uploading', tone: 'warning', icon: 'cloud-upload-outline' },
   uploadFailed: { label: 'Upload failed', tone: 'error', icon: 'cloud-off-outline' },
 };
 
@@ -24,7 +25,7 @@ export function useLayerTransfer(layer) {
   const cacheQuery = useQuery(getLayerCacheQuery(useLayerContext(), layer));
   const upload = uploads.find(({ id }) => id === layer.id);
 
-  if (progress?.fileId === layer.id) return { badge: BADGES.uploadPending, uploadFraction: progress.fileFraction };
+  if (progress?.fileId === layer.id) return { badge: BADGES.uploading, uploadFraction: progress.fileFraction };
   if (upload?.uploadState === 'failed') {
     return { badge: BADGES.uploadFailed, failure: { message: upload.lastError, retry: retryUploads } };
   }

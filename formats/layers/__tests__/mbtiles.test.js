@@ -1,5 +1,5 @@
 import { gzipSync, strToU8 } from 'fflate';
-import { buildMbtiles } from '../../../dev/testing/layerFiles.js';
+import { buildMbtiles, buildTileImage } from '../../../dev/testing/layerFiles.js';
 import { openNodeDatabaseBytes } from '../../../dev/testing/openNodeDatabaseBytes.js';
 import { MAX_TILE_COUNT } from '../limits.js';
 import { inspectMbtiles, readTileBatches } from '../mbtiles.js';
@@ -40,6 +40,7 @@ it('reads every tile once, in batches', async () => {
 
 it.each([
   ['vector_tiles', { tileBytes: gzipSync(strToU8('protocol buffer')) }],
+  ['unsupported_tile_size', { tileBytes: buildTileImage(512) }],
   ['no_tiles', { tileCount: 0 }],
   ['too_many_items', { tileCount: MAX_TILE_COUNT + 1 }],
   ['damaged_file', { zoom: 2, column: 1, row: 4 }],

@@ -46,7 +46,7 @@ describe('import', () => {
   it('lists an imported file as not yet uploaded', async () => {
     await openWithParcels();
 
-    expect(await screen.findByText('Only on this phone')).toBeOnTheScreen();
+    expect(await screen.findByText('Uploads when you sync')).toBeOnTheScreen();
     expect(screen.getByText('1 shape · 1 KB')).toBeOnTheScreen();
   });
 
