@@ -37,6 +37,9 @@ test('the tabs of a wetland sheet', async ({ openPhone, team }) => {
   await scrollToField(phone, 'primaryIndicators');
   await phone.saveScreenshot('form-hydrology-indicators');
 
+  await phone.pressControl('Soil', 'tab');
+  await phone.saveScreenshot('form-soil');
+
   await phone.pressControl('Vegetation', 'tab');
   await phone.saveScreenshot('form-vegetation');
   await scrollToField(phone, 'vegetationOverride');
@@ -83,6 +86,8 @@ test('errors', async ({ openPhone, team }) => {
   const phone = await openSheet({ openPhone, team }, 'SP-8');
   await phone.pressControl('Landform: Depression', 'radio');
   await phone.pressControl('Concave', 'radio');
+  await phone.saveScreenshot('form-site-suggestions');
+
   await phone.pressControl('Mark complete');
   await expect(phone.getControl('NWI classification', 'textbox')).not.toBeInViewport();
   await expect(phone.page.getByTestId('field-climateTypical')).toBeInViewport({ ratio: 1 });

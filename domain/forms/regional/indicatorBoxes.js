@@ -1,10 +1,17 @@
 /**
- * A region lists an indicator as its code, or as `{ code, name?, setting?, lrr?, mlra?, excludedMlra?, states? }` when
- * the sheet renames or restricts it. An indicator without a code is `{ id, name }`.
+ * An entry of a region's indicator list is one of:
+ *
+ * - a string of codes, separated by spaces;
+ * - `{ code, name?, setting?, lrr?, mlra?, excludedMlra?, states? }`, for one that the sheet renames or restricts;
+ * - `{ id, name }`, for one without a code.
  */
 import { isInArea, readLocation } from '../../calc/soil/areas.js';
 import { readText } from '../answerTypes.js';
 import { listCheckedItems } from '../fields.js';
+
+function expandEntry(entry) {
+  return typeof entry === 'string' ? entry.split(' ').map((code) => ({ code })) : [entry];
+}
 
 function describeRestriction({ lrr, mlra, excludedMlra, states }, setting) {
   const parts = [
@@ -24,18 +31,15 @@ function describeRestriction({ lrr, mlra, excludedMlra, states }, setting) {
  * @returns {Array<{id: string, code: string|null, label: string, restriction: string|null, appliesTo: object|null}>}
  */
 export function createIndicatorBoxes(category, entries, catalog) {
-  return entries.map((entry) => {
-    const { id, code = null, name, setting, ...appliesTo } = typeof entry === 'string' ? { code: entry } : entry;
-    return {
-      id: id ?? `${category}${code}`,
-      code,
-      category,
-      label: code ? `${name ?? catalog[code].name} (${code})` : name,
-      description: catalog[code]?.description,
-      restriction: describeRestriction(appliesTo, setting),
-      appliesTo: Object.keys(appliesTo).length > 0 ? appliesTo : null,
-    };
-  });
+  return entries.flatMap(expandEntry).map(({ id, code = null, name, setting, ...appliesTo }) => ({
+    id: id ?? `${category}${code}`,
+    code,
+    category,
+    label: code ? `${name ?? catalog[code].name} (${code})` : name,
+    description: catalog[code]?.description,
+    restriction: describeRestriction(appliesTo, setting),
+    appliesTo: Object.keys(appliesTo).length > 0 ? appliesTo : null,
+  }));
 }
 
 /**

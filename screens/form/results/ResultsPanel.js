@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/ui/AppText.js';
@@ -23,6 +23,7 @@ export default function ResultsPanel({ footer, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const formStore = useFormStore();
+  const sheetRef = useRef(null);
   const [collapsedHeight, setCollapsedHeight] = useState(ESTIMATED_COLLAPSED_HEIGHT);
   const isExpanded = useFormState((state) => state.showsResultDetails);
   const setIsExpanded = (showsResultDetails) => formStore.setState({ showsResultDetails });
@@ -35,12 +36,16 @@ export default function ResultsPanel({ footer, children }) {
 
   useBackButton(toggleSheet, isExpanded);
 
+  useEffect(() => {
+    sheetRef.current.snapToIndex(isExpanded ? 1 : 0);
+  }, [isExpanded]);
+
   return (
     <>
       <View style={styles.body}>
         <View style={[styles.form, { marginBottom: collapsedHeight - radius.sheet }]}>{children}</View>
         <BottomSheet
-          index={isExpanded ? 1 : 0}
+          ref={sheetRef}
           snapPoints={snapPoints}
           enableDynamicSizing={false}
           animateOnMount={false}
@@ -67,9 +72,11 @@ export default function ResultsPanel({ footer, children }) {
             </Touchable>
             <ResultTiles style={styles.tiles} />
           </Pressable>
-          <BottomSheetScrollView contentContainerStyle={styles.details}>
-            {isExpanded && <ResultDetails />}
-          </BottomSheetScrollView>
+          {isExpanded && (
+            <BottomSheetScrollView contentContainerStyle={styles.details}>
+              <ResultDetails />
+            </BottomSheetScrollView>
+          )}
         </BottomSheet>
       </View>
       <View style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}>

@@ -9,5 +9,5 @@ import { MW } from './mw.js';
 import { NCNE } from './ncne.js';
 import { WMVC } from './wmvc.js';
 
-/** What differs between the ten regional sheets. docs/forms.md describes each key and its evidence. */
+/** What differs between the ten regional sheets. docs/forms.md gives the evidence for each list. */
 export const REGIONAL_SHEETS = [AGCP, AK, AW, CB, EMP, GP, HI, MW, NCNE, WMVC];
