@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const PRIVATE_FILE_MODE = 0o600;
@@ -19,11 +20,10 @@ export function createFileStorage(rootDirectory) {
       const temporaryPath = `${filePath}.${randomUUID()}.partial`;
       await mkdir(path.dirname(filePath), { recursive: true });
       try {
-        await writeDurably(temporaryPath, chunks);
-        // Unlike a rename, a link never replaces its target.
-        await link(temporaryPath, filePath);
-      } catch (error) {
-        if (error.code !== 'EEXIST') throw error;
+        await writeFile(temporaryPath, chunks, { mode: PRIVATE_FILE_MODE, flush: true });
+        if (existsSync(filePath)) return;
+        await rename(temporaryPath, filePath);
+        await flushDirectory(path.dirname(filePath));
       } finally {
         await rm(temporaryPath, { force: true });
       }
@@ -48,12 +48,14 @@ export function createFileStorage(rootDirectory) {
   };
 }
 
-async function writeDurably(filePath, chunks) {
-  const fileHandle = await open(filePath, 'wx', PRIVATE_FILE_MODE);
+// Without this, a power cut could undo the rename of a file that the database already lists as uploaded.
+async function flushDirectory(directoryPath) {
+  // Windows cannot flush a directory.
+  if (process.platform === 'win32') return;
+  const directoryHandle = await open(directoryPath);
   try {
-    await fileHandle.writeFile(chunks);
-    await fileHandle.sync();
+    await directoryHandle.sync();
   } finally {
-    await fileHandle.close();
+    await directoryHandle.close();
   }
 }

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
-import { matchAny, toEntry, toRow } from './rows.js';
+import { matchAny, selectRows, toEntry, toRow } from './rows.js';
 import { itemResults } from './schema/accounts.js';
 import { conflicts, datasheets, RECORD_TABLES } from './schema/records.js';
 
@@ -19,7 +19,7 @@ export function createRecordQueries(database) {
     const excluded = alias(table, 'excluded');
     const { rowCount } = await database
       .insert(table)
-      .values(rows)
+      .select(selectRows(table, rows))
       .onConflictDoUpdate({
         target: table.id,
         set: mapValues(getTableColumns(table), (column, columnKey) => sql`${excluded[columnKey]}`),
@@ -100,7 +100,7 @@ export function createItemResultQueries(database) {
     async insertItemResults(userId, results) {
       if (results.length === 0) return;
       const rows = results.map((result) => ({ userId, itemId: result.id, result }));
-      await database.insert(itemResults).values(rows).onConflictDoNothing();
+      await database.insert(itemResults).select(selectRows(itemResults, rows)).onConflictDoNothing();
     },
 
     async deleteItemResults(userId) {

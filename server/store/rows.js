@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 
 /**
  * Like Drizzle's `inArray`, but with one array parameter, which is much cheaper for a thousand ids.
@@ -9,6 +9,19 @@ import { sql } from 'drizzle-orm';
  */
 export function matchAny(column, values) {
   return sql`${column} = any(${sql.param(values)})`;
+}
+
+/**
+ * Gives rows to an insert as one JSON parameter. Drizzle's `values` binds each cell separately, which for a full push
+ * takes longer than PostgreSQL needs to store it.
+ *
+ * @param {import('drizzle-orm').Table} table
+ * @param {object[]} rows - a key that is not a column is ignored
+ * @returns {import('drizzle-orm').SQL} a select of `rows`, in the table's column order
+ */
+export function selectRows(table, rows) {
+  const columnTypes = Object.entries(getTableColumns(table)).map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+  return sql`select * from jsonb_to_recordset(${JSON.stringify(rows)}) as (${sql.raw(columnTypes.join(', '))})`;
 }
 
 /**

@@ -62,7 +62,6 @@ export const itemResults = pgTable(
   {
     userId: uuid().notNull(),
     itemId: text().notNull(),
-    // Not jsonb: a refusal's message may quote a key that holds NUL.
     result: json().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.itemId] })],
