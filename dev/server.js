@@ -40,7 +40,7 @@ export async function startDevServer({
   const store = await openStore(databaseUrl, logger);
   const fileDirectory = uploadDirectory ?? (await mkdtemp(path.join(tmpdir(), 'sedgeline-uploads-')));
   const fileStorage = createFileStorage(fileDirectory);
-  const context = { store, fileStorage, clock, passwordHasher: createPasswordHasher(FAST_HASH_COST) };
+  const context = { store, fileStorage, clock, logger, passwordHasher: createPasswordHasher(FAST_HASH_COST) };
   await createTestLogins(context);
 
   const switches = createSwitches();
@@ -48,7 +48,7 @@ export async function startDevServer({
   // The browser preview runs on another origin.
   app.use(cors({ exposedHeaders: ['Date', 'Retry-After'] }));
   app.use(createSwitchRouter(switches));
-  app.use(createApp({ ...context, logger }));
+  app.use(createApp(context));
 
   const httpServer = app.listen(port, host);
   await once(httpServer, 'listening');

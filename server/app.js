@@ -35,7 +35,7 @@ export function createApp({
   passwordHasher = createPasswordHasher(),
   trustedProxies = [],
 }) {
-  const context = { store, fileStorage, clock, passwordHasher };
+  const context = { store, fileStorage, clock, logger, passwordHasher };
   const app = express();
   app.set('trust proxy', trustedProxies);
   app.set('etag', false);

@@ -1,7 +1,9 @@
 import { MAX_TEXT_LENGTH } from '@sedgeline/domain/records/limits.js';
 import { ApiError } from './errors.js';
 
-export const MAX_NESTING_DEPTH = 12;
+// Bounds the work of schema validation, which describes every invalid value. A vertex with its metadata is 18 values.
+export const MAX_VALUE_COUNT = 300_000;
+const MAX_NESTING_DEPTH = 12;
 const MAX_KEY_LENGTH = 128;
 
 /**
@@ -12,45 +14,59 @@ const MAX_KEY_LENGTH = 128;
  * @param {*} value - parsed JSON
  * @param {string} valueName - prefixes the field's path in a message
  * @returns {*} a copy of `value`
- * @throws {ApiError} `invalid_field` for excessive nesting or text, a non-finite number or a `__proto__` key
+ * @throws {ApiError} `invalid_field` for input past a limit, a non-finite number or a `__proto__` key
  */
 export function sanitizeJson(value, valueName) {
-  return sanitizeValue(value, [valueName]);
+  return sanitizeValue(value, { path: [valueName], valueCount: 0 });
 }
 
-function sanitizeValue(value, path) {
-  if (typeof value === 'string') return sanitizeText(value, path);
-  if (typeof value === 'number' && !Number.isFinite(value)) throw createError(path, 'expected a finite number');
+// `traversal` is the path of the current value and the number of values so far.
+function sanitizeValue(value, traversal) {
+  traversal.valueCount += 1;
+  checkLimit(traversal.valueCount, MAX_VALUE_COUNT, 'values in all', traversal);
+
+  if (typeof value === 'string') return sanitizeText(value, traversal);
+  if (typeof value === 'number' && !Number.isFinite(value)) throw createError('expected a finite number', traversal);
   if (typeof value !== 'object' || value === null) return value;
 
-  if (path.length > MAX_NESTING_DEPTH) throw createError(path, `expected at most ${MAX_NESTING_DEPTH} nesting levels`);
-  if (Array.isArray(value)) return value.map((element, index) => sanitizeMember(element, index, path));
+  checkLimit(traversal.path.length, MAX_NESTING_DEPTH, 'nesting levels', traversal);
+  if (Array.isArray(value)) return value.map((element, index) => sanitizeMember(element, index, traversal));
 
   const object = {};
-  for (const key of Object.keys(value)) object[sanitizeKey(key, path)] = sanitizeMember(value[key], key, path);
+  for (const key of Object.keys(value)) {
+    object[sanitizeKey(key, traversal)] = sanitizeMember(value[key], key, traversal);
+  }
   return object;
 }
 
-// One path array serves the whole traversal, because a push holds hundreds of thousands of values.
-function sanitizeMember(value, key, path) {
-  path.push(key);
-  const sanitizedValue = sanitizeValue(value, path);
-  path.pop();
+function sanitizeMember(value, key, traversal) {
+  traversal.path.push(key);
+  const sanitizedValue = sanitizeValue(value, traversal);
+  traversal.path.pop();
   return sanitizedValue;
 }
 
-function sanitizeKey(key, path) {
-  if (key.length > MAX_KEY_LENGTH) throw createError(path, `expected keys of at most ${MAX_KEY_LENGTH} characters`);
-  const sanitizedKey = sanitizeText(key, path);
-  if (sanitizedKey === '__proto__') throw createError([...path, sanitizedKey], 'reserved key');
+function sanitizeKey(key, traversal) {
+  checkLimit(key.length, MAX_KEY_LENGTH, 'characters in a key', traversal);
+  const sanitizedKey = toStorableText(key);
+  if (sanitizedKey === '__proto__') throw createError('expected no __proto__ key', traversal);
   return sanitizedKey;
 }
 
-function sanitizeText(text, path) {
-  if (text.length > MAX_TEXT_LENGTH) throw createError(path, `expected at most ${MAX_TEXT_LENGTH} characters`);
+function sanitizeText(text, traversal) {
+  checkLimit(text.length, MAX_TEXT_LENGTH, 'characters', traversal);
+  return toStorableText(text);
+}
+
+function toStorableText(text) {
   return text.replaceAll('\0', '').toWellFormed();
 }
 
-function createError(path, message) {
-  return new ApiError('invalid_field', `${path.join('.')}: ${message}`);
+function checkLimit(count, maxCount, unit, traversal) {
+  if (count > maxCount) throw createError(`expected at most ${maxCount} ${unit}`, traversal);
+}
+
+// The message quotes raw keys, and is stored with the item's result.
+function createError(message, { path }) {
+  return new ApiError('invalid_field', `${toStorableText(path.join('.'))}: ${message}`);
 }

@@ -13,6 +13,9 @@ export const keySchema = z
   .max(MAX_KEY_LENGTH)
   .regex(/^[ -~]+$/, 'Expected printable ASCII characters');
 
+/** A time on a phone's clock, however wrong. It is corrected before it is stored. */
+export const phoneTimeSchema = z.iso.datetime({ offset: true });
+
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
 /**

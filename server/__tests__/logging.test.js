@@ -1,4 +1,6 @@
+import { getTemplate } from '@sedgeline/domain/forms/registry.js';
 import { createLogger } from '../logger.js';
+import { buildPoint, buildSheet } from './support/items.js';
 import { PASSWORD, setUpApi } from './support/testApi.js';
 import { waitUntil } from './support/waitUntil.js';
 
@@ -47,6 +49,20 @@ describe('request logs and headers', () => {
 
     expect((await waitForEntry('query failed')).err.message).toContain('invalid input syntax');
     expect(lines.join()).not.toContain('secret hash');
+  });
+
+  it('logs a fault in one item, refuses that item and accepts the next', async () => {
+    const { lead, projectId } = await api.createTeam();
+    const point = buildPoint(projectId);
+    const sheet = buildSheet(point);
+    jest.spyOn(getTemplate(sheet.changes.templateVersion), 'calculateResults').mockImplementationOnce(() => {
+      throw new TypeError('template fault');
+    });
+
+    const results = await lead.pushItems([point, sheet, buildPoint(projectId)]);
+
+    expect(results.map((result) => result.statusCode)).toEqual([200, 422, 200]);
+    expect(await waitForEntry('item failed')).toMatchObject({ err: { message: 'template fault' } });
   });
 
   it('sets security headers and forbids caching', async () => {

@@ -11,6 +11,7 @@ import {
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { createWetlandAnswers } from '../../dev/sampleAnswers.js';
+import { MAX_VALUE_COUNT } from '../sanitizeJson.js';
 import {
   buildEdit,
   buildFeature,
@@ -66,7 +67,8 @@ const INVALID_ITEMS = [
   ['item.op', { op: 'drop' }],
   ['item.baseVersion', { baseVersion: -1 }],
   ['item.updatedAt', { updatedAt: 'noon' }],
-  ['item.fieldUpdatedAt', { fieldUpdatedAt: { 'label\0\ud83c': 7 } }],
+  ['item.fieldUpdatedAt.label', { fieldUpdatedAt: { label: 7 } }],
+  ['changes.label', { changes: { 'label\0\ud83c': 7 } }],
   ['item.changes', { changes: [] }],
   ['changes.label', { changes: {} }],
   ['changes.lat', { changes: { lat: 91 } }],
@@ -80,6 +82,8 @@ const INVALID_ITEMS = [
 const INVALID_ANSWERS = [
   ['answers that are not an object', 'changes.answers', { answers: null }],
   ['overlong text', 'answers.remarks', { 'answers.remarks': 'x'.repeat(MAX_TEXT_LENGTH + 1) }],
+  ['too many values', 'answers.list', { 'answers.list': range(MAX_VALUE_COUNT) }],
+  ['overlong text under a key with NUL', 'answers.remarks', { 'answers.remarks\0': 'x'.repeat(MAX_TEXT_LENGTH + 1) }],
   ['a __proto__ path', '__proto__', { 'answers.__proto__': { polluted: true } }],
   ['a __proto__ key', '__proto__', JSON.parse('{"__proto__": {"polluted": true}}')],
   ['a nested __proto__ key', '__proto__', JSON.parse('{"answers.plant:1": {"__proto__": {"polluted": true}}}')],

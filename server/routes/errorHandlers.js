@@ -7,8 +7,11 @@ export function rejectUnknownRoute() {
 
 /** Error middleware that replies `{ error: { code, message } }`. Express recognizes it by its four parameters. */
 export function handleError(error, request, response, next) {
-  // Phones lose their link mid-transfer all the time, which is no fault of the server.
-  if (response.destroyed) return;
+  // Only a warning, because phones lose their link mid-transfer all the time.
+  if (response.destroyed) {
+    request.log.warn({ err: error }, 'connection closed before the reply');
+    return;
+  }
 
   const apiError = toApiError(error);
   if (apiError.code === 'internal_error') response.err = error;

@@ -5,12 +5,12 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { pullChanges } from '../services/pull.js';
 import { pushItems } from '../services/push/pushItems.js';
-import { keySchema, parseInput } from '../validation.js';
+import { keySchema, parseInput, phoneTimeSchema } from '../validation.js';
 import { readJsonBody, requireUser } from './middleware.js';
 
 const pushSchema = z.object({
   deviceId: keySchema,
-  sentAt: timestampSchema,
+  sentAt: phoneTimeSchema,
   // Each item is validated on its own, so that a bad one never blocks another.
   items: z.array(z.unknown()).max(MAX_PUSH_ITEM_COUNT),
   includeProjects: z.boolean().default(false),

@@ -1,43 +1,36 @@
 import { ApiError } from '../../errors.js';
 import { toRefusalResult } from '../itemResults.js';
-import { addAuthorNames } from './conflicts.js';
+import { addAuthorNames, createConflictCounter } from './conflicts.js';
 import { authorizeItem } from './itemAccess.js';
 import { calculateItemEffect } from './itemEffect.js';
-
-/** A conflict copies its record twice, so a small push of stale items could otherwise exhaust the server's memory. */
-export const MAX_CONFLICT_BYTES_PER_PUSH = 64 * 1024 * 1024;
 
 /**
  * Applies items to the working set in order. A refused item changes nothing and never blocks another.
  *
- * @param {object} transaction
- * @param {import('./workingSet.js').WorkingSet} workingSet
+ * @param {{transaction: object, workingSet: import('./workingSet.js').WorkingSet, logger: object}} pushContext
  * @param {object[]} items - from parseItem; none has been answered before
  * @returns {Promise<object[]>} one result per item; a 409 result has a `conflictId`
  */
-export async function applyItems(transaction, workingSet, items) {
+export async function applyItems({ transaction, workingSet, logger }, items) {
   await workingSet.loadRecords(transaction, items);
   const results = [];
   const conflictEntries = [];
-  let conflictByteCount = 0;
+  const countConflict = createConflictCounter();
 
   for (const item of items) {
-    const { result, conflictEntry } = applyItem(item, workingSet);
+    const { result, conflictEntry } = applyItem(item, workingSet, logger);
     results.push(result);
     if (!conflictEntry) continue;
 
     conflictEntries.push(conflictEntry);
-    conflictByteCount += Buffer.byteLength(JSON.stringify(conflictEntry.record));
-    if (conflictByteCount > MAX_CONFLICT_BYTES_PER_PUSH) {
-      throw new ApiError('request_too_large', `items: conflicts exceed ${MAX_CONFLICT_BYTES_PER_PUSH} bytes`);
-    }
+    countConflict(conflictEntry.record);
   }
 
   for (const entry of await addAuthorNames(transaction, conflictEntries)) workingSet.putEntry(entry);
   return results;
 }
 
-function applyItem(item, workingSet) {
+function applyItem(item, workingSet, logger) {
   try {
     const storedEntry = authorizeItem(item, workingSet);
     const { entry, conflictEntry } = calculateItemEffect(item, storedEntry);
@@ -48,6 +41,9 @@ function applyItem(item, workingSet) {
     const conflictResult = toRefusalResult(item.id, new ApiError('version_conflict'));
     return { result: { ...conflictResult, version, conflictId: conflictEntry.record.id }, conflictEntry };
   } catch (error) {
-    return { result: toRefusalResult(item.id, error) };
+    if (error instanceof ApiError) return { result: toRefusalResult(item.id, error) };
+    // This code does no I/O, so the fault would recur. A 500 would then block the phone's whole queue for good.
+    logger.error({ err: error, entity: item.entity, entityId: item.entityId }, 'item failed');
+    return { result: toRefusalResult(item.id, new ApiError('item_failed')) };
   }
 }

@@ -2,7 +2,7 @@ import { validateFeatureGeometry } from '@sedgeline/domain/features/validateFeat
 import { getTemplate } from '@sedgeline/domain/forms/registry.js';
 import { calculateDerivedFields } from '@sedgeline/domain/records/derivedFields.js';
 import { ENTITIES } from '@sedgeline/domain/records/entities.js';
-import { MAX_ANSWER_COUNT, MAX_ANSWERS_LENGTH } from '@sedgeline/domain/records/limits.js';
+import { MAX_ANSWER_COUNT, MAX_ANSWERS_LENGTH, MAX_REQUEST_BYTES } from '@sedgeline/domain/records/limits.js';
 import { ApiError } from '../../errors.js';
 
 /**
@@ -15,17 +15,30 @@ import { ApiError } from '../../errors.js';
  * @throws {ApiError} `invalid_geometry`, `invalid_sheet` or `record_too_large`
  */
 export function finalizeRecord(entity, record, changes) {
-  if (entity === 'feature') checkGeometry(record, changes);
-  if (entity === 'datasheet') checkAnswersSize(record.answers);
-
-  const statusFields = entity === 'datasheet' ? getStatusFields(record) : {};
-  return { ...record, ...statusFields, ...calculateDerivedFields(entity, record) };
+  if (entity === 'feature') return finalizeFeature(record, changes);
+  if (entity === 'datasheet') return finalizeDatasheet(record);
+  return record;
 }
 
-function checkGeometry(feature, changes) {
+function finalizeFeature(feature, changes) {
   const changesGeometry = ENTITIES.feature.atomicFields.some((field) => field in changes);
-  const problem = changesGeometry ? validateFeatureGeometry(feature) : null;
+  if (!changesGeometry) return feature;
+
+  // The defaults of vertex metadata can make a feature many times larger than its request.
+  checkJsonLength(feature, MAX_REQUEST_BYTES, 'vertices');
+  const problem = validateFeatureGeometry(feature);
   if (problem) throw new ApiError('invalid_geometry', `coordinates: ${problem.message}`);
+  return { ...feature, ...calculateDerivedFields('feature', feature) };
+}
+
+function finalizeDatasheet(datasheet) {
+  checkAnswersSize(datasheet.answers);
+  return { ...datasheet, ...getStatusFields(datasheet), ...calculateDerivedFields('datasheet', datasheet) };
+}
+
+function checkJsonLength(value, maxLength, fieldName) {
+  if (JSON.stringify(value).length <= maxLength) return;
+  throw new ApiError('record_too_large', `${fieldName}: expected at most ${maxLength} characters of JSON`);
 }
 
 // Each push is bounded, but answers accumulate over many.
@@ -33,9 +46,7 @@ function checkAnswersSize(answers) {
   if (Object.keys(answers).length > MAX_ANSWER_COUNT) {
     throw new ApiError('record_too_large', `answers: expected at most ${MAX_ANSWER_COUNT} entries`);
   }
-  if (JSON.stringify(answers).length > MAX_ANSWERS_LENGTH) {
-    throw new ApiError('record_too_large', `answers: expected at most ${MAX_ANSWERS_LENGTH} characters of JSON`);
-  }
+  checkJsonLength(answers, MAX_ANSWERS_LENGTH, 'answers');
 }
 
 function getStatusFields({ status, templateVersion, answers }) {

@@ -1,12 +1,12 @@
 import { flattenFields, getAnswerFieldId } from '@sedgeline/domain/records/changes.js';
 import { ENTITIES, ENTITY_NAMES } from '@sedgeline/domain/records/entities.js';
-import { idSchema, timestampSchema } from '@sedgeline/domain/records/schemas.js';
-import { clamp, isEqual, isPlainObject, mapValues } from 'es-toolkit';
+import { idSchema } from '@sedgeline/domain/records/schemas.js';
+import { clamp, isEqual, isPlainObject, mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { formatTime } from '../../clock.js';
 import { ApiError } from '../../errors.js';
 import { sanitizeJson } from '../../sanitizeJson.js';
-import { keySchema, parseInput } from '../../validation.js';
+import { keySchema, parseInput, phoneTimeSchema } from '../../validation.js';
 
 // A client may send a whole record back. The server owns these fields, or they mean something only on the phone.
 const IGNORED_FIELDS = new Set([
@@ -24,9 +24,9 @@ const itemSchema = z.object({
   projectId: idSchema,
   op: z.enum(['upsert', 'delete']),
   baseVersion: z.int().nonnegative(),
-  updatedAt: timestampSchema,
+  updatedAt: phoneTimeSchema,
   changes: objectSchema.default({}),
-  fieldUpdatedAt: z.record(z.string(), z.iso.datetime({ offset: true })).default({}),
+  fieldUpdatedAt: objectSchema.default({}),
 });
 
 /**
@@ -52,8 +52,13 @@ export function parseItem(rawItem, { authorId, deviceId, sentAt, receivedAtMs })
     wasNormalized: !isEqual(changes, flattenFields(rawChanges)),
     receivedAt: formatTime(receivedAtMs),
     updatedAt: correctTime(item.updatedAt),
-    fieldUpdatedAt: mapValues(item.fieldUpdatedAt, correctTime),
+    fieldUpdatedAt: mapValues(parseFieldTimes(item.fieldUpdatedAt, changes), correctTime),
   };
+}
+
+function parseFieldTimes(rawTimes, changes) {
+  const times = pick(rawTimes, Object.keys(changes));
+  return mapValues(times, (time, path) => parseInput(phoneTimeSchema, time, `item.fieldUpdatedAt.${path}`));
 }
 
 function parseChanges(entity, rawChanges) {
