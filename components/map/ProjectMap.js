@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { ROUTES } from '../../navigation/routes.js';
+import { shadows } from '../../theme.js';
 import FixChip from '../location/FixChip.js';
 import LocationBanner from '../location/LocationBanner.js';
 import MapButton from './MapButton.js';
@@ -31,7 +32,7 @@ export default function ProjectMap({ project, camera, fix, status, bottomButtons
       fix={fix}
       status={
         <>
-          <FixChip fix={fix} accuracyTargetM={project.accuracyTargetM} />
+          <FixChip fix={fix} accuracyTargetM={project.accuracyTargetM} style={shadows.floating} />
           <LocationBanner />
           {status}
         </>

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 async function loadStateBounds(state) {
   const { SITE_AREAS } = await import('../../reference/siteAreas.js');
   const counties = SITE_AREAS.counties.filter((county) => county.properties.state === state);
-  return calculateBounds(counties.flatMap((county) => listCorners(county.bbox)));
+  return calculateBounds(counties.flatMap(({ bbox }) => listCorners([bbox.west, bbox.south, bbox.east, bbox.north])));
 }
 
 /**

@@ -57,7 +57,11 @@ export function useMapCamera(initialBoundsOptions) {
       const innerBounds = calculateViewportBounds(viewport, -REVEAL_INSET_PX);
       if (!hasOverlap(innerBounds, [...position, ...position])) centerOn(position);
     },
-    handleBoundsChange: (bounds) => setState((current) => ({ ...current, camera: calculateCamera(bounds, size) })),
+    handleBoundsChange(bounds) {
+      // A native map that has no size yet reports empty bounds.
+      const camera = calculateCamera(bounds, size);
+      if (Number.isFinite(camera.zoom)) setState((current) => ({ ...current, camera }));
+    },
     handleLayout({ nativeEvent: { layout } }) {
       // A screen that is hidden in the stack may report an empty layout.
       if (layout.height > 0) setSize({ width: layout.width, height: layout.height });

@@ -3,6 +3,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { clamp, minBy } from 'es-toolkit';
 import { unwrapCoordinates } from '../calc/geometryPositions.js';
 import { calculateSpanDeg, hasOverlap } from '../calc/geometryBounds.js';
+import { isOnLabel } from './markerLayout.js';
 import { calculateViewportBounds, createProjection } from './viewport.js';
 
 const MARKER_HIT_RADIUS_PX = 24;
@@ -35,6 +36,13 @@ function findNearest(items, maxDistancePx, calculateDistancePx) {
   return minBy(candidates, (candidate) => candidate.distancePx)?.item ?? null;
 }
 
+function findMarker(pixel, markers) {
+  const candidates = markers.filter((marker) => marker.target ?? marker.cluster);
+  const calculateDistancePx = (marker) => Math.hypot(marker.pixel.x - pixel.x, marker.pixel.y - pixel.y);
+  const nearestMarker = findNearest(candidates, MARKER_HIT_RADIUS_PX, calculateDistancePx);
+  return nearestMarker ?? candidates.find((marker) => isOnLabel(pixel, marker));
+}
+
 function containsPosition(shape, position) {
   if (!shape.isClosed) return false;
 
@@ -58,12 +66,7 @@ function findShape(position, shapes, project) {
  */
 export function findTappedItem(position, { markers, shapes, viewport }) {
   const project = createProjection(viewport);
-  const pixel = project(position);
-  const tappedMarker = findNearest(
-    markers.filter((marker) => marker.target ?? marker.cluster),
-    MARKER_HIT_RADIUS_PX,
-    (marker) => Math.hypot(marker.pixel.x - pixel.x, marker.pixel.y - pixel.y),
-  );
+  const tappedMarker = findMarker(project(position), markers);
   if (tappedMarker) return tappedMarker;
 
   const tapViewport = { center: position, zoom: viewport.zoom, width: 0, height: 0 };

@@ -105,6 +105,11 @@ function hasCollision(first, second) {
   );
 }
 
+/** Returns whether the label of `marker`, a result of layOutMarkers, covers the pixel `{ x, y }`. */
+export function isOnLabel(pixel, marker) {
+  return Boolean(marker.label) && hasCollision(calculateLabelBox(marker), { ...pixel, halfWidth: 0, halfHeight: 0 });
+}
+
 const hasGraphic = (marker) => Boolean(marker.symbol ?? marker.cluster);
 
 function removeCollidingLabels(markers) {

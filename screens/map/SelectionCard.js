@@ -94,7 +94,7 @@ export default function SelectionCard({ target, position, fix, onClose }) {
 
 const styles = StyleSheet.create({
   card: { ...shadows.floating, gap: spacing.sm, paddingVertical: spacing.md, paddingRight: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   attributes: { maxHeight: 104 },
   attribute: { flexDirection: 'row', gap: spacing.sm, paddingVertical: 2, paddingRight: spacing.md },

@@ -92,6 +92,7 @@ describe('findTappedItem', () => {
 
   it.each([
     ['a marker before the polygon under it', [40, 30], 'point'],
+    ['a marker by its label', [70, 30], 'point'],
     ['the smallest enclosing polygon', [100, 50], 'wetland'],
     ['the polygon under a hole', [130, 130], 'site'],
     ['a line from beside it', [0, -108], 'stream'],

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatAcres } from '@sedgeline/domain/calc/units.js';
 import { FEATURE_KIND_LABELS } from '@sedgeline/domain/features/kinds.js';
 import { joinDetails } from '@sedgeline/domain/text.js';
 import { StyleSheet, View } from 'react-native';
@@ -15,10 +16,15 @@ import { ROUTES } from '../../../navigation/routes.js';
 import { spacing } from '../../../theme.js';
 import AcreageRow from './AcreageRow.js';
 import ProjectTotals from './ProjectTotals.js';
-import { useAcreageRows } from './useAcreageRows.js';
+import { useAcreage } from './useAcreage.js';
 
 const PENDING_STUDY_AREA_MESSAGE = 'The study area is not loaded yet. If it is not on this phone, sync to get it.';
 const NO_STUDY_AREA_MESSAGE = 'No study area is set. The project lead can choose an imported layer or a drawn polygon.';
+
+function describeOverlaps(overlaps) {
+  const lines = overlaps.map(({ names, areaM2 }) => `${names.join(' and ')}: ${formatAcres(areaM2)}`);
+  return ['These features overlap, and the totals count the shared area twice.', ...lines].join('\n');
+}
 
 function describeRow({ feature, exclusionReason }) {
   if (exclusionReason) return `Not counted. ${exclusionReason}.`;
@@ -32,9 +38,10 @@ function describeRow({ feature, exclusionReason }) {
 function AcreageList({ project, features }) {
   const navigation = useNavigation();
   const { studyArea, isPending } = useStudyAreaStatus(project.id);
-  const rowsQuery = useAcreageRows({ features, studyArea, studyAreaId: project.studyAreaId });
-  const rows = rowsQuery.data;
-  if (!rows) return <QueryPlaceholder query={rowsQuery} />;
+  const acreageQuery = useAcreage({ features, studyArea, studyAreaId: project.studyAreaId });
+  if (!acreageQuery.data) return <QueryPlaceholder query={acreageQuery} />;
+
+  const { rows, overlaps } = acreageQuery.data;
 
   function renderRow({ item: row }) {
     return (
@@ -54,6 +61,7 @@ function AcreageList({ project, features }) {
     <View style={styles.header}>
       {isPending && <Banner message={PENDING_STUDY_AREA_MESSAGE} />}
       {!isPending && !studyArea && <Banner tone="neutral" message={NO_STUDY_AREA_MESSAGE} />}
+      {overlaps.length > 0 && <Banner message={describeOverlaps(overlaps)} />}
       <ProjectTotals rows={rows} hasStudyArea={studyArea !== null} />
       <SectionLabel>{`Features · ${rows.length}`}</SectionLabel>
     </View>

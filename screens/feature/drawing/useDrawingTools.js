@@ -1,3 +1,4 @@
+import { isSamePosition } from '@sedgeline/domain/calc/geometryPositions.js';
 import { deletePoint, getEndAddress, insertPoint, movePoint } from '@sedgeline/domain/features/drawing/draftEdits.js';
 import {
   createFlagPoint,
@@ -37,12 +38,18 @@ export function useDrawingTools({ project, session, camera, fix }) {
   const [selection, setSelection] = useState(null);
   const walk = useWalkRecording(project, recordWalkedFix);
 
+  function moveSelectedPoint(point) {
+    // A tap on the point's own marker reports its position, and must not replace its measured source.
+    const { position } = session.getDraft().rings[selection.ringIndex][selection.index];
+    if (!isSamePosition(position, point.position)) session.updateDraft((draft) => movePoint(draft, selection, point));
+    setSelection(null);
+  }
+
   /** Returns whether `point` was accepted. */
   function placePoint(point) {
     camera.keepCurrentView();
     if (selection?.action === 'move') {
-      session.updateDraft((draft) => movePoint(draft, selection, point));
-      setSelection(null);
+      moveSelectedPoint(point);
       return true;
     }
 
