@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { buildMbtiles, buildParcelKml } from '../../dev/testing/layerFiles.js';
 import { addProject } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
@@ -14,6 +15,8 @@ async function importFile(phone, name, bytes) {
 test('map layers', async ({ openPhone, team }) => {
   await team.seed((store) => addProject(store));
   const phone = await openPhone(TEST_LOGINS.lead);
+  // Playwright starts to intercept file choosers asynchronously, so a listener added just before a press can miss one.
+  phone.page.on('filechooser', noop);
   await phone.pressControl(/Cedar Run Solar/);
   await phone.pressControl('Project menu');
   await phone.getControl('Map layers').last().click();
