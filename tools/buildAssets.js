@@ -36,6 +36,11 @@ const BUILDERS = [
     importModule: () => import('./assets/baseMap/index.js'),
   },
   {
+    name: 'pdfFonts',
+    inputPaths: ['tools/assets/pdfFonts.js', 'formats/pdf/embeddedFont.js'],
+    importModule: () => import('./assets/pdfFonts.js'),
+  },
+  {
     name: 'documents',
     inputPaths: [
       'tools/assets/documents',

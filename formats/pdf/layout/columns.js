@@ -1,0 +1,44 @@
+const HEIGHT_TOLERANCE = 0.01;
+
+function listPlacements(columns) {
+  const placements = [];
+  for (const { x, rows } of columns) {
+    let top = 0;
+    for (const row of rows) {
+      placements.push({ row, x, top });
+      top += row.height;
+    }
+  }
+  return placements.sort((first, second) => first.top - second.top);
+}
+
+function createBandRow({ top, bottom, placements }) {
+  return {
+    height: bottom - top,
+    keepsWithNext: placements.some(({ row }) => row.keepsWithNext),
+    draw(canvas, x, y) {
+      for (const placement of placements) placement.row.draw(canvas, x + placement.x, y + placement.top - top);
+    },
+  };
+}
+
+/**
+ * Sets columns side by side. A page can end only at a height where every column is between rows, so columns that can
+ * both grow must share a line height.
+ *
+ * @param {Array<{x: number, rows: object[]}>} columns - `x` is the offset from the left edge, in points
+ * @returns {object[]} rows
+ */
+export function joinColumns(columns) {
+  const bands = [];
+  let band = null;
+  for (const placement of listPlacements(columns)) {
+    if (!band || placement.top >= band.bottom - HEIGHT_TOLERANCE) {
+      band = { top: placement.top, bottom: placement.top, placements: [] };
+      bands.push(band);
+    }
+    band.placements.push(placement);
+    band.bottom = Math.max(band.bottom, placement.top + placement.row.height);
+  }
+  return bands.map(createBandRow);
+}
