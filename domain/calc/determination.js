@@ -53,6 +53,15 @@ export function combineVerdicts(values) {
 }
 
 /**
+ * @param {Array<boolean|null>} values - verdicts, of which one is enough
+ * @returns {boolean|null} true if any is true, false if all are false, otherwise null
+ */
+export function combineAlternatives(values) {
+  if (values.includes(true)) return true;
+  return values.includes(null) ? null : false;
+}
+
+/**
  * @param {object} factors - `vegetation`, `soil` and `hydrology`, each `{ evidence, override?, isAtypical? }`;
  *   `isAtypical` means significantly disturbed or naturally problematic
  * @returns {{verdicts: object, isWetland: boolean|null}} each verdict is `{ value, calculatedValue, condition }`

@@ -25,6 +25,15 @@ export function formatNumber(value, maxDecimalCount = 3) {
 }
 
 /**
+ * @param {number|null} value
+ * @param {string} unit
+ * @returns {string} such as 8.25 ft
+ */
+export function formatMeasurement(value, unit) {
+  return Number.isFinite(value) ? `${formatNumber(value, 2)} ${unit}` : NO_VALUE;
+}
+
+/**
  * @param {number|null} percent
  * @returns {string} such as 80% or 66.7%
  */

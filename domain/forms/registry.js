@@ -1,10 +1,15 @@
+import { FORM_TYPE_LABELS } from '../records/displayNames.js';
+import { STATE_NAMES } from '../states.js';
+import { OHWM_TEMPLATE } from './ohwm/index.js';
 import { createRegionalTemplate } from './regional/createRegionalTemplate.js';
 import { REGIONAL_SHEETS } from './regional/regions/index.js';
+import { STATE_TEMPLATES } from './state/index.js';
+import { STREAM_TEMPLATE } from './stream/index.js';
 
 const REGIONAL_TEMPLATES = REGIONAL_SHEETS.map(createRegionalTemplate);
 
 // A released version stays in this list for good, so that old sheets open under the fields they were filled in with.
-const TEMPLATES = [...REGIONAL_TEMPLATES];
+const TEMPLATES = [...REGIONAL_TEMPLATES, ...STATE_TEMPLATES, OHWM_TEMPLATE, STREAM_TEMPLATE];
 
 const TEMPLATES_BY_VERSION = new Map(TEMPLATES.map((template) => [template.templateVersion, template]));
 
@@ -29,6 +34,16 @@ export function getRegionalTemplate(region) {
   return REGIONAL_TEMPLATES.find((template) => template.region === region) ?? null;
 }
 
+function findStateTemplate(state, region) {
+  const templates = STATE_TEMPLATES.filter((template) => template.state === state);
+  return templates.find((template) => template.region === region) ?? templates[0] ?? null;
+}
+
+function createChoice(formType, template) {
+  const label = FORM_TYPE_LABELS[formType];
+  return { formType, label, description: template?.shortTitle, template, unavailableMessage: null };
+}
+
 /**
  * Lists the forms that a new sample point can use.
  *
@@ -36,15 +51,16 @@ export function getRegionalTemplate(region) {
  * @returns {Array<{formType: string, label: string, description: string, template: object|null,
  *   unavailableMessage: string|null}>}
  */
-export function listFormChoices({ region }) {
-  const regionalTemplate = getRegionalTemplate(region);
+export function listFormChoices({ region, state }) {
+  const stateChoice = createChoice('wetland_state', findStateTemplate(state, region));
+  const missingStateTexts = {
+    description: `None for ${STATE_NAMES[state]}`,
+    unavailableMessage: `No state form is included for ${STATE_NAMES[state]}. You can use the Corps regional sheet.`,
+  };
   return [
-    {
-      formType: 'wetland_regional',
-      label: 'Wetland regional sheet',
-      description: regionalTemplate.shortTitle,
-      template: regionalTemplate,
-      unavailableMessage: null,
-    },
+    createChoice('wetland_regional', getRegionalTemplate(region)),
+    stateChoice.template ? stateChoice : { ...stateChoice, ...missingStateTexts },
+    createChoice('ohwm', OHWM_TEMPLATE),
+    createChoice('stream', STREAM_TEMPLATE),
   ];
 }

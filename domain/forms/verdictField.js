@@ -28,3 +28,16 @@ export function createVerdictField(factor, label) {
     ],
   };
 }
+
+/**
+ * @param {Object<string, {value: ?boolean}>} verdicts - by factor
+ * @returns {Array<{fieldId: string, message: string}>} an error at the field of each verdict that is still null
+ */
+export function listUndecidedVerdicts(verdicts) {
+  return Object.entries(verdicts)
+    .filter(([, verdict]) => verdict.value === null)
+    .map(([factor]) => ({
+      fieldId: `${factor}Override`,
+      message: `Finish the ${factor} section, or set this answer yourself.`,
+    }));
+}

@@ -4,8 +4,11 @@ import ChipListField from './fields/ChipListField.js';
 import ChoiceField from './fields/ChoiceField.js';
 import DateAnswerField from './fields/DateAnswerField.js';
 import ExplanationsField from './fields/ExplanationsField.js';
+import IndicatorListField from './fields/IndicatorListField.js';
+import NoticeField from './fields/NoticeField.js';
 import NumberField from './fields/NumberField.js';
 import PositionField from './fields/PositionField.js';
+import ScoredMetricField from './fields/ScoredMetricField.js';
 import TextAnswerField from './fields/TextAnswerField.js';
 import VerdictField from './fields/VerdictField.js';
 import YesNoField from './fields/YesNoField.js';
@@ -21,9 +24,12 @@ export const FIELD_EDITORS = {
   choice: ChoiceField,
   date: DateAnswerField,
   explanations: ExplanationsField,
+  indicatorList: IndicatorListField,
+  notice: NoticeField,
   number: NumberField,
   plantTable: PlantTableField,
   position: PositionField,
+  scoredMetric: ScoredMetricField,
   soilIndicators: SoilIndicatorsField,
   soilProfile: SoilProfileField,
   text: TextAnswerField,

@@ -7,6 +7,8 @@ import { readTextureClass } from './textures.js';
 // Removes binary floating-point error, so that 6.1 - 2.1 equals 4.
 const DECIMAL_PLACES = 6;
 
+const MIN_MASKED_PERCENT = 70;
+
 // A designation is a master horizon with optional prefixes and suffixes: Ap, 2Btg1, ^Cu, BCg, Bt/E.
 const HORIZON_PATTERN = /^[\d^]*([OLAEBCR])[AEBC]?['\d]*([a-km-z]{0,5})\d*(?:\/\w+)?$/i;
 
@@ -41,6 +43,11 @@ function readHorizon(horizon) {
     // The suffixes "ss" (slickensides) and "se" (sulfides) are not "s".
     isSpodic: masterHorizon === 'B' && /[hs]/.test(suffixes.replace(/s[se]/g, '')),
   };
+}
+
+function readMasking({ isMasked, organicCoatingPercent }) {
+  const coatingPercent = readPercent(organicCoatingPercent);
+  return readBoolean(isMasked) ?? (coatingPercent === null ? null : coatingPercent >= MIN_MASKED_PERCENT);
 }
 
 function readFeature(feature, matrixColor) {
@@ -83,7 +90,7 @@ export function readLayer(row) {
     remainingPercent,
     isAEOrCalcic: readBoolean(row.isAEOrCalcic) ?? horizon.isAEOrCalcic,
     isSpodic: readBoolean(row.isSpodic) ?? horizon.isSpodic,
-    isMasked: readBoolean(row.isMasked),
+    isMasked: readMasking(row),
     isFragmental: readBoolean(row.isFragmental),
   };
 }

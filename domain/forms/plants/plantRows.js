@@ -98,11 +98,11 @@ export function findDuplicatePlants(plants) {
 }
 
 /**
- * @param {object} vegetation - the result of calculateVegetation
+ * @param {object} vegetation - of a sheet's results; Florida's has no dominants
  * @param {{stratum: string, species: string}} plant
  * @returns {boolean} whether `plant` is dominant in its stratum, or in the one that its stratum was merged into
  */
-export function isDominantPlant({ dominants, mergedStrata }, { stratum, species }) {
+export function isDominantPlant({ dominants = [], mergedStrata }, { stratum, species }) {
   const rankedStratum = mergedStrata?.[stratum] ?? stratum;
   return dominants.some((dominant) => dominant.stratum === rankedStratum && dominant.species === species);
 }

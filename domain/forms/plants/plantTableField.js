@@ -3,7 +3,7 @@ import { INDICATOR_STATUSES } from '../../calc/vegetation.js';
 import { ANSWER_TYPES, isAnswered, readText } from '../answerTypes.js';
 import { validateValue } from '../fields.js';
 import { listTableRows } from '../tableRows.js';
-import { identifyListedPlant } from './plantIdentities.js';
+import { describeRowFlag, validateRowFlag } from './plantRatings.js';
 import {
   COVER_FIELD,
   findDuplicatePlants,
@@ -40,26 +40,28 @@ function createStratumSubfields(stratum, allStrata) {
   ];
 }
 
-function describePlantRow(row) {
+function describePlantRow(row, { rowFlag }) {
   const parts = [
     readText(row.species),
     isAnswered(row.coverPercent) && ANSWER_TYPES.number.describe(row.coverPercent, COVER_FIELD),
     readText(row.indicatorStatus),
     row.hasAdaptations === true && 'morphological adaptations',
     hasStatusOverride(row) && readText(row.statusRemark),
+    rowFlag && describeRowFlag(rowFlag, row),
   ];
   return parts.filter(Boolean).join(', ');
 }
 
-function validatePlantRow(row, strata, statuses) {
+function validatePlantRow(row, strata, { statuses, statusList, rowFlag }) {
   if (!readText(row.species)) return 'Choose a species.';
   if (!findStratum(strata, row.stratum)) return 'Move this plant to a stratum of this sheet.';
   if (!isAnswered(row.coverPercent)) return 'Enter its percent cover.';
+  if (statusList && !statuses.includes(row.indicatorStatus)) return `Choose its ${statusList.label}.`;
   if (isAnswered(row.indicatorStatus) && !statuses.includes(row.indicatorStatus)) return 'Choose a status.';
   if (hasStatusOverride(row) && !readText(row.statusRemark)) {
     return 'Explain why its status differs from the plant list.';
   }
-  return validateValue(COVER_FIELD, row.coverPercent);
+  return validateValue(COVER_FIELD, row.coverPercent) ?? (rowFlag && validateRowFlag(rowFlag, row));
 }
 
 // Rows of one species are summed, which is only meaningful when they agree on its status.
@@ -82,11 +84,11 @@ export function validateStratumTotal(stratum, totalCover) {
   return `${stratum.label} cover totals ${totalCover}%. A stratum can total at most ${MAX_STRATUM_COVER_PERCENT}%.`;
 }
 
-function validatePlantTable(answers, strata, statuses) {
+function validatePlantTable(answers, strata, rating) {
   const plants = readPlants(answers, strata);
   const rowErrors = listTableRows(answers, PLANT_ROW_PREFIX).map((row) => ({
     fieldId: row.fieldId,
-    message: validatePlantRow(row, strata, statuses),
+    message: validatePlantRow(row, strata, rating),
   }));
   const totalErrors = strata.map((stratum) => ({
     fieldId: stratum.plotSizeFieldId,
@@ -104,30 +106,26 @@ function validatePlantTable(answers, strata, statuses) {
  * @param {string} options.region - the Corps region whose ratings the species search gives
  * @param {object[]} options.strata - every stratum that the table can use, from defineStratum
  * @param {function(object): object[]} [options.listStrata] - the strata in use for the given answers
- * @param {string[]} [options.statuses]
+ * @param {object} [options.statusList] - see plantRatings.js, as for `rowFlag`
  * @returns {object} the field
  */
-export function createPlantTableField({
-  strata,
-  listStrata = () => strata,
-  statuses = INDICATOR_STATUSES,
-  ...options
-}) {
+export function createPlantTableField({ strata, listStrata = () => strata, statusList, rowFlag, ...options }) {
+  const statuses = statusList?.options.map((option) => option.value) ?? INDICATOR_STATUSES;
+  const rating = { statuses, statusList, rowFlag };
   return {
     id: 'plants',
     type: 'plantTable',
     label: 'Plants',
     rowPrefix: PLANT_ROW_PREFIX,
-    statuses,
+    ...rating,
     listStrata,
     subfields: strata.flatMap((stratum) => createStratumSubfields(stratum, strata)),
-    identifyPlant: identifyListedPlant,
-    describeRow: describePlantRow,
+    describeRow: (row) => describePlantRow(row, rating),
     getRowLabel(row) {
       const stratum = strata.find(({ id }) => id === row.stratum);
       return stratum ? `${stratum.label} stratum` : null;
     },
-    validateRows: (answers) => validatePlantTable(answers, listStrata(answers), statuses),
+    validateRows: (answers) => validatePlantTable(answers, listStrata(answers), rating),
     ...options,
   };
 }

@@ -31,7 +31,7 @@ function describeIndexProblem(vegetation) {
 }
 
 /**
- * Lists what a reviewer would question in a plant table.
+ * Lists what a reviewer would question in a plant table's rows and plot sizes.
  *
  * @param {object} field - from createPlantTableField
  * @param {object} answers
@@ -39,7 +39,7 @@ function describeIndexProblem(vegetation) {
  * @param {{listedPlants?: Map<string, object|null>}} context - each species as the current plant list has it
  * @returns {Array<{fieldId: string, message: string}>}
  */
-export function listPlantWarnings(field, answers, vegetation, { listedPlants }) {
+export function listPlantRowWarnings(field, answers, vegetation, { listedPlants }) {
   const strata = field.listStrata(answers);
   const plants = readPlants(answers, strata);
 
@@ -55,7 +55,13 @@ export function listPlantWarnings(field, answers, vegetation, { listedPlants }) 
     .filter((stratum) => plants.some((plant) => plant.stratum === stratum.id))
     .filter((stratum) => !isAnswered(answers[stratum.plotSizeFieldId]))
     .map((stratum) => ({ fieldId: stratum.plotSizeFieldId, message: `${stratum.label} plot size is blank.` }));
-  const indexWarning = { fieldId: field.id, message: describeIndexProblem(vegetation) };
 
-  return [...rowWarnings, ...duplicateWarnings, ...plotSizeWarnings, indexWarning].filter(({ message }) => message);
+  return [...rowWarnings, ...duplicateWarnings, ...plotSizeWarnings].filter(({ message }) => message);
+}
+
+/** Takes the arguments of listPlantRowWarnings, and adds what a reviewer would question in the prevalence index. */
+export function listPlantWarnings(field, answers, vegetation, context) {
+  const rowWarnings = listPlantRowWarnings(field, answers, vegetation, context);
+  const message = describeIndexProblem(vegetation);
+  return message ? [...rowWarnings, { fieldId: field.id, message }] : rowWarnings;
 }

@@ -1,6 +1,7 @@
 import { REGION_NAMES } from '../../regions.js';
 import { defineTemplate } from '../defineTemplate.js';
 import { validateSoilAnswers } from '../soil/index.js';
+import { listUndecidedVerdicts } from '../verdictField.js';
 import { createHydrologyBoxes, createHydrologySection } from './hydrologySection.js';
 import { calculateRegionalResults } from './regionalResults.js';
 import { listRegionalWarnings } from './regionalWarnings.js';
@@ -22,15 +23,6 @@ function describeBasis({ formEdition, supplementReport }) {
   return formEdition
     ? `Follows ${formEdition}, and regional supplement ${supplementReport}.`
     : `Follows regional supplement ${supplementReport}, with NRCS hydric soil indicators version 9.3.`;
-}
-
-function listUndecidedVerdicts({ verdicts }) {
-  return Object.entries(verdicts)
-    .filter(([, verdict]) => verdict.value === null)
-    .map(([factor]) => ({
-      fieldId: `${factor}Override`,
-      message: `Finish the ${factor} section, or set this answer yourself.`,
-    }));
 }
 
 /**
@@ -61,7 +53,10 @@ export function createRegionalTemplate(regionalSheet) {
     calculateResults,
     listResultTiles: listRegionalTiles,
     listWorksheets: (answers) => listRegionalWorksheets(sheet, answers, calculateResults(answers)),
-    findErrors: (answers) => [...validateSoilAnswers(answers), ...listUndecidedVerdicts(calculateResults(answers))],
+    findErrors: (answers) => [
+      ...validateSoilAnswers(answers),
+      ...listUndecidedVerdicts(calculateResults(answers).verdicts),
+    ],
     findWarnings: (answers, context) => listRegionalWarnings(sheet, answers, calculateResults(answers), context),
   });
 }

@@ -51,6 +51,11 @@ function createObservationFields({ label, presentFieldId, depthFieldId, hint }) 
   ];
 }
 
+export const WATER_OBSERVATION_FIELDS = groupFields(
+  'Field observations',
+  WATER_OBSERVATIONS.flatMap(createObservationFields),
+);
+
 function createIndicatorList(sheet, field) {
   return {
     ...field,
@@ -69,7 +74,7 @@ export function createHydrologySection(sheet) {
     title: 'Hydrology',
     helpTopic: `supplement-${sheet.region}#hydrology`,
     fields: [
-      ...groupFields('Field observations', WATER_OBSERVATIONS.flatMap(createObservationFields)),
+      ...WATER_OBSERVATION_FIELDS,
       createIndicatorList(sheet, {
         id: 'primaryIndicators',
         label: 'Primary indicators',

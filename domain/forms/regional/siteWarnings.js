@@ -19,7 +19,11 @@ function listBlankFieldWarnings(answers) {
     .map(([fieldId, label]) => ({ fieldId, message: `${label} is blank.` }));
 }
 
-function listUnexplainedConditionWarnings(answers) {
+/**
+ * @param {object} answers
+ * @returns {Array<{fieldId: string, message: string}>} a warning for each atypical condition, unless there is a remark
+ */
+export function listUnexplainedConditionWarnings(answers) {
   if (REMARKS_FIELD_IDS.some((fieldId) => readText(answers[fieldId]))) return [];
 
   const checkedItems = listCheckedItems([...DISTURBED_FIELD.items, ...PROBLEMATIC_FIELD.items], answers);

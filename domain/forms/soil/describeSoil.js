@@ -32,9 +32,11 @@ function formatTexture(row) {
 }
 
 function listObservationNotes(row) {
-  return Object.entries(LAYER_OBSERVATIONS)
+  const coatingPercent = toText(row.organicCoatingPercent);
+  const answerNotes = Object.entries(LAYER_OBSERVATIONS)
     .filter(([key]) => typeof row[key] === 'boolean')
     .map(([key, { label }]) => `${label}: ${row[key] ? 'yes' : 'no'}`);
+  return [coatingPercent && `Organic coating: ${coatingPercent}%`, ...answerNotes];
 }
 
 /**

@@ -14,15 +14,18 @@ const OBSERVATION_FIELDS = Object.entries(SITE_OBSERVATIONS).map(([id, { type, l
 );
 
 /**
- * @param {{boxes?: object[]}} [options] - the indicator boxes that the sheet prints; see soilBoxes.js
+ * @param {object} [options]
+ * @param {object[]} [options.boxes] - the indicator boxes that the sheet prints; see soilBoxes.js
+ * @param {boolean} [options.asksOrganicCoating] - each layer also takes its `organicCoatingPercent`
  * @returns {object[]} the profile field, and the indicators field when there are boxes
  */
-export function createSoilFields({ boxes = [] } = {}) {
+export function createSoilFields({ boxes = [], asksOrganicCoating = false } = {}) {
   const profileField = {
     id: PROFILE_FIELD_ID,
     type: 'soilProfile',
     label: 'Soil profile',
     rowPrefix: LAYER_ROW_PREFIX,
+    asksOrganicCoating,
     describeRow: describeSoilLayer,
     helpTopic: 'soil-color#munsell',
   };

@@ -73,11 +73,13 @@ function listEntryErrors(entries, label) {
 export function listLayerErrors(row, previousRow) {
   // Leaf litter and other organic layers are often recorded without a color.
   const needsMatrixColor = readEntries(row.matrixColors).length === 0 && !hasTexture(row, ORGANIC);
+  const coatingError = findPercentError(row.organicCoatingPercent);
   return [
     findLayerDepthError(row, previousRow),
     needsMatrixColor && 'Choose the matrix color.',
     ...listEntryErrors(row.matrixColors, 'Matrix'),
     ...listEntryErrors(row.redoxFeatures, 'Redox feature'),
+    coatingError && `Organic coating: ${coatingError}`,
   ].filter(Boolean);
 }
 

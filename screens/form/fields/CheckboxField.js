@@ -48,20 +48,22 @@ function DescriptionButton({ field }) {
  * @param {object} props
  * @param {{id: string, label: string, description?: string, restriction?: string, helpTopic?: string}} props.field
  * @param {string} [props.suggestion] - why the entered data support checking it
+ * @param {(isChecked: boolean) => void} [props.onChange] - stores the change, in place of this component
  */
-export default function CheckboxField({ field, suggestion }) {
+export default function CheckboxField({ field, suggestion, onChange }) {
   const { value, setValue, isReadOnly } = useAnswerField(field.id);
   const isChecked = value === true;
 
   return (
     <View style={styles.row}>
       <CheckboxRow
-        label={field.label}
+        label={field.shortLabel ?? field.label}
+        aria-label={field.label}
         description={joinDetails([field.restriction, suggestion])}
         isChecked={isChecked}
         disabled={isReadOnly}
         trailing={suggestion && !isChecked ? <Badge tone="calculated" label="Suggested" /> : null}
-        onChange={(shouldCheck) => setValue(shouldCheck || null)}
+        onChange={onChange ?? ((shouldCheck) => setValue(shouldCheck || null))}
         style={styles.checkbox}
       />
       {field.description && <DescriptionButton field={field} />}

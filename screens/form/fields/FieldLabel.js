@@ -5,10 +5,12 @@ import HelpButton from '../HelpButton.js';
 
 /** A field's label, hint and help button. A small control goes at its right, as `children`. */
 export default function FieldLabel({ field, children }) {
+  const label = field.shortLabel ?? field.label;
+
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <AppText variant="label">{field.label}</AppText>
+        <AppText variant="label">{field.unit ? `${label} (${field.unit})` : label}</AppText>
         {Boolean(field.hint) && (
           <AppText variant="caption" color="textSecondary">
             {field.hint}

@@ -12,7 +12,7 @@ export default function NumberField({ field }) {
 
   return (
     <FieldStack>
-      <FieldLabel field={{ ...field, label }}>
+      <FieldLabel field={field}>
         <NumberInput
           aria-label={label}
           unit={field.unit}

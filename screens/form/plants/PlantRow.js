@@ -1,8 +1,10 @@
 import { readText } from '@sedgeline/domain/forms/answerTypes.js';
-import { validateValue } from '@sedgeline/domain/forms/fields.js';
+import { findFieldOwner, validateValue } from '@sedgeline/domain/forms/fields.js';
+import { describeRowFlag } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { COVER_FIELD, isDominantPlant } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/ui/AppText.js';
 import Badge from '../../../components/ui/Badge.js';
 import Touchable from '../../../components/ui/Touchable.js';
 import { sizes, spacing } from '../../../theme.js';
@@ -21,10 +23,20 @@ function PlantRow({ fieldId, stratumId, onOpen }) {
     ({ results }) =>
       Boolean(results.vegetation) && isDominantPlant(results.vegetation, { stratum: stratumId, species }),
   );
+  const rowFlag = useFormState(({ template }) => findFieldOwner(template, fieldId).field.rowFlag);
   if (!row) return null;
 
   const coverError = validateValue(COVER_FIELD, row.coverPercent);
-  const name = <PlantName plant={row} />;
+  const name = (
+    <>
+      <PlantName plant={row} />
+      {rowFlag && (
+        <AppText variant="caption" color="secondary">
+          {describeRowFlag(rowFlag, row)}
+        </AppText>
+      )}
+    </>
+  );
   return (
     <FieldAnchor fieldId={fieldId} error={coverError}>
       <View style={styles.row}>

@@ -10,6 +10,7 @@ import ModalSheet from '../../../components/ui/ModalSheet.js';
 import { useRemoveRow } from '../useRemoveRow.js';
 import CoverEditor from './CoverEditor.js';
 import PlantName from './PlantName.js';
+import RowFlagEditor from './RowFlagEditor.js';
 import SpeciesSearchSheet from './SpeciesSearchSheet.js';
 import StatusEditor from './StatusEditor.js';
 import StratumChips from './StratumChips.js';
@@ -65,6 +66,7 @@ export default function PlantSheet({ field, strata, fieldId, onClose }) {
         <StratumChips strata={strata} value={stratumId} onChange={(stratum) => updateRow({ stratum })} />
       </FieldFrame>
       <StatusEditor field={field} row={row} onChange={updateRow} />
+      {field.rowFlag && <RowFlagEditor rowFlag={field.rowFlag} row={row} onChange={updateRow} />}
       {field.offersAdaptations && row.indicatorStatus === 'FACU' && (
         <CheckboxRow
           label="Morphological adaptations"

@@ -1,4 +1,5 @@
-import { identifyTypedPlant } from '@sedgeline/domain/forms/plants/plantIdentities.js';
+import { identifyListedPlant, identifyTypedPlant } from '@sedgeline/domain/forms/plants/plantIdentities.js';
+import { rateIdentity } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { readPlants } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { listRecentSpecies } from '@sedgeline/domain/forms/recentValues.js';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
@@ -15,6 +16,7 @@ import { searchPlants } from '../../../reference/plantSearch.js';
 import { spacing } from '../../../theme.js';
 import { useFormState } from '../formState.js';
 import PlantName from './PlantName.js';
+import { useSavedStatuses } from './useSavedStatuses.js';
 
 const TYPED_NAME_DESCRIPTIONS = {
   unknown: 'Unidentified. You can name it later.',
@@ -69,6 +71,7 @@ export default function SpeciesResults({ field, stratumId, query, onSelect }) {
     () => listRecentSpecies([{ answers }, ...recentSheets], stratumId),
     [answers, recentSheets, stratumId],
   );
+  const { savedStatuses } = useSavedStatuses(field.statusList);
   const search = useQuery({
     queryKey: ['speciesSearch', field.region, query, recentNames],
     queryFn: () => searchPlants(query, { region: field.region, recentNames }),
@@ -81,7 +84,7 @@ export default function SpeciesResults({ field, stratumId, query, onSelect }) {
     .filter((plant) => plant.stratum === stratumId)
     .map((plant) => plant.species);
   const listedPlants = (search.data ?? []).filter((plant) => isSearching || !addedNames.includes(plant.scientificName));
-  const typedIdentity = identifyTypedPlant(query, addedNames);
+  const typedIdentity = rateIdentity(field, identifyTypedPlant(query, addedNames), savedStatuses);
   const isListedName = listedPlants.some(
     (plant) => plant.scientificName.toLowerCase() === typedIdentity.species.toLowerCase(),
   );
@@ -100,7 +103,7 @@ export default function SpeciesResults({ field, stratumId, query, onSelect }) {
         </AppText>
       )}
       {listedPlants.map((listedPlant) => {
-        const identity = field.identifyPlant(listedPlant);
+        const identity = rateIdentity(field, identifyListedPlant(listedPlant), savedStatuses);
         return (
           <ResultRow
             key={identity.species}

@@ -7,6 +7,7 @@ import RadioRow from '../../../components/ui/RadioRow.js';
 import AnswerInput from '../fields/AnswerInput.js';
 import FieldLabel from '../fields/FieldLabel.js';
 import FieldStack from '../fields/FieldStack.js';
+import StateStatusEditor from './StateStatusEditor.js';
 import { useListedPlants } from './useListedPlants.js';
 
 const REMARK_LABEL = 'Reason for this status';
@@ -20,8 +21,8 @@ function describeListing(row, statusChoices) {
   return 'No rating was found for this name. Leave it without a status, or set one and give your reason.';
 }
 
-/** A plant's indicator status. One that differs from the plant list's needs a remark; none is ever assumed. */
-export default function StatusEditor({ field, row, onChange }) {
+// A status that differs from the plant list's needs a remark.
+function NationalStatusEditor({ field, row, onChange }) {
   const species = readText(row.species);
   const { data: listedPlants } = useListedPlants([species], field.region);
   const listedPlant = listedPlants?.get(species);
@@ -68,4 +69,9 @@ export default function StatusEditor({ field, row, onChange }) {
       )}
     </FieldStack>
   );
+}
+
+/** A plant's indicator status, from the national list or the field's own. None is ever assumed. */
+export default function StatusEditor(props) {
+  return props.field.statusList ? <StateStatusEditor {...props} /> : <NationalStatusEditor {...props} />;
 }

@@ -2,16 +2,29 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
 import SectionLabel from '../../../components/ui/SectionLabel.js';
-import { spacing } from '../../../theme.js';
+import { useColors } from '../../../hooks/useColors.js';
+import { radius, spacing } from '../../../theme.js';
 import FieldStack from '../fields/FieldStack.js';
 import HelpButton from '../HelpButton.js';
 
-function WorksheetRow({ cells: [label, ...values], isHeader = false }) {
+function Bar({ fraction }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.bar, { backgroundColor: colors.secondaryContainer }]}>
+      <View style={[styles.bar, { width: `${100 * fraction}%`, backgroundColor: colors.secondary }]} />
+    </View>
+  );
+}
+
+function WorksheetRow({ cells: [label, ...values], barFraction = null, isHeader = false }) {
   return (
     <View accessible aria-label={`${label}: ${values.filter(Boolean).join(', ')}`} style={styles.row}>
-      <AppText variant="caption" color={isHeader ? 'textSecondary' : 'text'} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText variant="caption" color={isHeader ? 'textSecondary' : 'text'}>
+          {label}
+        </AppText>
+        {barFraction !== null && <Bar fraction={barFraction} />}
+      </View>
       {values.map((value, columnIndex) => (
         <AppText
           key={columnIndex}
@@ -27,14 +40,14 @@ function WorksheetRow({ cells: [label, ...values], isHeader = false }) {
 }
 
 /** One worksheet of a template: a table whose first column is a label and whose other columns are calculated. */
-export default function Worksheet({ worksheet: { title, helpTopic, columns, rows, note } }) {
+export default function Worksheet({ worksheet: { title, helpTopic, columns, rows, barFractions, note } }) {
   return (
     <FieldStack>
       <SectionLabel trailing={helpTopic && <HelpButton topic={helpTopic} subject={title} />}>{title}</SectionLabel>
       <RowGroup>
         {columns && <WorksheetRow isHeader cells={columns} />}
-        {rows.map((cells) => (
-          <WorksheetRow key={cells[0]} cells={cells} />
+        {rows.map((cells, rowIndex) => (
+          <WorksheetRow key={cells[0]} cells={cells} barFraction={barFractions?.[rowIndex]} />
         ))}
       </RowGroup>
       {Boolean(note) && (
@@ -48,6 +61,7 @@ export default function Worksheet({ worksheet: { title, helpTopic, columns, rows
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
-  label: { flex: 1 },
+  label: { flex: 1, gap: spacing.xs },
+  bar: { height: 8, borderRadius: radius.pill },
   value: { minWidth: 68, maxWidth: '55%', textAlign: 'right' },
 });

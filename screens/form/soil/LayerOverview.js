@@ -1,4 +1,5 @@
 import { LAYER_OBSERVATIONS } from '@sedgeline/domain/calc/soil/observations.js';
+import { findFieldOwner } from '@sedgeline/domain/forms/fields.js';
 import { formatSoilLayer, validateSoilAnswers } from '@sedgeline/domain/forms/soil/index.js';
 import Button from '../../../components/ui/Button.js';
 import EqualColumns from '../../../components/ui/EqualColumns.js';
@@ -9,6 +10,7 @@ import { useFormState } from '../formState.js';
 import { useRemoveRow } from '../useRemoveRow.js';
 import LayerColors from './LayerColors.js';
 import LayerTextField from './LayerTextField.js';
+import MeasurementField from './MeasurementField.js';
 import ObservationQuestion from './ObservationQuestion.js';
 import { useLayer } from './useLayer.js';
 
@@ -17,6 +19,7 @@ export default function LayerOverview({ fieldId, onOpenStep, onAddAbove, onDelet
   const { row, updateLayer } = useLayer(fieldId);
   const removeRow = useRemoveRow();
   const error = useFormState(({ answers }) => validateSoilAnswers(answers).find((entry) => entry.fieldId === fieldId));
+  const asksOrganicCoating = useFormState(({ template }) => findFieldOwner(template, fieldId).field.asksOrganicCoating);
   const { depth, texture } = formatSoilLayer(row);
 
   function deleteLayer() {
@@ -43,6 +46,14 @@ export default function LayerOverview({ fieldId, onOpenStep, onAddAbove, onDelet
       </EqualColumns>
       <FieldError message={error?.message} />
       <LayerColors fieldId={fieldId} onOpenStep={onOpenStep} />
+      {asksOrganicCoating && (
+        <MeasurementField
+          label="Organic coating (%)"
+          unit="%"
+          value={row.organicCoatingPercent}
+          onChange={(organicCoatingPercent) => updateLayer({ organicCoatingPercent })}
+        />
+      )}
 
       <SectionLabel>Optional</SectionLabel>
       <LayerTextField fieldId={fieldId} name="remarks" label="Layer remarks" />

@@ -1,0 +1,99 @@
+import { capitalize, sortBy } from 'es-toolkit';
+import { INDICATOR_POSITIONS, summarizeOhwmEvidence } from '../../calc/ohwm.js';
+import { formatCount } from '../../text.js';
+import { readText } from '../answerTypes.js';
+import { defineTemplate } from '../defineTemplate.js';
+import { listMessages, readValidNumber } from '../fieldBuilders.js';
+import { listCheckedItems } from '../fields.js';
+import { formatMeasurement, NO_VALUE } from '../formatValues.js';
+import { INDICATOR_GROUPS } from './indicators.js';
+import { BASIS, DEPTH_FIELD, INDICATORS_NOTICE, SECTIONS, WIDTH_FIELD } from './sections.js';
+
+const ITEMS = INDICATOR_GROUPS.flatMap((group) => group.items);
+
+// A checked sub-item names its parent, so the parent is listed too only when it has a position of its own.
+function readSelections(answers) {
+  const checkedItems = listCheckedItems(ITEMS, answers);
+  const selections = checkedItems
+    .map(({ id, parentId = null, label }) => {
+      const position = INDICATOR_POSITIONS.find((value) => value === answers[`${id}Position`]) ?? null;
+      return { id, parentId, label, position };
+    })
+    .filter(({ id, position }) => position !== null || !checkedItems.some((item) => item.parentId === id));
+
+  const otherText = readText(answers.otherIndicators);
+  const otherSelection = { id: 'otherIndicators', parentId: null, label: `Other: ${otherText}`, position: null };
+  return otherText ? [...selections, otherSelection] : selections;
+}
+
+function calculateResults(answers) {
+  const indicators = readSelections(answers);
+  const evidence = summarizeOhwmEvidence(indicators);
+  const rationale = readText(answers.rationale);
+  const isLocated = evidence.indicatorCount > 0 && rationale !== '';
+  return {
+    outcome: isLocated
+      ? { label: `OHWM, ${formatCount(evidence.indicatorCount, 'indicator')}`, tone: 'positive' }
+      : { label: 'Undetermined', tone: 'undetermined' },
+    indicators,
+    ...evidence,
+    rationale,
+    widthFt: readValidNumber(WIDTH_FIELD, answers),
+    depthFt: readValidNumber(DEPTH_FIELD, answers),
+  };
+}
+
+function listResultTiles({ indicatorCount, widthFt, depthFt }) {
+  return [
+    { label: 'Indicators', value: String(indicatorCount), isEmphasized: indicatorCount > 0 },
+    { label: 'Width', value: formatMeasurement(widthFt, 'ft') },
+    { label: 'Depth', value: formatMeasurement(depthFt, 'ft') },
+  ];
+}
+
+function listWorksheets(answers) {
+  const { indicators, rationale } = calculateResults(answers);
+  const positionOrder = [...INDICATOR_POSITIONS, null];
+  const rows = sortBy(indicators, [({ position }) => positionOrder.indexOf(position)]).map(({ label, position }) => [
+    label,
+    position ? capitalize(position) : NO_VALUE,
+  ]);
+  return [
+    {
+      id: 'indicatorsPresent',
+      sectionId: 'rationale',
+      title: 'Indicators present',
+      columns: ['Indicator', 'Position'],
+      rows: rows.length > 0 ? rows : [['None is checked', NO_VALUE]],
+      note: rationale ? `Rationale: ${rationale}` : null,
+    },
+  ];
+}
+
+function findErrors(answers) {
+  const hasNoIndicator = calculateResults(answers).indicatorCount === 0;
+  return listMessages({ [INDICATORS_NOTICE.id]: hasNoIndicator && 'Check at least one indicator.' });
+}
+
+function findWarnings(answers) {
+  const { indicatorCount, hasIndicatorAtMark } = calculateResults(answers);
+  const messages = [
+    indicatorCount === 1 && 'The mark rests on one indicator. Look for others that agree with it.',
+    indicatorCount > 0 && !hasIndicatorAtMark && 'No indicator is noted as lying at the mark.',
+  ];
+  return messages.filter(Boolean).map((message) => ({ fieldId: INDICATORS_NOTICE.id, message }));
+}
+
+export const OHWM_TEMPLATE = defineTemplate({
+  formType: 'ohwm',
+  templateVersion: 'ohwm/1',
+  title: 'Rapid Ordinary High Water Mark (OHWM) Field Identification Data Sheet',
+  shortTitle: 'Rapid OHWM sheet',
+  basis: BASIS,
+  sections: SECTIONS,
+  calculateResults,
+  listResultTiles,
+  listWorksheets,
+  findErrors,
+  findWarnings,
+});
