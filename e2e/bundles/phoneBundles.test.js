@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { runExpo } from '../../tools/expoCli.js';
 
@@ -19,11 +19,13 @@ beforeAll(async () => {
 }, EXPORT_TIMEOUT_MS);
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
+  let bundleContent;
   let sourcePaths;
   let assetContents;
 
   beforeAll(() => {
     const { bundle, assets } = readOutputJson('metadata.json').fileMetadata[platform];
+    bundleContent = readFileSync(path.join(OUTPUT_DIRECTORY, bundle));
     sourcePaths = readOutputJson(`${bundle}.map`).sources;
     assetContents = assets.map((asset) => readFileSync(path.join(OUTPUT_DIRECTORY, asset.path)));
   });
@@ -39,6 +41,20 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   it('holds nothing from dev/, the server or the tools', () => {
     expect(sourcePaths.filter((sourcePath) => /^\/(dev|server|tools|e2e|bench)\//.test(sourcePath))).toEqual([]);
+  });
+
+  // A source map omits JSON modules, so these look for text that only the asset has.
+  it.each([
+    ['guides', 'Texture by feel'],
+    ['plant index', 'acerub'],
+  ])('holds the %s', (description, expectedText) => {
+    expect(bundleContent.includes(expectedText)).toBe(true);
+  });
+
+  it('holds every PDF of the library', () => {
+    const fileNames = readdirSync('assets/generated', { recursive: true }).filter((name) => name.endsWith('.pdf'));
+
+    expect(fileNames.filter((name) => !isAssetBundled(path.join('assets/generated', name)))).toEqual([]);
   });
 
   it('holds the base map', () => {

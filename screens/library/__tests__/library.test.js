@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addProject } from '../../../dev/testing/sampleRecords.js';
+import { addDatasheet, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 
 // Stands in for a build with agency data. The fake PdfView does not parse the file, so any file will do.
@@ -60,6 +60,32 @@ describe('guides', () => {
     fireEvent(await findHtmlView(), 'message', 'soil-color#contrast');
 
     expect(await screen.findByRole('heading', { name: 'Soil color and texture' })).toBeOnTheScreen();
+  });
+});
+
+describe('help on a form', () => {
+  beforeEach(async () => {
+    await app.seed(async (store) => addDatasheet(store, await addSamplePoint(store, await addProject(store))));
+    await app.signIn();
+    await pressControl(/Cedar Run Solar/);
+    await pressControl('List', 'tab');
+    await pressControl(/^SP-1/);
+  });
+
+  it('opens the matching passage', async () => {
+    await pressControl('Help: NWI classification');
+
+    expect(await findHtmlView()).toHaveProp('html', expect.stringContaining('showSection("codes")'));
+  });
+
+  it('returns to the field with its text', async () => {
+    await enterText('NWI classification', 'PFO1C');
+    await pressControl('Help: NWI classification');
+    await findHtmlView();
+
+    await pressControl('Back');
+
+    expect(await screen.findByDisplayValue('PFO1C')).toBeOnTheScreen();
   });
 });
 
