@@ -9,7 +9,7 @@ import { useColors } from '../../hooks/useColors.js';
 import { spacing } from '../../theme.js';
 
 // Longer values, such as remarks, are stacked at full width.
-const MAX_SIDE_BY_SIDE_LENGTH = 24;
+const MAX_SIDE_BY_SIDE_LENGTH = 12;
 
 /**
  * One contested field, with a card for each value.

@@ -9,6 +9,7 @@ import ProgressBar from '../../components/ui/ProgressBar.js';
 import { useFileTransfers } from '../../hooks/useRecordFile.js';
 import { useSync, useUnsyncedCount } from '../../hooks/useSync.js';
 import { spacing } from '../../theme.js';
+import MissingLayersBanner from './MissingLayersBanner.js';
 
 const PHASE_LABELS = { push: 'Sending records', pull: 'Receiving projects', upload: 'Uploading files' };
 const OUTCOME_TONES = { synced: 'success', incomplete: 'warning', failed: 'error', canceled: 'neutral' };
@@ -55,22 +56,17 @@ export default function SyncSummary({ conflictCount }) {
             {lastResult ? `Last attempt ${formatTimestamp(lastResult.finishedAt)}` : 'Not synced yet'}
           </AppText>
         </View>
-        {isSyncing ? (
-          <>
-            <SyncProgress progress={progress} />
-            <Button variant="outlined" label="Cancel sync" onPress={() => cancelSync()} />
-          </>
-        ) : (
-          <>
-            {lastResult && <Banner tone={OUTCOME_TONES[lastResult.outcome]} message={lastResult.message} />}
-            <Button
-              icon="sync"
-              label={needsRetry ? 'Retry' : 'Sync now'}
-              onPress={() => (needsRetry ? retryUploads() : startSync())}
-            />
-          </>
-        )}
+        <Button
+          icon="sync"
+          label={needsRetry ? 'Retry' : 'Sync now'}
+          isBusy={isSyncing}
+          onPress={() => (needsRetry ? retryUploads() : startSync())}
+        />
+        {!isSyncing && lastResult && <Banner tone={OUTCOME_TONES[lastResult.outcome]} message={lastResult.message} />}
+        {isSyncing && <SyncProgress progress={progress} />}
+        {isSyncing && <Button variant="text" label="Cancel sync" onPress={() => cancelSync()} />}
       </Card>
+      <MissingLayersBanner />
     </View>
   );
 }

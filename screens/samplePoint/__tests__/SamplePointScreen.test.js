@@ -40,6 +40,7 @@ describe('an observation point', () => {
 
   it('can be restored from Recently deleted', async () => {
     await pressControl('Delete point');
+    await screen.findByText(/^Nothing here yet/);
     await pressControl('Project menu');
     await pressControl('Recently deleted');
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { gzipSync, strToU8 } from 'fflate';
 import { openSheet } from '../../../dev/testing/formTest.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
@@ -48,6 +49,21 @@ it('returns to Sign in when the server refuses the session and its refresh', asy
   await pressControl('Sync now');
 
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
+it('names a map layer whose file could not be downloaded', async () => {
+  await app.seed(async (store, { createId, fileSystem }) => {
+    const id = createId();
+    const emptyLayerBytes = gzipSync(strToU8('{"type":"FeatureCollection","features":[]}'));
+    await fileSystem.writeBytes(store.getFileUri('mapLayer', id), emptyLayerBytes);
+    await store.createRecord('mapLayer', { id, projectId, name: 'Parcels', kind: 'vector' });
+  });
+  Object.assign(app.server.switches, { isOffline: true, pathPrefix: '/map-layers' });
+
+  await pressControl('Sync now');
+  await screen.findByText('All your work is on the server');
+
+  expect(await screen.findByText(/Map layers not on this phone yet: Parcels/)).toBeOnTheScreen();
 });
 
 describe('after the member was removed', () => {
