@@ -31,6 +31,16 @@ export async function findPlant(scientificName, options) {
 }
 
 /**
+ * @param {string[]} speciesNames - scientific names
+ * @param {string} region - region code
+ * @returns {Promise<Map<string, object|null>>} the result of findPlant for each name
+ */
+export async function findPlants(speciesNames, region) {
+  const entries = speciesNames.map(async (name) => [name, await findPlant(name, { region })]);
+  return new Map(await Promise.all(entries));
+}
+
+/**
  * @param {string} region - region code
  * @returns {Promise<import('./plantCatalog.js').PlantResult[]>} every plant rated in the region, alphabetically
  */

@@ -1,10 +1,15 @@
 import { intersection } from 'es-toolkit';
 import { calculateDistanceM } from '../calc/geometry.js';
 
+export const UNPAIRED_WETLAND_MESSAGE = 'This wetland point has no paired upland point yet.';
+
 const MAX_PAIR_DISTANCE_M = 100;
+// Over 110 m. An export checks every pair of points, and this spares it most of the distances.
+const MAX_PAIR_LATITUDE_DEG = 0.001;
 
 function isPair(first, second) {
   if (intersection(first.resourceNames, second.resourceNames).length > 0) return true;
+  if (Math.abs(first.lat - second.lat) > MAX_PAIR_LATITUDE_DEG) return false;
   return calculateDistanceM([first.lon, first.lat], [second.lon, second.lat]) <= MAX_PAIR_DISTANCE_M;
 }
 

@@ -1,6 +1,7 @@
 import { listRegionLrrs, REGION_NAMES } from '../../regions.js';
 import { isAnswered, readText } from '../answerTypes.js';
 import { listCheckedItems } from '../fields.js';
+import { UNPAIRED_WETLAND_MESSAGE } from '../pairedUpland.js';
 import { DISTURBED_FIELD, PROBLEMATIC_FIELD } from './siteSection.js';
 
 /** Header fields that are optional, but that reviewers expect. */
@@ -68,8 +69,6 @@ export function listSiteWarnings(sheet, answers, results, context) {
     ...listBlankFieldWarnings(answers),
     ...listUnexplainedConditionWarnings(answers),
     ...listLocationWarnings(sheet, answers, context),
-    ...(lacksPairedUpland
-      ? [{ fieldId: 'position', message: 'This wetland point has no paired upland point yet.' }]
-      : []),
+    ...(lacksPairedUpland ? [{ fieldId: 'position', message: UNPAIRED_WETLAND_MESSAGE }] : []),
   ];
 }

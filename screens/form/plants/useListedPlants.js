@@ -1,10 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { findPlant } from '../../../reference/plantSearch.js';
-
-async function findPlants(speciesNames, region) {
-  const entries = speciesNames.map(async (name) => [name, await findPlant(name, { region })]);
-  return new Map(await Promise.all(entries));
-}
+import { findPlants } from '../../../reference/plantSearch.js';
 
 /**
  * @param {string[]} speciesNames - scientific names
