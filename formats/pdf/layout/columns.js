@@ -1,3 +1,5 @@
+import { FRAME_PADDING } from './rows.js';
+
 const HEIGHT_TOLERANCE = 0.01;
 
 function listPlacements(columns) {
@@ -41,4 +43,26 @@ export function joinColumns(columns) {
     band.bottom = Math.max(band.bottom, placement.top + placement.row.height);
   }
   return bands.map(createBandRow);
+}
+
+/**
+ * Sets two columns side by side with a vertical line between them.
+ *
+ * @param {object[]} leftRows
+ * @param {number} dividerX - the line's offset from the left edge, in points
+ * @param {object[]} rightRows
+ * @returns {object[]} rows
+ */
+export function divideColumns(leftRows, dividerX, rightRows) {
+  const rows = joinColumns([
+    { x: 0, rows: leftRows },
+    { x: dividerX + FRAME_PADDING, rows: rightRows },
+  ]);
+  return rows.map((row) => ({
+    ...row,
+    draw(canvas, x, y) {
+      canvas.drawLine(x + dividerX, y, x + dividerX, y + row.height);
+      row.draw(canvas, x, y);
+    },
+  }));
 }

@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit';
 import { LETTER_PORTRAIT } from '../createPdf.js';
 import { layOutText, measureRows } from './rows.js';
 
@@ -13,7 +14,7 @@ const PAGE_NUMBER_WIDTH = 70;
 export function drawRows(canvas, rows, x, y) {
   let top = y;
   for (const row of rows) {
-    row.draw(canvas, x, top);
+    row.draw(canvas, x, top, row.height);
     top += row.height;
   }
   return top;
@@ -28,6 +29,11 @@ function groupKeptRows(rows) {
     isGroupOpen = row.keepsWithNext;
   }
   return groups;
+}
+
+function stretchRows(rows, pageHeight) {
+  const extraHeight = (pageHeight - measureRows(rows)) / rows.filter((row) => row.isStretchable).length;
+  return rows.map((row) => (row.isStretchable ? { ...row, height: row.height + extraHeight } : row));
 }
 
 const listContinuationRows = (group) => group[0].continuationRows ?? [];
@@ -52,7 +58,7 @@ export function paginateRows(rows, pageHeight) {
     pages[pages.length - 1].push(...group);
     usedHeight += height;
   }
-  return pages;
+  return pages.map((pageRows) => stretchRows(pageRows, pageHeight));
 }
 
 function layOutFooter(pdf, text, pageSize) {
@@ -62,9 +68,10 @@ function layOutFooter(pdf, text, pageSize) {
 }
 
 function drawBody(canvas, rows, top) {
-  const closeFrame = (row, y) => row.frameWidth && canvas.drawLine(PAGE_MARGIN, y, PAGE_MARGIN + row.frameWidth, y);
+  const closeFrame = (row, y) => row?.frameWidth && canvas.drawLine(PAGE_MARGIN, y, PAGE_MARGIN + row.frameWidth, y);
   const bottom = drawRows(canvas, rows, PAGE_MARGIN, top);
-  closeFrame(rows[0], top);
+  const headingRows = takeWhile(rows, (row) => !row.frameWidth);
+  closeFrame(rows[headingRows.length], top + measureRows(headingRows));
   closeFrame(rows.at(-1), bottom);
 }
 

@@ -4,9 +4,10 @@
  *
  * @typedef {object} Row
  * @property {number} height - in points
- * @property {(canvas: object, x: number, y: number) => void} draw - `x` and `y` are the row's top left corner
+ * @property {(canvas: object, x: number, y: number, height: number) => void} draw - from the top left corner
  * @property {boolean} [keepsWithNext] - the page does not end after this row
  * @property {Row[]} [continuationRows] - repeated above this row when it starts a page, such as a table's header
+ * @property {boolean} [isStretchable] - shares the height that its page has left, which `draw` gets as `height`
  * @property {number} [frameWidth] - the width of the frame to close when a page starts or ends at this row
  */
 import { sumBy } from 'es-toolkit';
@@ -75,9 +76,9 @@ function frameRow(row, width) {
     ...row,
     frameWidth: width,
     continuationRows: row.continuationRows?.map((headingRow) => frameRow(headingRow, width)),
-    draw(canvas, x, y) {
-      canvas.drawLine(x, y, x, y + row.height);
-      canvas.drawLine(x + width, y, x + width, y + row.height);
+    draw(canvas, x, y, height = row.height) {
+      canvas.drawLine(x, y, x, y + height);
+      canvas.drawLine(x + width, y, x + width, y + height);
       row.draw(canvas, x + FRAME_PADDING, y);
     },
   };

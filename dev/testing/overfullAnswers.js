@@ -1,0 +1,79 @@
+/** Answers that fill every field of a template, each with text that no other has, to check that exports lose none. */
+import { listFields } from '@sedgeline/domain/forms/fields.js';
+import { range } from 'es-toolkit';
+import { createPlantAnswers } from '../sampleAnswers.js';
+
+const MARKER_PATTERN = /m\d+z/g;
+
+/** Returns the markers in `text`. A marker is a word, such as "m17z", that is short enough never to be split. */
+export function findMarkers(text) {
+  return text.match(MARKER_PATTERN) ?? [];
+}
+
+function createPlants(field, answers, { rowCount, createText }) {
+  const plants = field
+    .listStrata(answers)
+    .flatMap(({ id }) => range(rowCount).map((index) => [id, createText(index === 0 ? 1 : 0), '', 'FACU', index + 1]));
+  const rows = createPlantAnswers(plants);
+  const override = { indicatorStatus: 'FACW', statusRemark: createText(1) };
+  return {
+    ...rows,
+    'plant:1': { ...rows['plant:1'], ...override },
+    'plant:2': { ...rows['plant:2'], hasAdaptations: true },
+  };
+}
+
+function createLayers(field, answers, { rowCount, createText }) {
+  const feature = { color: '7.5YR 4/6', percent: 5, type: 'concentration', location: 'pore_lining' };
+  const layers = range(rowCount).map((index) => ({
+    sortIndex: index,
+    topDepth: index,
+    bottomDepth: index + 1,
+    matrixColors: [{ color: '10YR 5/2', percent: 90 }],
+    redoxFeatures: [feature, { ...feature, color: '10YR 6/1', type: 'depletion', location: 'matrix' }],
+    textureText: createText(0),
+    remarks: createText(index === 0 ? 2 : 0),
+  }));
+  return Object.fromEntries(layers.map((layer) => [`${field.rowPrefix}:${layer.sortIndex}`, layer]));
+}
+
+const checkItems = (field) => Object.fromEntries(field.items.map(({ id }) => [id, true]));
+
+const ANSWER_BUILDERS = {
+  text: (field, answers, { createText }) => ({ [field.id]: createText(field.isMultiline ? 8 : 1) }),
+  number: (field) => ({ [field.id]: 12.5 }),
+  date: (field) => ({ [field.id]: '2026-09-30' }),
+  choice: (field) => ({ [field.id]: field.options[0].value }),
+  yesNo: (field) => ({ [field.id]: true }),
+  checkbox: (field) => ({ [field.id]: true }),
+  verdict: (field) => ({ [field.id]: true }),
+  checklist: checkItems,
+  chipList: checkItems,
+  soilIndicators: checkItems,
+  plantTable: createPlants,
+  soilProfile: createLayers,
+  explanations: (field, answers, { createText }) => ({
+    'explanation:1': { sortIndex: 0, warningMessage: createText(0), text: createText(1) },
+  }),
+};
+
+/**
+ * @param {object} template
+ * @param {{wordCount?: number, rowCount?: number}} [options] - the markers in a one-line text, and the rows of each
+ *   stratum and soil profile
+ * @returns {object} answers
+ */
+export function createOverfullAnswers(template, { wordCount = 40, rowCount = 25 } = {}) {
+  let markerCount = 0;
+  function createText(lengthFactor) {
+    const markers = range(1 + wordCount * lengthFactor).map((index) => `m${markerCount + index}z`);
+    markerCount += markers.length;
+    return markers.join(' ');
+  }
+
+  const answers = {};
+  for (const field of listFields(template)) {
+    Object.assign(answers, ANSWER_BUILDERS[field.type]?.(field, answers, { rowCount, createText }));
+  }
+  return answers;
+}

@@ -1,0 +1,114 @@
+/** The blocks that every kind of sheet is made of. */
+import { clamp } from 'es-toolkit';
+import { describeFix } from '../../../location/fixLabels.js';
+import { divideColumns, joinColumns } from '../layout/columns.js';
+import { CONTENT_WIDTH } from '../layout/pages.js';
+import {
+  createSpacer,
+  FRAME_PADDING,
+  frameRows,
+  keepTogether,
+  keepWithNext,
+  layOutText,
+  repeatOnContinuation,
+} from '../layout/rows.js';
+import { ANSWER_COLOR, COMPACT_LINE_HEIGHT, layOutLine, layOutLines, LINE_HEIGHT } from './formLines.js';
+
+/** The width inside a full-width frame, in points. */
+export const INNER_WIDTH = CONTENT_WIDTH - 2 * FRAME_PADDING;
+
+export const BLOCK_PADDING = 3;
+const TITLE_WIDTH = 405;
+const HEADING_FONT = { size: 10, style: 'bold', lineHeight: LINE_HEIGHT + BLOCK_PADDING };
+const POINT_CELL_MARGIN = 75;
+const MIN_POINT_LABEL_WIDTH = 50;
+const MAX_POINT_LABEL_WIDTH = 160;
+const MIN_REMARKS_SPACE = 6;
+
+/** Returns `rows`, laid out for INNER_WIDTH, in a full-width frame that stays on one page if it can. */
+export function layOutBlock(rows) {
+  return keepTogether(frameRows([...rows, createSpacer(BLOCK_PADDING)], CONTENT_WIDTH));
+}
+
+/** Returns a block of `leftLines` and `rightLines`, which are lists of cells, divided at `dividerX` points. */
+export function layOutDividedBlock(sheet, leftLines, dividerX, rightLines) {
+  const layOutSide = (lines) => [...layOutLines(sheet, lines, COMPACT_LINE_HEIGHT), createSpacer(BLOCK_PADDING)];
+  return keepTogether(frameRows(divideColumns(layOutSide(leftLines), dividerX, layOutSide(rightLines)), CONTENT_WIDTH));
+}
+
+function layOutCenteredLines(pdf, lines, width) {
+  const rows = lines.flatMap(({ text, ...font }) => layOutText(pdf, text, { ...font, width, align: 'center' }));
+  return [createSpacer(FRAME_PADDING), ...rows, createSpacer(BLOCK_PADDING)];
+}
+
+function listStatusLines({ isBlank, point, results }) {
+  if (isBlank) return [];
+  return [
+    { text: point.label, size: 10, style: 'bold', color: ANSWER_COLOR },
+    { text: results.outcome.label, size: 9, style: 'bold', color: ANSWER_COLOR },
+    { text: describeFix(point), size: 6.5 },
+  ];
+}
+
+/**
+ * @param {object} sheet - from createSheet
+ * @param {Array<{text: string, size: number, style?: string}>} titleLines
+ * @returns {object[]} the framed title, beside the point's label, outcome and position quality
+ */
+export function layOutTitle(sheet, titleLines) {
+  const titleRows = layOutCenteredLines(sheet.pdf, titleLines, TITLE_WIDTH - FRAME_PADDING);
+  const statusRows = layOutCenteredLines(sheet.pdf, listStatusLines(sheet), INNER_WIDTH - TITLE_WIDTH - FRAME_PADDING);
+  return frameRows(divideColumns(titleRows, TITLE_WIDTH, statusRows), CONTENT_WIDTH);
+}
+
+/** Returns the rows of a section's `title`. */
+export function layOutHeading({ pdf }, title, width = CONTENT_WIDTH) {
+  return keepWithNext(layOutText(pdf, title, { ...HEADING_FONT, width }));
+}
+
+/** Returns the rows of a section's `title`, with the sampling point at the right. */
+export function layOutPointHeading(sheet, title) {
+  const value = sheet.point?.label ?? '';
+  const width = POINT_CELL_MARGIN + clamp(sheet.pdf.measureText(value), MIN_POINT_LABEL_WIDTH, MAX_POINT_LABEL_WIDTH);
+  const pointRow = layOutLine(sheet, [{ label: 'Sampling Point:', value, width, align: 'center' }]);
+  return joinColumns([
+    { x: 0, rows: layOutHeading(sheet, title, CONTENT_WIDTH - width) },
+    { x: CONTENT_WIDTH - width, rows: [pointRow] },
+  ]);
+}
+
+/** Returns `rows`, under "`title` Continued" on each further page that they reach. */
+export function continueSection(sheet, title, rows) {
+  return repeatOnContinuation(layOutPointHeading(sheet, `${title} Continued`), rows);
+}
+
+/** Returns the rows of the answered `paragraphs`, INNER_WIDTH wide. */
+export function layOutParagraphs({ pdf }, paragraphs) {
+  return paragraphs
+    .filter(Boolean)
+    .flatMap((text) => layOutText(pdf, text, { width: INNER_WIDTH, color: ANSWER_COLOR }));
+}
+
+/**
+ * @param {object} sheet - from createSheet
+ * @param {string} label
+ * @param {Array<string|null|false>} paragraphs - falsy ones are left out
+ * @param {{height: number, isStretchable?: boolean}} [space] - below the text; by default, what the page has left
+ * @returns {object[]} a framed block of text that continues on as many pages as it needs
+ */
+export function layOutRemarks(sheet, label, paragraphs, space = { height: MIN_REMARKS_SPACE, isStretchable: true }) {
+  const labelRows = keepWithNext(layOutText(sheet.pdf, label, { width: INNER_WIDTH, lineHeight: COMPACT_LINE_HEIGHT }));
+  const rows = [...labelRows, ...repeatOnContinuation(labelRows, layOutParagraphs(sheet, paragraphs))];
+  const spacer = { ...createSpacer(space.height), ...space };
+  return frameRows([...rows.slice(0, -1), ...keepWithNext(rows.slice(-1)), spacer], CONTENT_WIDTH);
+}
+
+/** Returns the block of the values that did not fit their blanks. Call it after the rest of `sheet` is laid out. */
+export function layOutNotes(sheet) {
+  if (sheet.notes.length === 0) return [];
+
+  const rows = sheet.notes.flatMap(({ name, text }, index) =>
+    layOutRemarks(sheet, `Note ${index + 1}. ${name}`, [text], { height: BLOCK_PADDING }),
+  );
+  return [...layOutPointHeading(sheet, 'NOTES – Long entries in full'), ...continueSection(sheet, 'NOTES', rows)];
+}
