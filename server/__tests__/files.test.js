@@ -6,9 +6,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { MAX_PHOTO_BYTES } from '@sedgeline/domain/records/limits.js';
+import { waitUntil } from '../../dev/testing/waitUntil.js';
 import { buildMapLayer, buildPhoto, buildPoint, JPEG_BYTES } from './support/items.js';
 import { setUpApi, STORE_TYPES } from './support/testApi.js';
-import { waitUntil } from './support/waitUntil.js';
 
 const uploadDirectory = mkdtempSync(path.join(tmpdir(), 'sedgeline-files-'));
 

@@ -1,8 +1,8 @@
 import { getTemplate } from '@sedgeline/domain/forms/registry.js';
+import { waitUntil } from '../../dev/testing/waitUntil.js';
 import { createLogger } from '../logger.js';
 import { buildPoint, buildSheet } from './support/items.js';
 import { PASSWORD, setUpApi } from './support/testApi.js';
-import { waitUntil } from './support/waitUntil.js';
 
 describe('request logs and headers', () => {
   const lines = [];

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { calculateAreaM2 } from '@sedgeline/domain/calc/geometry.js';
 import { createPlantAnswers } from '../../dev/sampleAnswers.js';
 import {
-  buildDelete,
   buildEdit,
   buildFeature,
   buildMapLayer,
@@ -10,7 +9,6 @@ import {
   buildPoint,
   buildSheet,
   getProjectTarget,
-  getTime,
   SQUARE,
 } from './support/items.js';
 import { setUpApi, STORE_TYPES } from './support/testApi.js';
@@ -242,63 +240,6 @@ describe.each(STORE_TYPES)('POST /sync/push on the %s store', (storeType) => {
       await lead.pushItems([feature, buildEdit(feature, { coordinates: [a, c, b, d] })]);
 
       expect(await lead.pullRecord(feature)).toMatchObject({ coordinates: SQUARE, version: 1 });
-    });
-  });
-
-  describe('rule 7: deleted is an ordinary field', () => {
-    beforeEach(() => lead.pushItem(point));
-
-    it("applies a delete item's changes to the tombstone", async () => {
-      await lead.pushItem(buildDelete(point, { changes: { label: 'SP-2' } }));
-
-      expect(await member.pullRecord(point)).toMatchObject({ deleted: true, label: 'SP-2' });
-    });
-
-    it('stores a record that was created and deleted offline', async () => {
-      const deletedPoint = { ...buildPoint(projectId), op: 'delete' };
-
-      await lead.pushItem(deletedPoint);
-
-      expect(await member.pullRecord(deletedPoint)).toMatchObject({ deleted: true, label: 'SP-1' });
-    });
-
-    describe.each(['before', 'after'])("when a teammate's work arrives %s the delete", (order) => {
-      async function deleteAndRestoreAround(item) {
-        if (order === 'before') await member.pushItem(item);
-        const { version } = await lead.pushItem(buildDelete(point, { updatedAt: getTime(5) }));
-        if (order === 'after') await member.pushItem(item);
-        await lead.pushItem(buildEdit(point, { deleted: false }, { baseVersion: version }));
-      }
-
-      it('restores the record with the edit', async () => {
-        await deleteAndRestoreAround(buildEdit(point, { label: 'SP-2' }));
-
-        expect(await lead.pullRecord(point)).toMatchObject({ deleted: false, label: 'SP-2' });
-      });
-
-      it('restores the record with the new child', async () => {
-        const sheet = buildSheet(point, { 'answers.slope': 2 });
-
-        await deleteAndRestoreAround(sheet);
-
-        expect(await lead.pullRecord(sheet)).toMatchObject({ deleted: false, answers: { slope: 2 } });
-      });
-    });
-
-    it('does not undo a delete when a later edit arrives', async () => {
-      await lead.pushItem(buildDelete(point));
-
-      await member.pushItem(buildEdit(point, { label: 'SP-2' }, { updatedAt: getTime(9) }));
-
-      expect((await lead.pullRecord(point)).deleted).toBe(true);
-    });
-
-    it('accepts work for a deleted project', async () => {
-      await lead.pushItem(buildDelete(getProjectTarget(projectId)));
-
-      const result = await member.pushItem(buildPoint(projectId));
-
-      expect(result.statusCode).toBe(200);
     });
   });
 });

@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit';
 import { isMember, requireMember } from './projectAccess.js';
 
 /** A page ends with the record that takes its JSON past this size, which bounds memory here and on the phone. */
-export const MAX_PAGE_BYTES = 8 * 1024 * 1024;
+const MAX_PAGE_BYTES = 8 * 1024 * 1024;
 
 /**
  * Returns one page of changes, ordered by `(changedAt, id)`, tombstones included.

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { createTestDatabase } from '../../../dev/testing/testDatabase.js';
-import { waitUntil } from './waitUntil.js';
+import { waitUntil } from '../../../dev/testing/waitUntil.js';
 
 const SERVER_DIRECTORY = path.join(__dirname, '..', '..');
 

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { waitUntil } from './waitUntil.js';
+import { waitUntil } from '../../../dev/testing/waitUntil.js';
 
 const SELECT_BLOCKED_BACKEND =
   'select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
