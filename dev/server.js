@@ -46,7 +46,7 @@ export async function startDevServer({
   const switches = createSwitches();
   const app = express();
   // The browser preview runs on another origin.
-  app.use(cors({ exposedHeaders: ['Date', 'Retry-After'] }));
+  app.use(cors({ exposedHeaders: ['Retry-After'] }));
   app.use(createSwitchRouter(switches));
   app.use(createApp(context));
 
