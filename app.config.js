@@ -13,6 +13,7 @@ const PERMISSION_TEXTS = {
 
 // The native template and some libraries' manifests add these. The app uses none of them.
 const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
@@ -86,6 +87,7 @@ export default function createAppConfig({ projectRoot }) {
           motionUsagePermission: false,
         },
       ],
+      ['expo-sensors', { motionPermission: false }],
       ['react-native-ble-plx', { bluetoothAlwaysPermission: PERMISSION_TEXTS.bluetooth }],
       ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
       ...(isRelease ? [withRequiredMapKey] : []),

@@ -22,6 +22,7 @@ const NATIVE_LIBRARIES = [
   'expo-keep-awake',
   'expo-location',
   'expo-secure-store',
+  'expo-sensors',
   'expo-sharing',
   'expo-sqlite',
   'react-native-ble-plx',

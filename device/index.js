@@ -6,9 +6,13 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { getApiBaseUrl } from './apiBaseUrl.js';
 import { appState } from './appState.js';
 import { bluetooth } from './bluetooth.js';
+import { camera } from './camera.js';
+import CameraView from './CameraView.js';
+import { compass } from './compass.js';
 import DatePicker from './DatePicker.js';
 import { fileSystem } from './fileSystem.js';
 import HtmlView from './HtmlView.js';
+import { imageProcessor } from './imageProcessor.js';
 import { keepAwake } from './keepAwake.js';
 import { loadAssetFile } from './loadAssetFile.js';
 import MapView from './map/MapView.js';
@@ -28,11 +32,15 @@ export function createDeviceServices() {
     appVersion: Constants.expoConfig.version,
     appState,
     bluetooth,
+    camera,
+    CameraView,
+    compass,
     createId: randomUUID,
     DatePicker,
     fetch,
     fileSystem,
     HtmlView,
+    imageProcessor,
     keepAwake,
     loadAssetFile,
     MapView,

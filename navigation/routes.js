@@ -27,6 +27,10 @@ export const ROUTES = {
   featureDrawing: 'FeatureDrawing', // { projectId, featureId? }
   feature: 'Feature', // { featureId }
 
+  camera: 'Camera', // { projectId, parentId }
+  photos: 'Photos', // { projectId, parentId? }
+  photoViewer: 'PhotoViewer', // { projectId, parentId?, photoId }
+
   conflictReview: 'ConflictReview', // { conflictId }
   document: 'Document', // { topic }
   plantList: 'PlantList',

@@ -5,6 +5,7 @@ import CheckboxRow from '../../components/ui/CheckboxRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
 import { TEST_LOGINS } from '../testLogins.js';
+import CameraControls from './CameraControls.js';
 import LocationControls from './LocationControls.js';
 
 /** Switches for the simulated phone, and the test logins. */
@@ -31,6 +32,7 @@ export default function ControlPanel({ controls }) {
         <CheckboxRow label="App in the foreground" isChecked={isActive} onChange={controls.appState.setActive} />
       </RowGroup>
       <LocationControls controls={controls} />
+      <CameraControls camera={controls.camera} />
     </>
   );
 }

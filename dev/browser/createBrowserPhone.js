@@ -6,6 +6,7 @@ import BrowserHtmlView from './BrowserHtmlView.js';
 import BrowserPdfView from './BrowserPdfView.js';
 import { createBrowserFileServices } from './fileServices.js';
 import { loadPersistentFiles } from './persistentFiles.js';
+import { renderJpeg } from './renderJpeg.js';
 
 /**
  * Creates the preview's simulated phone. Its data survives a reload, as a phone's survives a restart.
@@ -15,7 +16,8 @@ import { loadPersistentFiles } from './persistentFiles.js';
 export async function createBrowserPhone() {
   // The Playwright flows start a server each, and pass its address in the query string.
   const apiBaseUrl = new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_API_BASE_URL;
-  const { services, controls } = createFakeServices({ apiBaseUrl, fetch, files: await loadPersistentFiles() });
+  const files = await loadPersistentFiles();
+  const { services, controls } = createFakeServices({ apiBaseUrl, fetch, files, renderJpeg });
   window.phoneControls = controls;
 
   return {

@@ -7,6 +7,7 @@ import { TEST_LOGINS } from '../testLogins.js';
 import { hostFetch } from './hostFetch.js';
 import { openNodeDatabase } from './openNodeDatabase.js';
 import { openNodeDatabaseBytes } from './openNodeDatabaseBytes.js';
+import { renderJpeg } from './renderJpeg.js';
 
 /**
  * Creates a simulated phone in Node, with real SQLite files. Its storage lasts until `removeStorage`, so an app that
@@ -19,7 +20,7 @@ import { openNodeDatabaseBytes } from './openNodeDatabaseBytes.js';
  * @returns {object} `{ services, controls, queueDocument, sharedFiles, removeStorage }`
  */
 export function createTestPhone(apiBaseUrl) {
-  const { services, controls } = createFakeServices({ apiBaseUrl, fetch: hostFetch });
+  const { services, controls } = createFakeServices({ apiBaseUrl, fetch: hostFetch, renderJpeg });
   const { fileSystem } = services;
   const databaseDirectory = mkdtempSync(path.join(tmpdir(), 'sedgeline-phone-'));
   const documents = [];
