@@ -6,21 +6,24 @@ import { useSession } from './useSession.js';
 
 /**
  * The returned function creates a draft with the project's details and the position's county and subregion filled in.
- * `source` names the sections to copy from another sheet of the same template, and `store` is an open transaction's.
+ * `source` names the sections to copy from another sheet of the same template, `answers` take precedence over all of
+ * that, `sampledAt` defaults to the point's capture time, and `store` is an open transaction's.
  *
  * @returns {(options: {samplePoint: object, template: object, source?: {datasheetId: string, sectionIds: string[]},
- *   store?: object}) => Promise<object>}
+ *   answers?: object, sampledAt?: string, store?: object}) => Promise<object>}
  */
 export function useCreateDatasheet() {
   const recordStore = useRecordStore();
   const { user } = useSession();
 
-  return async ({ samplePoint, template, source, store = recordStore }) => {
+  return async ({ samplePoint, template, source, answers, sampledAt, store = recordStore }) => {
     const { id: samplePointId, projectId } = samplePoint;
     const sourceSheet = source && (await store.getRecord('datasheet', source.datasheetId));
-    const answers = createInitialAnswers({
+    const initialAnswers = createInitialAnswers({
       template,
       samplePoint,
+      sampledAt,
+      userId: user.id,
       userName: user.displayName,
       project: await store.getRecord('project', projectId),
       mappedSite: await lookUpSite(samplePoint),
@@ -29,6 +32,12 @@ export function useCreateDatasheet() {
     });
 
     const { formType, templateVersion } = template;
-    return store.createRecord('datasheet', { projectId, samplePointId, formType, templateVersion, answers });
+    return store.createRecord('datasheet', {
+      projectId,
+      samplePointId,
+      formType,
+      templateVersion,
+      answers: { ...initialAnswers, ...answers },
+    });
   };
 }

@@ -15,6 +15,8 @@ export const ROUTES = {
   recentlyDeleted: 'RecentlyDeleted', // { projectId? }
   mapLayers: 'MapLayers', // { projectId }
   acreage: 'Acreage', // { projectId }
+  unknownPlants: 'UnknownPlants', // { projectId }
+  identifyPlant: 'IdentifyPlant', // { projectId, unknownName }
   export: 'Export', // { projectId, datasheetIds? }
 
   // The tabs of `project`.
@@ -23,6 +25,7 @@ export const ROUTES = {
 
   newSamplePoint: 'NewSamplePoint', // { projectId, sourceDatasheetId?, mode? }
   samplePoint: 'SamplePoint', // { samplePointId }
+  addDatasheet: 'AddDatasheet', // { samplePointId }
   form: 'Form', // { datasheetId, fieldId? }
   featureDrawing: 'FeatureDrawing', // { projectId, featureId? }
   feature: 'Feature', // { featureId }

@@ -3,6 +3,7 @@ import FeatureDrawingScreen from '../screens/feature/drawing/FeatureDrawingScree
 import FeatureScreen from '../screens/feature/FeatureScreen.js';
 import AboutScreen from '../screens/about/AboutScreen.js';
 import AccountScreen from '../screens/account/AccountScreen.js';
+import AddDatasheetScreen from '../screens/addDatasheet/AddDatasheetScreen.js';
 import ConflictReviewScreen from '../screens/conflict/ConflictReviewScreen.js';
 import FormScreen from '../screens/form/FormScreen.js';
 import MapLayersScreen from '../screens/layers/MapLayersScreen.js';
@@ -14,6 +15,8 @@ import NewSamplePointScreen from '../screens/newSamplePoint/NewSamplePointScreen
 import ProjectEditorScreen from '../screens/projects/ProjectEditorScreen.js';
 import RecentlyDeletedScreen from '../screens/recentlyDeleted/RecentlyDeletedScreen.js';
 import SamplePointScreen from '../screens/samplePoint/SamplePointScreen.js';
+import IdentifyPlantScreen from '../screens/unknownPlants/IdentifyPlantScreen.js';
+import UnknownPlantsScreen from '../screens/unknownPlants/UnknownPlantsScreen.js';
 import HomeTabs from './HomeTabs.js';
 import ProjectTabs from './ProjectTabs.js';
 import { ROUTES } from './routes.js';
@@ -26,9 +29,11 @@ export const STACK_SCREENS = {
   [ROUTES.featureDrawing]: FeatureDrawingScreen,
   [ROUTES.about]: AboutScreen,
   [ROUTES.account]: AccountScreen,
+  [ROUTES.addDatasheet]: AddDatasheetScreen,
   [ROUTES.conflictReview]: ConflictReviewScreen,
   [ROUTES.document]: DocumentScreen,
   [ROUTES.form]: FormScreen,
+  [ROUTES.identifyPlant]: IdentifyPlantScreen,
   [ROUTES.locationSettings]: LocationSettingsScreen,
   [ROUTES.mapLayers]: MapLayersScreen,
   [ROUTES.members]: MembersScreen,
@@ -38,4 +43,5 @@ export const STACK_SCREENS = {
   [ROUTES.project]: ProjectTabs,
   [ROUTES.recentlyDeleted]: RecentlyDeletedScreen,
   [ROUTES.samplePoint]: SamplePointScreen,
+  [ROUTES.unknownPlants]: UnknownPlantsScreen,
 };

@@ -41,7 +41,9 @@ export function copySections(template, answers, sectionIds) {
  * @param {object} options
  * @param {object} options.template
  * @param {object} options.project
- * @param {object} options.samplePoint - the sampling date is the phone's local date at its `capturedAt`
+ * @param {object} options.samplePoint
+ * @param {string} [options.sampledAt] - ISO 8601; the sampling date is the phone's local date then
+ * @param {string} [options.userId] - whose earlier sheets name the investigators
  * @param {string} options.userName
  * @param {{state?: ?string, county?: ?string, lrr?: ?string, mlra?: ?string}} options.mappedSite - from the position
  * @param {object[]} options.previousSheets - the project's sheets, the most relevant first
@@ -52,6 +54,8 @@ export function createInitialAnswers({
   template,
   project,
   samplePoint,
+  sampledAt = samplePoint.capturedAt,
+  userId = samplePoint.createdBy,
   userName,
   mappedSite,
   previousSheets,
@@ -59,7 +63,7 @@ export function createInitialAnswers({
 }) {
   const state = samplePoint.state ?? project.state;
   const county = mappedSite.state === state ? mappedSite.county : null;
-  const ownSheets = previousSheets.filter((sheet) => sheet.createdBy === samplePoint.createdBy);
+  const ownSheets = previousSheets.filter((sheet) => sheet.createdBy === userId);
 
   const answers = {
     ...collectAnswers(listFields(template), (field) => field.defaultValue),
@@ -70,8 +74,8 @@ export function createInitialAnswers({
     // A teammate's sheet names another crew.
     investigators: carryOverAnswers(template, ownSheets).investigators ?? userName,
     ...pickBy({ state, county, lrr: mappedSite.lrr, mlra: mappedSite.mlra }, isAnswered),
-    samplingDate: format(parseISO(samplePoint.capturedAt), 'yyyy-MM-dd'),
-    samplingTime: format(parseISO(samplePoint.capturedAt), 'HH:mm'),
+    samplingDate: format(parseISO(sampledAt), 'yyyy-MM-dd'),
+    samplingTime: format(parseISO(sampledAt), 'HH:mm'),
   };
   return pickBy(answers, (value, fieldId) => isAnswered(value) && findFieldOwner(template, fieldId) !== null);
 }

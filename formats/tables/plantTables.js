@@ -1,5 +1,6 @@
 import { readText } from '@sedgeline/domain/forms/answerTypes.js';
 import { findFieldOwner } from '@sedgeline/domain/forms/fields.js';
+import { describeRowFlag } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { findStratum, isDominantPlant, PLANT_ROW_PREFIX } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { listTableRows } from '@sedgeline/domain/forms/tableRows.js';
 import { sortByLabel } from '@sedgeline/domain/labels.js';
@@ -20,6 +21,7 @@ const VEGETATION_COLUMNS = [
   defineTextColumn('Plant list', (plant) => plant.listEdition),
   defineTextColumn('Morphological adaptations', (plant) => plant.hasAdaptations || null),
   defineTextColumn('Status remark', (plant) => plant.statusRemark),
+  defineTextColumn('State criterion', (plant) => plant.flagText),
 ];
 
 function defineListColumn(name, getValue) {
@@ -30,6 +32,7 @@ const SPECIES_COLUMNS = [
   defineListColumn('Scientific name', (plant) => plant.species),
   defineListColumn('Common name', (plant) => plant.commonName),
   defineListColumn('Indicator status', (plant) => plant.indicatorStatus),
+  defineListColumn('Plant list', (plant) => plant.listEdition),
   defineListColumn('Strata', (plant) => plant.stratumLabel),
   defineNumberColumn('Point count', 0, (plants) => uniqBy(plants, (plant) => plant.point.id).length),
   defineListColumn('Sample points', (plant) => plant.point.label),
@@ -47,6 +50,7 @@ function listPlants({ answers, template, results }) {
       species,
       stratumLabel: stratum?.label ?? row.stratum,
       plotSize: stratum && answers[stratum.plotSizeFieldId],
+      flagText: plantTable?.rowFlag && describeRowFlag(plantTable.rowFlag, row),
       isDominant: isRanked ? isDominantPlant(results.vegetation, { stratum: stratum.id, species }) : null,
     };
   });

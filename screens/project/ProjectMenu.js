@@ -25,6 +25,7 @@ export default function ProjectMenu({ project }) {
     createLink('Export project', 'export-variant', ROUTES.export),
     createLink('Acreage', 'ruler-square', ROUTES.acreage),
     createLink('Map layers', 'layers-outline', ROUTES.mapLayers),
+    !isReadOnly && createLink('Unknown plants', 'sprout-outline', ROUTES.unknownPlants),
     createLink('Members', 'account-multiple-outline', ROUTES.members),
     !isReadOnly && { label: 'My label prefix', icon: 'tag-outline', onPress: () => setIsEditingPrefix(true) },
     !isReadOnly && createLink('Recently deleted', 'delete-restore', ROUTES.recentlyDeleted),

@@ -8,7 +8,7 @@ import SectionLabel from '../../components/ui/SectionLabel.js';
 import { ROUTES } from '../../navigation/routes.js';
 
 /** A sample point's data sheets. */
-export default function DatasheetList({ datasheets }) {
+export default function DatasheetList({ samplePointId, datasheets, isReadOnly }) {
   const navigation = useNavigation();
 
   return (
@@ -24,6 +24,16 @@ export default function DatasheetList({ datasheets }) {
             onPress={() => navigation.navigate(ROUTES.form, { datasheetId: id })}
           />
         ))}
+        {!isReadOnly && (
+          <ListRow
+            aria-label="Add a data sheet"
+            icon="plus"
+            title="Add a data sheet"
+            color="primary"
+            trailing={null}
+            onPress={() => navigation.navigate(ROUTES.addDatasheet, { samplePointId })}
+          />
+        )}
       </RowGroup>
     </>
   );

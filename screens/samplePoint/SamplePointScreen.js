@@ -43,7 +43,7 @@ export default function SamplePointScreen({ route }) {
         {samplePoint.observationType ? (
           <ObservationCard samplePoint={samplePoint} isReadOnly={isReadOnly} />
         ) : (
-          <DatasheetList datasheets={datasheets} />
+          <DatasheetList samplePointId={samplePointId} datasheets={datasheets} isReadOnly={isReadOnly} />
         )}
         <Card>
           <ResourcePicker

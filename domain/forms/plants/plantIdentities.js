@@ -12,7 +12,8 @@ const UNRATED = {
   hasAdaptations: false,
 };
 
-const GENUS_ONLY_NAME = /^([a-z]{3,})(?: spp?\.?| species)?$/i;
+// "Carex", "Carex spp.", or a working name with a number or letter, such as "Carex sp. 1".
+const GENUS_ONLY_NAME = /^([a-z]{3,})(?: spp?\.?| species)?(?: ?#?(\d+)| ([a-z]))?$/i;
 const UNKNOWN_NAME = /^(unk|unid)/i;
 
 // Rows with one name are summed as one species, so each unidentified plant needs a name of its own.
@@ -39,6 +40,14 @@ export function identifyListedPlant({ scientificName, commonName, indicatorStatu
 }
 
 /**
+ * @param {{species: string, commonName?: string, identification?: string}} plant - one that is not on the plant list
+ * @returns {object} row fields, with no status
+ */
+export function identifyUnratedPlant({ species, commonName = '', identification = IDENTIFICATION.species }) {
+  return { ...UNRATED, species, commonName, identification };
+}
+
+/**
  * Reads a name that is not on the plant list: one word is a genus, and blank text is an unknown plant.
  *
  * @param {string} text - as typed
@@ -51,9 +60,11 @@ export function identifyTypedPlant(text, usedNames) {
     const species = makeNameUnique(upperFirst(name) || 'Unknown plant', usedNames);
     return { ...UNRATED, species, identification: IDENTIFICATION.unknown };
   }
-  const [, genus] = GENUS_ONLY_NAME.exec(name) ?? [];
+  const [, genus, number, letter] = GENUS_ONLY_NAME.exec(name) ?? [];
   if (genus) {
-    const species = makeNameUnique(`${capitalize(genus)} sp.`, usedNames);
+    const suffix = number ?? letter?.toUpperCase();
+    const genusName = `${capitalize(genus)} sp.`;
+    const species = suffix ? `${genusName} ${suffix}` : makeNameUnique(genusName, usedNames);
     return { ...UNRATED, species, identification: IDENTIFICATION.genus };
   }
   return { ...UNRATED, species: upperFirst(name), identification: IDENTIFICATION.species };

@@ -18,7 +18,7 @@ export default function FormMenu({ samplePoint }) {
   const template = useFormState((state) => state.template);
   const datasheetId = useFormState((state) => state.datasheet.id);
   const canEdit = !useIsReadOnly();
-  const canAddPoints = !useProjectAccess(projectId).isReadOnly;
+  const canAddRecords = !useProjectAccess(projectId).isReadOnly;
   const deleteAction = useDeleteAction(samplePoint);
   const [isChoosingRegion, setIsChoosingRegion] = useState(false);
   const [newRegion, setNewRegion] = useState(null);
@@ -26,13 +26,19 @@ export default function FormMenu({ samplePoint }) {
   const addPoint = (mode) =>
     navigation.push(ROUTES.newSamplePoint, { projectId, sourceDatasheetId: datasheetId, mode });
   const actions = [
-    canAddPoints &&
+    canAddRecords &&
       template.pairsWithUpland && {
         icon: 'terrain',
         label: 'Add paired upland point',
         onPress: () => addPoint('pairedUpland'),
       },
-    canAddPoints && { icon: 'content-copy', label: 'Duplicate point', onPress: () => addPoint('duplicate') },
+    canAddRecords && { icon: 'content-copy', label: 'Duplicate point', onPress: () => addPoint('duplicate') },
+    canAddRecords && {
+      icon: 'file-plus-outline',
+      label: 'Add a data sheet',
+      description: 'Another form at this point',
+      onPress: () => navigation.navigate(ROUTES.addDatasheet, { samplePointId }),
+    },
     canEdit &&
       template.canChangeRegion && {
         icon: 'map-outline',

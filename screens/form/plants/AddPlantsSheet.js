@@ -6,6 +6,7 @@ import { useAddRow } from '../useAddRow.js';
 import NewPlantSheet from './NewPlantSheet.js';
 import SpeciesSearchSheet from './SpeciesSearchSheet.js';
 import StratumChips from './StratumChips.js';
+import { useSearchScope } from './useSearchScope.js';
 
 /** Adds plant after plant, at two taps each: one for the species and one for its cover. Each tap is stored at once. */
 export default function AddPlantsSheet({ field, strata, initialStratumId, onClose }) {
@@ -15,6 +16,7 @@ export default function AddPlantsSheet({ field, strata, initialStratumId, onClos
   const plants = useFormState(({ answers }) =>
     readPlants(answers, strata).filter((plant) => plant.stratum === stratumId),
   );
+  const searchScope = useSearchScope(field, stratumId);
   const hasRecentSheets = useFormState((state) => state.recentSheets.length > 0);
   // The keyboard would hide the recent species, so it opens only when there are none or the user has been typing.
   const [opensKeyboard, setOpensKeyboard] = useState(!hasRecentSheets);
@@ -31,8 +33,7 @@ export default function AddPlantsSheet({ field, strata, initialStratumId, onClos
     <>
       <SpeciesSearchSheet
         title={plants.length > 0 ? `${plants.length} species · ${sumCoverPercent(plants)}% cover` : 'Add species'}
-        field={field}
-        stratumId={stratumId}
+        scope={searchScope}
         header={<StratumChips strata={strata} value={stratumId} onChange={setStratumId} />}
         autoFocus={opensKeyboard}
         isPaused={isAskingCover}

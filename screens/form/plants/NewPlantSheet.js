@@ -11,7 +11,10 @@ import { usePlantRow } from './usePlantRow.js';
 /** Asks for the cover of a plant that was just added, and first for its status if the plant list gave none. */
 export default function NewPlantSheet({ field, fieldId, onDone }) {
   const [row, updateRow] = usePlantRow(fieldId);
-  const [asksStatus, setAsksStatus] = useState(() => !row.indicatorStatus && isIdentifiedToSpecies(row));
+  // A state's own list needs a status for every plant, and rates whole genera.
+  const [asksStatus, setAsksStatus] = useState(
+    () => !row.indicatorStatus && (Boolean(field.statusList) || isIdentifiedToSpecies(row)),
+  );
   if (!row) return null;
 
   const footer = asksStatus ? (

@@ -1,5 +1,5 @@
 import { readText } from '@sedgeline/domain/forms/answerTypes.js';
-import { findStratum } from '@sedgeline/domain/forms/plants/plantRows.js';
+import { findStratum, isIdentifiedToSpecies } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/ui/Button.js';
@@ -9,21 +9,23 @@ import FieldFrame from '../../../components/ui/FieldFrame.js';
 import ModalSheet from '../../../components/ui/ModalSheet.js';
 import { useRemoveRow } from '../useRemoveRow.js';
 import CoverEditor from './CoverEditor.js';
+import IdentifyButton from './IdentifyButton.js';
 import PlantName from './PlantName.js';
 import RowFlagEditor from './RowFlagEditor.js';
 import SpeciesSearchSheet from './SpeciesSearchSheet.js';
 import StatusEditor from './StatusEditor.js';
 import StratumChips from './StratumChips.js';
 import { usePlantRow } from './usePlantRow.js';
+import { useSearchScope } from './useSearchScope.js';
 
 /** Edits one plant: its species, stratum, status, adaptations and cover. */
 export default function PlantSheet({ field, strata, fieldId, onClose }) {
   const [row, updateRow] = usePlantRow(fieldId);
   const removeRow = useRemoveRow();
   const [isSearching, setIsSearching] = useState(false);
+  const stratumId = findStratum(strata, row?.stratum)?.id;
+  const searchScope = useSearchScope(field, stratumId);
   if (!row) return null;
-
-  const stratumId = findStratum(strata, row.stratum)?.id;
 
   function changeSpecies(identity) {
     updateRow(identity);
@@ -39,8 +41,7 @@ export default function PlantSheet({ field, strata, fieldId, onClose }) {
     return (
       <SpeciesSearchSheet
         title="Change species"
-        field={field}
-        stratumId={stratumId}
+        scope={searchScope}
         autoFocus
         onSelect={changeSpecies}
         onClose={() => setIsSearching(false)}
@@ -62,6 +63,7 @@ export default function PlantSheet({ field, strata, fieldId, onClose }) {
         </View>
         <Button variant="outlined" label="Change" aria-label="Change species" onPress={() => setIsSearching(true)} />
       </View>
+      {!isIdentifiedToSpecies(row) && <IdentifyButton unknownName={row.species} onLeave={onClose} />}
       <FieldFrame label="Stratum">
         <StratumChips strata={strata} value={stratumId} onChange={(stratum) => updateRow({ stratum })} />
       </FieldFrame>

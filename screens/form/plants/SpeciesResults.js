@@ -1,9 +1,6 @@
 import { identifyListedPlant, identifyTypedPlant } from '@sedgeline/domain/forms/plants/plantIdentities.js';
 import { rateIdentity } from '@sedgeline/domain/forms/plants/plantRatings.js';
-import { readPlants } from '@sedgeline/domain/forms/plants/plantRows.js';
-import { listRecentSpecies } from '@sedgeline/domain/forms/recentValues.js';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
 import Badge from '../../../components/ui/Badge.js';
@@ -14,7 +11,6 @@ import Touchable from '../../../components/ui/Touchable.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { searchPlants } from '../../../reference/plantSearch.js';
 import { spacing } from '../../../theme.js';
-import { useFormState } from '../formState.js';
 import PlantName from './PlantName.js';
 import { useSavedStatuses } from './useSavedStatuses.js';
 
@@ -60,31 +56,21 @@ function ResultRow({ identity, listedPlant, isAdded, onPress }) {
  * The plants that match `query`, this project's recent ones first, then a row that takes the name as typed.
  *
  * @param {object} props
+ * @param {object} props.scope - see useSearchScope
  * @param {(identity: object) => void} props.onSelect - gets row fields from plantIdentities.js
  */
-export default function SpeciesResults({ field, stratumId, query, onSelect }) {
-  const { answers, recentSheets } = useFormState((state) => ({
-    answers: state.answers,
-    recentSheets: state.recentSheets,
-  }));
-  const recentNames = useMemo(
-    () => listRecentSpecies([{ answers }, ...recentSheets], stratumId),
-    [answers, recentSheets, stratumId],
-  );
-  const { savedStatuses } = useSavedStatuses(field.statusList);
+export default function SpeciesResults({ scope: { plantTable, recentNames, addedNames }, query, onSelect }) {
+  const { savedStatuses } = useSavedStatuses(plantTable.statusList);
   const search = useQuery({
-    queryKey: ['speciesSearch', field.region, query, recentNames],
-    queryFn: () => searchPlants(query, { region: field.region, recentNames }),
+    queryKey: ['speciesSearch', plantTable.region, query, recentNames],
+    queryFn: () => searchPlants(query, { region: plantTable.region, recentNames }),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
 
   const isSearching = query.trim() !== '';
-  const addedNames = readPlants(answers, field.listStrata(answers))
-    .filter((plant) => plant.stratum === stratumId)
-    .map((plant) => plant.species);
   const listedPlants = (search.data ?? []).filter((plant) => isSearching || !addedNames.includes(plant.scientificName));
-  const typedIdentity = rateIdentity(field, identifyTypedPlant(query, addedNames), savedStatuses);
+  const typedIdentity = rateIdentity(plantTable, identifyTypedPlant(query, addedNames), savedStatuses);
   const isListedName = listedPlants.some(
     (plant) => plant.scientificName.toLowerCase() === typedIdentity.species.toLowerCase(),
   );
@@ -103,7 +89,7 @@ export default function SpeciesResults({ field, stratumId, query, onSelect }) {
         </AppText>
       )}
       {listedPlants.map((listedPlant) => {
-        const identity = rateIdentity(field, identifyListedPlant(listedPlant), savedStatuses);
+        const identity = rateIdentity(plantTable, identifyListedPlant(listedPlant), savedStatuses);
         return (
           <ResultRow
             key={identity.species}

@@ -27,19 +27,12 @@ function SpeciesSearchField({ onSearch, autoFocus }) {
 
 /**
  * @param {object} props - and `title`, `footer` and `onClose` of ModalSheet
+ * @param {object} props.scope - see useSearchScope
  * @param {import('react').ReactNode} [props.header] - above the search field
  * @param {boolean} [props.isPaused] - another sheet is on top; the search field is reset, and focused again after it
  * @param {(identity: object, query: string) => void} props.onSelect
  */
-export default function SpeciesSearchSheet({
-  field,
-  stratumId,
-  header,
-  autoFocus,
-  isPaused = false,
-  onSelect,
-  ...sheetProps
-}) {
+export default function SpeciesSearchSheet({ scope, header, autoFocus, isPaused = false, onSelect, ...sheetProps }) {
   const [query, setQuery] = useState('');
 
   function selectPlant(identity) {
@@ -58,7 +51,7 @@ export default function SpeciesSearchSheet({
       }
       {...sheetProps}
     >
-      <SpeciesResults field={field} stratumId={stratumId} query={query} onSelect={selectPlant} />
+      <SpeciesResults scope={scope} query={query} onSelect={selectPlant} />
     </ModalSheet>
   );
 }

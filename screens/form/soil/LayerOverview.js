@@ -46,7 +46,7 @@ export default function LayerOverview({ fieldId, onOpenStep, onAddAbove, onDelet
       </EqualColumns>
       <FieldError message={error?.message} />
       <LayerColors fieldId={fieldId} onOpenStep={onOpenStep} />
-      {asksOrganicCoating && (
+      {(asksOrganicCoating || 'organicCoatingPercent' in row) && (
         <MeasurementField
           label="Organic coating (%)"
           unit="%"

@@ -8,18 +8,16 @@ import { createPlantTableField, defineStratum } from '../../plants/plantTableFie
 const helpTopic = 'state-methods#FL-vegetation';
 
 export const STRATA = [
-  { id: 'canopy', label: 'Canopy', definition: 'Woody plants and palms of 4 in DBH or more.', similarIds: ['tree'] },
+  { id: 'canopy', label: 'Canopy', definition: 'Woody plants and palms of 4 in DBH or more.' },
   {
     id: 'subcanopy',
     label: 'Subcanopy',
     definition: 'Over 4.5 ft tall, with a DBH over 1 in and under 4 in.',
-    similarIds: ['sapling_shrub', 'sapling'],
   },
   {
     id: 'ground_cover',
     label: 'Ground cover',
     definition: 'Under 4.5 ft tall, or with a DBH under 1 in.',
-    similarIds: ['herb'],
   },
 ].map(defineStratum);
 

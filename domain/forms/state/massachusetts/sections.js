@@ -1,5 +1,5 @@
 import { EXPLANATIONS_FIELD } from '../../explanations.js';
-import { createNoticeField, createOptions, createRemarksField } from '../../fieldBuilders.js';
+import { createNoticeField, createRemarksField } from '../../fieldBuilders.js';
 import { groupFields } from '../../fields.js';
 import { createHeaderFields } from '../../headerFields.js';
 import { WATER_OBSERVATION_FIELDS } from '../../regional/hydrologySection.js';
@@ -27,13 +27,21 @@ export const SOIL_BOXES = createSoilBoxes({
 export const VEGETATION_ALONE_FIELD = {
   id: 'vegetationAloneBasis',
   type: 'choice',
-  label: 'Vegetation alone is enough because',
+  label: 'Reason to rely on vegetation alone',
   hint: 'Leave this blank to decide from soil and hydrology too.',
-  options: createOptions({
-    abrupt_boundary: 'All dominants are FACW or OBL, and the slope break is abrupt',
-    buffer_zone: 'Work stays in the buffer zone',
-    authority_agrees: 'The issuing authority agrees',
-  }),
+  options: [
+    {
+      value: 'abrupt_boundary',
+      label: 'Abrupt boundary',
+      description: 'All dominants are FACW or OBL, and the slope break is abrupt.',
+    },
+    { value: 'buffer_zone', label: 'Buffer zone only', description: 'The work stays in the buffer zone.' },
+    {
+      value: 'authority_agrees',
+      label: 'By agreement',
+      description: 'The issuing authority accepts vegetation alone.',
+    },
+  ],
 };
 
 const LOCATION_ENTRIES = [
@@ -70,7 +78,8 @@ export const SECTIONS = [
     title: 'Hydrology',
     helpTopic: 'state-methods#MA-hydrology',
     fields: [
-      ...WATER_OBSERVATION_FIELDS,
+      // No pit is dug when vegetation alone decides. Otherwise the hydrology verdict asks for these.
+      ...WATER_OBSERVATION_FIELDS.map((field) => ({ ...field, required: false })),
       ...HYDROLOGY_COLUMNS,
       ...createFindingFields('hydrology', 'Hydrology remarks'),
     ],

@@ -50,7 +50,7 @@ const MASSACHUSETTS_SECTIONS = [
       saturation. Sedgeline marks the first two and eastern hemlock. Mark others in the plant's details.`,
       renderStrata(MASSACHUSETTS_STRATA),
       'Sedgeline suggests wetland when the vegetation is met together with hydric soil or wetland hydrology.',
-      renderColumns({ label: 'Vegetation alone can be enough when' }, VEGETATION_ALONE_FIELD.options),
+      renderColumns({ description: 'Vegetation alone can be enough when' }, VEGETATION_ALONE_FIELD.options),
     ],
   },
   {
