@@ -36,16 +36,22 @@ function createPhone({ accessToken, userId, projectId }, apiBaseUrl, fallbackUrl
   const phone = { userId, projectId, ...buildFieldWork(projectId), results: [], versionsById: {}, retryCount: 0, sync };
   let cursor = {};
 
-  function sendWithRetry(send) {
-    return send(client).catch(() => {
+  async function sendWithRetry(send) {
+    let response = await send(client).catch(() => null);
+    // A 5xx means that the surviving instance is overloaded. A phone keeps its queue and tries again.
+    while (response === null || response.status >= 500) {
       phone.retryCount += 1;
-      return send(fallbackClient);
-    });
+      response = await send(fallbackClient);
+    }
+    return response.body;
   }
 
   async function sync(items) {
-    phone.results.push(...(await sendWithRetry((target) => target.pushItems(items, { deviceId: client.deviceId }))));
-    const page = await sendWithRetry((target) => target.pullPage({ projectId, ...cursor }));
+    const { results } = await sendWithRetry((target) => target.sendPush(items, { deviceId: client.deviceId }));
+    phone.results.push(...results);
+
+    const pullPath = `/sync/pull?${new URLSearchParams({ projectId, ...cursor })}`;
+    const page = await sendWithRetry((target) => target.request('GET', pullPath));
     for (const { entity, record } of page.changes) {
       if (entity !== 'project') phone.versionsById[record.id] = record.version;
     }
