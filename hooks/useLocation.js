@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { calculateCameraBearing } from '../location/cameraBearing.js';
 import { createLocationTracker } from '../location/locationTracker.js';
 import { makeCancelable } from '../location/subscriptions.js';
 import { useServices } from './useServices.js';
@@ -32,31 +33,51 @@ export function useLocation() {
   return useStore(tracker.store);
 }
 
-/**
- * Watches the compass while the calling screen is focused.
- *
- * @returns {number|null} whole degrees clockwise from true north, or null when unknown
- */
-export function useHeading() {
-  const { phoneLocation } = useServices();
+function watchHeading({ phoneLocation }, onDirection) {
+  return phoneLocation.watchHeading((degrees) => onDirection(degrees === null ? null : Math.round(degrees) % 360));
+}
+
+function watchCameraBearing({ compass }, onDirection) {
+  return compass.watchSensors((reading) => onDirection(calculateCameraBearing(reading)));
+}
+
+function useTrueDirection(watchDirection) {
+  const services = useServices();
   // True north needs the declination at the current position, and so the location permission.
   const { permission } = useLocation();
   const hasPermission = permission === 'granted' || permission === 'approximate';
-  const [headingDeg, setHeadingDeg] = useState(null);
+  const [directionDeg, setDirectionDeg] = useState(null);
 
   useFocusEffect(
     useCallback(() => {
       if (!hasPermission) return undefined;
 
-      const clearHeading = () => setHeadingDeg(null);
-      const handleHeading = (degrees) => setHeadingDeg(degrees === null ? null : Math.round(degrees) % 360);
-      const cancelWatch = makeCancelable(phoneLocation.watchHeading(handleHeading), clearHeading);
+      const clearDirection = () => setDirectionDeg(null);
+      const cancelWatch = makeCancelable(watchDirection(services, setDirectionDeg), clearDirection);
       return () => {
         cancelWatch();
-        clearHeading();
+        clearDirection();
       };
-    }, [hasPermission, phoneLocation]),
+    }, [hasPermission, services, watchDirection]),
   );
 
-  return headingDeg;
+  return directionDeg;
+}
+
+/**
+ * Watches where the phone's top edge points while the calling screen is focused.
+ *
+ * @returns {number|null} whole degrees clockwise from true north, or null when unknown
+ */
+export function useHeading() {
+  return useTrueDirection(watchHeading);
+}
+
+/**
+ * Watches where the back camera points while the calling screen is focused.
+ *
+ * @returns {number|null} whole degrees clockwise from true north, or null when unknown
+ */
+export function useCameraBearing() {
+  return useTrueDirection(watchCameraBearing);
 }

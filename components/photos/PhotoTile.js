@@ -16,7 +16,12 @@ export default function PhotoTile({ photo, uploadState, onPress }) {
   return (
     <Touchable aria-label={`Photo: ${caption}, ${label}`} onPress={onPress}>
       <Thumbnail photo={photo} />
-      <AppText variant="caption" color={photo.caption ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.caption}>
+      <AppText
+        variant="caption"
+        color={photo.caption ? 'text' : 'textSecondary'}
+        numberOfLines={1}
+        style={styles.caption}
+      >
         {caption}
       </AppText>
       <View style={styles.state}>

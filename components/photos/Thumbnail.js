@@ -20,7 +20,9 @@ export default function Thumbnail({ photo, isCompact = false }) {
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>
-      {uri && <Image testID="thumbnail" source={{ uri: fileSystem.getImageUri(uri) }} style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image testID="thumbnail" source={{ uri: fileSystem.getImageUri(uri) }} style={StyleSheet.absoluteFill} />
+      )}
       {isPending && <ActivityIndicator aria-label="Loading" color={colors.primary} />}
       {isError && <Icon name="image-off-outline" color="textSecondary" />}
       {isError && !isCompact && (

@@ -20,7 +20,12 @@ export default function CaptionChips({ caption, presets, usedCaptions = [], onSe
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.chips}
+      >
         <Chip icon="pencil-outline" label="Type" aria-label="Type a caption" onPress={() => setIsTyping(true)} />
         {presets.map((preset) => (
           <Chip

@@ -68,7 +68,14 @@ export default function CameraSession({ filter, parent, isActive }) {
 
   return (
     <Screen title="Take photos" subtitle={parent.title} actions={flashButton} footer={footer}>
-      <Viewfinder ref={cameraRef} fix={fix} bearingDeg={bearingDeg} isActive={isActive} isReady={isReady} onReadyChange={setIsReady} />
+      <Viewfinder
+        ref={cameraRef}
+        fix={fix}
+        bearingDeg={bearingDeg}
+        isActive={isActive}
+        isReady={isReady}
+        onReadyChange={setIsReady}
+      />
       <DiscardPrompt isDirty={hasUnsavedPhoto} />
     </Screen>
   );

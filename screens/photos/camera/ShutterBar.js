@@ -45,7 +45,13 @@ export default function ShutterBar({ photos, filter, isReady, isBusy, onPress })
         </View>
       </Touchable>
       <View style={styles.side}>
-        <Button variant="outlined" label="Done" disabled={isBusy} style={styles.done} onPress={() => navigation.goBack()} />
+        <Button
+          variant="outlined"
+          label="Done"
+          disabled={isBusy}
+          style={styles.done}
+          onPress={() => navigation.goBack()}
+        />
       </View>
     </View>
   );

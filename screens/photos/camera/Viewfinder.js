@@ -45,7 +45,13 @@ export default function Viewfinder({ ref, fix, bearingDeg, isActive, isReady, on
   const hasBearing = bearingDeg !== null;
   return (
     <View style={[styles.fill, { backgroundColor: colors.photoBackground }]}>
-      <CameraView ref={ref} isActive={isActive} onReadyChange={onReadyChange} onError={handleError} style={styles.fill} />
+      <CameraView
+        ref={ref}
+        isActive={isActive}
+        onReadyChange={onReadyChange}
+        onError={handleError}
+        style={styles.fill}
+      />
       <View style={styles.overlay}>
         <View style={styles.readings}>
           <FixChip fix={fix} style={styles.fixChip} />

@@ -14,7 +14,11 @@ export function useCameraAccess() {
   const isFocused = useIsFocused();
   const [permission, setPermission] = useState(camera.getPermission);
   const [isAppActive, setIsAppActive] = useState(true);
-  const { mutate: requestPermission, isSuccess, isError } = useMutation({
+  const {
+    mutate: requestPermission,
+    isSuccess,
+    isError,
+  } = useMutation({
     mutationFn: () => camera.requestPermission(),
     onSuccess: () => setPermission(camera.getPermission()),
   });

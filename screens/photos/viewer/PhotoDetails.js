@@ -18,7 +18,12 @@ export default function PhotoDetails({ photo }) {
   return (
     <>
       <View style={styles.titleRow}>
-        <AppText variant="label" color={photo.caption ? 'text' : 'textSecondary'} numberOfLines={5} style={styles.caption}>
+        <AppText
+          variant="label"
+          color={photo.caption ? 'text' : 'textSecondary'}
+          numberOfLines={5}
+          style={styles.caption}
+        >
           {photo.caption || 'No caption'}
         </AppText>
         <Badge {...UPLOAD_BADGES[getUploadState(photo)]} />

@@ -18,6 +18,7 @@ export default function PhotoPage({ photo, frame }) {
   const aspectRatio = photo.widthPx && photo.heightPx ? photo.widthPx / photo.heightPx : 1;
   return (
     <Image
+      role="img"
       alt={photo.caption || 'Photo with no caption'}
       source={{ uri: fileSystem.getImageUri(uri) }}
       resizeMode="contain"

@@ -61,10 +61,20 @@ export default function PhotoPager({ photos, index, onSelect }) {
         />
       )}
       {index > 0 && (
-        <IconButton icon="chevron-left" label="Previous photo" style={[buttonStyle, styles.previous]} onPress={() => selectIndex(index - 1)} />
+        <IconButton
+          icon="chevron-left"
+          label="Previous photo"
+          style={[buttonStyle, styles.previous]}
+          onPress={() => selectIndex(index - 1)}
+        />
       )}
       {index < photos.length - 1 && (
-        <IconButton icon="chevron-right" label="Next photo" style={[buttonStyle, styles.next]} onPress={() => selectIndex(index + 1)} />
+        <IconButton
+          icon="chevron-right"
+          label="Next photo"
+          style={[buttonStyle, styles.next]}
+          onPress={() => selectIndex(index + 1)}
+        />
       )}
     </View>
   );

@@ -28,7 +28,9 @@ export default function PhotoViewer({ photos, initialPhotoId }) {
     <Screen
       title={`Photo ${index + 1} of ${photos.length}`}
       subtitle={photo.parent.title}
-      actions={!isReadOnly && <IconButton icon="delete-outline" label="Delete photo" color="onHeader" onPress={deletePhoto} />}
+      actions={
+        !isReadOnly && <IconButton icon="delete-outline" label="Delete photo" color="onHeader" onPress={deletePhoto} />
+      }
       footer={
         <>
           <PhotoDetails photo={photo} />
