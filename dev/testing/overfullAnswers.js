@@ -1,6 +1,7 @@
 /** Answers that fill every field of a template, each with text that no other has, to check that exports lose none. */
-import { listFields } from '@sedgeline/domain/forms/fields.js';
-import { range } from 'es-toolkit';
+import { isFieldVisible, listFields } from '@sedgeline/domain/forms/fields.js';
+import { findPlantTable } from '@sedgeline/domain/forms/plants/plantRatings.js';
+import { omit, range } from 'es-toolkit';
 import { createPlantAnswers } from '../sampleAnswers.js';
 
 const MARKER_PATTERN = /m\d+z/g;
@@ -16,10 +17,12 @@ function createPlants(field, answers, { rowCount, createText }) {
     .flatMap(({ id }) => range(rowCount).map((index) => [id, createText(index === 0 ? 1 : 0), '', 'FACU', index + 1]));
   const rows = createPlantAnswers(plants);
   const override = { indicatorStatus: 'FACW', statusRemark: createText(1) };
+  const { rowFlag } = field;
+  const flagOverride = rowFlag && { [rowFlag.key]: true, [rowFlag.remarkKey]: createText(1) };
   return {
     ...rows,
     'plant:1': { ...rows['plant:1'], ...override },
-    'plant:2': { ...rows['plant:2'], hasAdaptations: true },
+    'plant:2': { ...rows['plant:2'], ...flagOverride, hasAdaptations: true },
   };
 }
 
@@ -57,6 +60,15 @@ const ANSWER_BUILDERS = {
   }),
 };
 
+// These keep their answers, but neither the screen nor an export shows them.
+function listHiddenFieldIds(template, answers) {
+  const plantTable = findPlantTable(template);
+  const plotSizeIds = plantTable?.listStrata(answers).map((stratum) => stratum.plotSizeFieldId);
+  const unusedStratumFields = plantTable?.subfields.filter(({ id }) => !plotSizeIds.includes(id)) ?? [];
+  const hiddenFields = listFields(template).filter((field) => !isFieldVisible(field, answers));
+  return [...unusedStratumFields, ...hiddenFields].map((field) => field.id);
+}
+
 /**
  * @param {object} template
  * @param {{wordCount?: number, rowCount?: number}} [options] - the markers in a one-line text, and the rows of each
@@ -75,5 +87,5 @@ export function createOverfullAnswers(template, { wordCount = 40, rowCount = 25 
   for (const field of listFields(template)) {
     Object.assign(answers, ANSWER_BUILDERS[field.type]?.(field, answers, { rowCount, createText }));
   }
-  return answers;
+  return omit(answers, listHiddenFieldIds(template, answers));
 }

@@ -1,9 +1,11 @@
 import { readText } from '@sedgeline/domain/forms/answerTypes.js';
+import { findPlantTable } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { PLANT_ROW_PREFIX } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { getTemplate } from '@sedgeline/domain/forms/registry.js';
 import { listTableRows } from '@sedgeline/domain/forms/tableRows.js';
 import { compact, uniq } from 'es-toolkit';
 import { createPdf } from './createPdf.js';
+import { layOutGenericSheet } from './generic/index.js';
 import { addPages, CONTENT_WIDTH } from './layout/pages.js';
 import { layOutRegionalSheet } from './regional/index.js';
 import { layOutNotes } from './sheets/blocks.js';
@@ -21,17 +23,18 @@ const DRAFT_MARK_ROW = {
 };
 
 // The editions are those stored with the plants, which can be older than the list in the app.
-function describePlantList(answers) {
+function describePlantList({ template, answers }) {
   const editions = uniq(compact(listTableRows(answers, PLANT_ROW_PREFIX).map((row) => readText(row.listEdition))));
-  return editions.length > 0 ? `National Wetland Plant List ${editions.sort().join(', ')}.` : null;
+  const listName = findPlantTable(template)?.statusList ? 'Plant list:' : 'National Wetland Plant List';
+  return editions.length > 0 ? `${listName} ${editions.sort().join(', ')}.` : null;
 }
 
 function addSheet(pdf, content) {
   const sheet = createSheet(pdf, content);
-  const parts = layOutRegionalSheet(sheet);
+  const parts = sheet.template.formType === 'wetland_regional' ? layOutRegionalSheet(sheet) : layOutGenericSheet(sheet);
   addPages(pdf, [...parts, layOutNotes(sheet)], {
     headerRows: sheet.isDraft ? [DRAFT_MARK_ROW] : [],
-    footerText: compact([sheet.template.basis, describePlantList(sheet.answers)]).join(' '),
+    footerText: compact([sheet.template.basis, describePlantList(sheet)]).join(' '),
   });
 }
 

@@ -18,6 +18,7 @@ function createBandRow({ top, bottom, placements }) {
   return {
     height: bottom - top,
     keepsWithNext: placements.some(({ row }) => row.keepsWithNext),
+    prefersNext: placements.some(({ row }) => row.prefersNext),
     draw(canvas, x, y) {
       for (const placement of placements) placement.row.draw(canvas, x + placement.x, y + placement.top - top);
     },

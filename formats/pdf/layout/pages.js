@@ -20,13 +20,13 @@ export function drawRows(canvas, rows, x, y) {
   return top;
 }
 
-function groupKeptRows(rows) {
+function groupRows(rows, joinsNext) {
   const groups = [];
   let isGroupOpen = false;
   for (const row of rows) {
     if (!isGroupOpen) groups.push([]);
     groups[groups.length - 1].push(row);
-    isGroupOpen = row.keepsWithNext;
+    isGroupOpen = joinsNext(row);
   }
   return groups;
 }
@@ -45,7 +45,10 @@ const listContinuationRows = (group) => group[0].continuationRows ?? [];
  */
 export function paginateRows(rows, pageHeight) {
   const fitsOnPage = (group) => measureRows(listContinuationRows(group)) + measureRows(group) <= pageHeight;
-  const groups = groupKeptRows(rows).flatMap((group) => (fitsOnPage(group) ? [group] : group.map((row) => [row])));
+  const splitIfTall = (group, joinsNext) => (fitsOnPage(group) ? [group] : groupRows(group, joinsNext));
+  const groups = groupRows(rows, (row) => row.keepsWithNext || row.prefersNext)
+    .flatMap((group) => splitIfTall(group, (row) => row.keepsWithNext))
+    .flatMap((group) => splitIfTall(group, () => false));
 
   const pages = [];
   let usedHeight = Infinity;

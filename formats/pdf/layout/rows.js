@@ -6,6 +6,7 @@
  * @property {number} height - in points
  * @property {(canvas: object, x: number, y: number, height: number) => void} draw - from the top left corner
  * @property {boolean} [keepsWithNext] - the page does not end after this row
+ * @property {boolean} [prefersNext] - the same, unless the rows so joined are taller than a page
  * @property {Row[]} [continuationRows] - repeated above this row when it starts a page, such as a table's header
  * @property {boolean} [isStretchable] - shares the height that its page has left, which `draw` gets as `height`
  * @property {number} [frameWidth] - the width of the frame to close when a page starts or ends at this row
@@ -61,7 +62,12 @@ export function keepWithNext(rows) {
 
 /** Returns `rows` marked to stay on one page, if they fit on one. */
 export function keepTogether(rows) {
-  return [...keepWithNext(rows.slice(0, -1)), ...rows.slice(-1)];
+  return rows.map((row, index) => (index === rows.length - 1 ? row : { ...row, prefersNext: true }));
+}
+
+/** Returns `rows` followed by `lastRow`, which never starts a page by itself. */
+export function attachRow(rows, lastRow) {
+  return [...rows.slice(0, -1), ...keepWithNext(rows.slice(-1)), lastRow];
 }
 
 /** Returns `rows`, with `headingRows` repeated above them on each page onto which they continue. */
@@ -96,10 +102,5 @@ export function createRule(width) {
  */
 export function frameRows(rows, width) {
   const framedRows = rows.map((row) => frameRow(row, width));
-  return [
-    ...keepWithNext([createRule(width)]),
-    ...framedRows.slice(0, -1),
-    ...keepWithNext(framedRows.slice(-1)),
-    createRule(width),
-  ];
+  return [...keepWithNext([createRule(width)]), ...attachRow(framedRows, createRule(width))];
 }

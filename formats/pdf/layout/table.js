@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
+import { BLACK } from '../canvas.js';
 import { joinColumns } from './columns.js';
-import { createRule, createSpacer, keepTogether, keepWithNext, layOutText } from './rows.js';
+import { attachRow, createRule, createSpacer, keepTogether, keepWithNext, layOutText } from './rows.js';
 
 const CELL_PADDING_X = 3;
 const CELL_PADDING_Y = 2;
@@ -8,22 +9,23 @@ const HEADER_FILL = '#ececec';
 
 function layOutCells(pdf, cells, columns, font) {
   let left = 0;
-  const cellColumns = columns.map(({ width, align, style }, index) => {
+  const cellColumns = columns.map(({ width, align, style, color }, index) => {
     const x = left + CELL_PADDING_X;
     left += width;
     return {
       x,
-      rows: layOutText(pdf, cells[index] ?? '', { width: width - 2 * CELL_PADDING_X, align, style, ...font }),
+      rows: layOutText(pdf, cells[index] ?? '', { width: width - 2 * CELL_PADDING_X, align, style, color, ...font }),
     };
   });
-  return [createSpacer(CELL_PADDING_Y), ...joinColumns(cellColumns), createSpacer(CELL_PADDING_Y)];
+  const padding = createSpacer(CELL_PADDING_Y);
+  return [...keepWithNext([padding]), ...attachRow(joinColumns(cellColumns), padding)];
 }
 
 function layOutHeader(pdf, columns, width, size) {
   if (!columns.some((column) => column.title)) return [createRule(width)];
 
   const titles = columns.map((column) => column.title);
-  const rows = layOutCells(pdf, titles, columns, { size, style: 'bold' });
+  const rows = layOutCells(pdf, titles, columns, { size, style: 'bold', color: BLACK });
   const height = sumBy(rows, (row) => row.height);
   const background = {
     height: 0,
@@ -37,7 +39,7 @@ function layOutHeader(pdf, columns, width, size) {
  *
  * @param {object} pdf - from createPdf
  * @param {object} table
- * @param {Array<{width: number, title?: string, align?: string, style?: string}>} table.columns - widths in points
+ * @param {object[]} table.columns - each has its `width` in points, and optionally `title`, `align`, `style` and `color`
  * @param {string[][]} table.records - the cells of each line of the table
  * @param {number} [table.size] - the font size
  * @returns {object[]} rows
@@ -46,7 +48,7 @@ export function layOutTable(pdf, { columns, records, size }) {
   const width = sumBy(columns, (column) => column.width);
   const headerRows = keepWithNext(layOutHeader(pdf, columns, width, size));
   const bodyRows = records.flatMap((cells) =>
-    keepTogether([...layOutCells(pdf, cells, columns, { size }), createRule(width)]),
+    keepTogether(attachRow(layOutCells(pdf, cells, columns, { size }), createRule(width))),
   );
   return [...headerRows, ...bodyRows.map((row) => ({ ...row, continuationRows: headerRows }))];
 }

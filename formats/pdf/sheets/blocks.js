@@ -4,6 +4,7 @@ import { describeFix } from '../../../location/fixLabels.js';
 import { divideColumns, joinColumns } from '../layout/columns.js';
 import { CONTENT_WIDTH } from '../layout/pages.js';
 import {
+  attachRow,
   createSpacer,
   FRAME_PADDING,
   frameRows,
@@ -23,11 +24,12 @@ const HEADING_FONT = { size: 10, style: 'bold', lineHeight: LINE_HEIGHT + BLOCK_
 const POINT_CELL_MARGIN = 75;
 const MIN_POINT_LABEL_WIDTH = 50;
 const MAX_POINT_LABEL_WIDTH = 160;
+const LABEL_LINE_HEIGHT = 13;
 const MIN_REMARKS_SPACE = 6;
 
 /** Returns `rows`, laid out for INNER_WIDTH, in a full-width frame that stays on one page if it can. */
 export function layOutBlock(rows) {
-  return keepTogether(frameRows([...rows, createSpacer(BLOCK_PADDING)], CONTENT_WIDTH));
+  return keepTogether(frameRows(attachRow(rows, createSpacer(BLOCK_PADDING)), CONTENT_WIDTH));
 }
 
 /** Returns a block of `leftLines` and `rightLines`, which are lists of cells, divided at `dividerX` points. */
@@ -89,6 +91,17 @@ export function layOutParagraphs({ pdf }, paragraphs) {
     .flatMap((text) => layOutText(pdf, text, { width: INNER_WIDTH, color: ANSWER_COLOR }));
 }
 
+/** Returns the rows of a `label` that introduces the rows after it. */
+export function layOutLabel({ pdf }, label) {
+  return keepWithNext(layOutText(pdf, label, { width: INNER_WIDTH, lineHeight: LABEL_LINE_HEIGHT }));
+}
+
+/** Returns the rows of `label` and its `paragraphs`. The label repeats on each page that they reach. */
+export function layOutLabeledText(sheet, label, paragraphs) {
+  const labelRows = layOutLabel(sheet, label);
+  return [...labelRows, ...repeatOnContinuation(labelRows, layOutParagraphs(sheet, paragraphs))];
+}
+
 /**
  * @param {object} sheet - from createSheet
  * @param {string} label
@@ -97,18 +110,16 @@ export function layOutParagraphs({ pdf }, paragraphs) {
  * @returns {object[]} a framed block of text that continues on as many pages as it needs
  */
 export function layOutRemarks(sheet, label, paragraphs, space = { height: MIN_REMARKS_SPACE, isStretchable: true }) {
-  const labelRows = keepWithNext(layOutText(sheet.pdf, label, { width: INNER_WIDTH, lineHeight: COMPACT_LINE_HEIGHT }));
-  const rows = [...labelRows, ...repeatOnContinuation(labelRows, layOutParagraphs(sheet, paragraphs))];
   const spacer = { ...createSpacer(space.height), ...space };
-  return frameRows([...rows.slice(0, -1), ...keepWithNext(rows.slice(-1)), spacer], CONTENT_WIDTH);
+  return frameRows(attachRow(layOutLabeledText(sheet, label, paragraphs), spacer), CONTENT_WIDTH);
 }
 
 /** Returns the block of the values that did not fit their blanks. Call it after the rest of `sheet` is laid out. */
 export function layOutNotes(sheet) {
-  if (sheet.notes.length === 0) return [];
+  if (sheet.notes.size === 0) return [];
 
-  const rows = sheet.notes.flatMap(({ name, text }, index) =>
-    layOutRemarks(sheet, `Note ${index + 1}. ${name}`, [text], { height: BLOCK_PADDING }),
+  const rows = [...sheet.notes.values()].flatMap(({ number, name, text }) =>
+    layOutRemarks(sheet, `Note ${number}. ${name}`, [text], { height: BLOCK_PADDING }),
   );
   return [...layOutPointHeading(sheet, 'NOTES – Long entries in full'), ...continueSection(sheet, 'NOTES', rows)];
 }

@@ -3,7 +3,7 @@ import { describeAnswer } from '@sedgeline/domain/forms/describeAnswer.js';
 import { findFieldOwner, isFieldVisible } from '@sedgeline/domain/forms/fields.js';
 
 /**
- * Collects what the layout of one sheet reads. Layout appends to `notes` the values that do not fit their blanks.
+ * Collects what the layout of one sheet reads. Layout adds to `notes` the values that do not fit their blanks.
  *
  * @param {object} pdf - from createPdf
  * @param {object} content
@@ -32,7 +32,7 @@ export function createSheet(pdf, { template, datasheet, point, photos = [] }) {
     photos,
     isBlank: !datasheet,
     isDraft: datasheet?.status === 'draft',
-    notes: [],
+    notes: new Map(),
     getField,
     formatAnswer,
     formatUnitlessAnswer: (fieldId) => formatAnswer(fieldId) && stringifyValue(answers[fieldId]),

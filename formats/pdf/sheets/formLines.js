@@ -11,6 +11,7 @@
  * @property {boolean} [isUnderlined] - rules a label, as a column heading
  * @property {string} [name] - identifies the value in a note; `label` by default
  */
+import { sumBy } from 'es-toolkit';
 import { ALIGN_SHIFTS, DEFAULT_FONT_SIZE } from '../canvas.js';
 
 /** Answers are dark blue, so that a reviewer tells them from the form's own text. It photocopies as black. */
@@ -31,6 +32,13 @@ const NO_WIDTH = 37;
 // Keeps the X of Yes from being read as that of No.
 const YES_NO_GAP = 8;
 
+// A value that is printed on every page, such as the point's label, has one note.
+function addNote(notes, name, text) {
+  const key = `${name} ${text}`;
+  if (!notes.has(key)) notes.set(key, { number: notes.size + 1, name, text });
+  return notes.get(key).number;
+}
+
 function fitValue({ pdf, notes }, cell, width, maxLineCount) {
   const font = { size: MIN_FONT_SIZE, style: cell.valueStyle };
   const lines = pdf.wrapText(cell.value, width, font);
@@ -40,11 +48,11 @@ function fitValue({ pdf, notes }, cell, width, maxLineCount) {
   }
   if (lines.length <= maxLineCount) return { lines, size: MIN_FONT_SIZE };
 
-  notes.push({ name: cell.name ?? cell.label, text: cell.value });
-  const suffix = `… (note ${notes.length})`;
+  const noteNumber = addNote(notes, cell.name ?? cell.label, cell.value);
+  const suffix = `… (note ${noteNumber})`;
   const previewWidth = width - pdf.measureText(suffix, font);
   const text =
-    previewWidth < MIN_PREVIEW_WIDTH ? `Note ${notes.length}` : pdf.wrapText(lines[0], previewWidth, font)[0] + suffix;
+    previewWidth < MIN_PREVIEW_WIDTH ? `Note ${noteNumber}` : pdf.wrapText(lines[0], previewWidth, font)[0] + suffix;
   return { lines: pdf.wrapText(text, width, font), size: MIN_FONT_SIZE };
 }
 
@@ -88,7 +96,7 @@ function drawBlank(canvas, { cell, left, right, blankLeft, answer }, x, bottom) 
 
 /**
  * Lays out cells from left to right. A value that is too long for its blank shrinks, then wraps, and past
- * `maxLineCount` lines is appended to `sheet.notes` and referred to by number.
+ * `maxLineCount` lines is added to `sheet.notes` and referred to by number.
  *
  * @param {object} sheet - from createSheet
  * @param {Cell[]} cells
@@ -114,6 +122,11 @@ export function layOutLine(sheet, cells, minHeight = LINE_HEIGHT, maxLineCount =
 /** Returns a row of `height` for each list of cells in `lines`. */
 export function layOutLines(sheet, lines, height) {
   return lines.map((cells) => layOutLine(sheet, cells, height));
+}
+
+/** Returns the total width of `cells`, in points. */
+export function measureCells({ pdf }, cells) {
+  return sumBy(cells, (cell) => cell.width ?? pdf.measureText(cell.label, cell) + CELL_GAP);
 }
 
 /** Returns the row of a bold `label`. */
@@ -157,7 +170,7 @@ export function layOutCheckBox(sheet, { label, isChecked, restriction }, width, 
     const cell = { label: `(${restriction})`, style: 'bold' };
     const lastLine = lines.at(-1);
     const joinedWidth = pdf.measureText(lastLine[0].label) + CELL_GAP + pdf.measureText(cell.label, cell);
-    if (joinedWidth <= textWidth) lastLine.push(cell);
+    if (joinedWidth + LABEL_GAP <= textWidth) lastLine.push(cell);
     else lines.push(...wrapLabel(cell.label, cell.style));
   }
 

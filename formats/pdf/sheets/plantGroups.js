@@ -1,11 +1,12 @@
 import { isAnswered, readText, stringifyValue } from '@sedgeline/domain/forms/answerTypes.js';
 import { formatYesNo } from '@sedgeline/domain/forms/formatValues.js';
+import { readRowFlag } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { isDominantPlant, readPlants, sumCoverPercent } from '@sedgeline/domain/forms/plants/plantRows.js';
 
 // Holds the plants of a stratum that the sheet lacks, as happens after a change of region.
 const UNASSIGNED_STRATUM = { id: null, label: 'Unassigned' };
 
-function formatPlant({ answers, results }, plant) {
+function formatPlant({ answers, results }, { rowFlag }, plant) {
   // A draft's cover can be text that is not a number, which is printed as typed.
   const { coverPercent } = answers[plant.fieldId];
   const isRanked = plant.stratum !== null && results.vegetation?.dominants;
@@ -15,6 +16,7 @@ function formatPlant({ answers, results }, plant) {
     cover: isAnswered(coverPercent) ? stringifyValue(coverPercent) : '',
     dominance: isRanked ? formatYesNo(isDominantPlant(results.vegetation, plant)) : '',
     status: plant.indicatorStatus ?? '',
+    flag: rowFlag ? formatYesNo(readRowFlag(rowFlag, plant).value) : '',
   };
 }
 
@@ -22,7 +24,7 @@ function formatPlant({ answers, results }, plant) {
  * @param {object} sheet - from createSheet
  * @param {object} field - a plant table
  * @returns {Array<{stratum: object, plotSize: string, totalCover: number, plants: object[]}>} a group for each stratum
- *   in use, and one for any other plants. A plant is the texts `{ species, commonName, cover, dominance, status }`.
+ *   in use, and one for any other plants. A plant is the texts `{ species, commonName, cover, dominance, status, flag }`.
  */
 export function listPlantGroups(sheet, field) {
   const strata = field.listStrata(sheet.answers);
@@ -35,7 +37,7 @@ export function listPlantGroups(sheet, field) {
       stratum,
       plotSize: sheet.formatAnswer(stratum.plotSizeFieldId),
       totalCover: sumCoverPercent(plants),
-      plants: plants.map((plant) => formatPlant(sheet, plant)),
+      plants: plants.map((plant) => formatPlant(sheet, field, plant)),
     };
   });
 }

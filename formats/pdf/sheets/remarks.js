@@ -3,6 +3,7 @@ import { formatYesNo } from '@sedgeline/domain/forms/formatValues.js';
 import { readText } from '@sedgeline/domain/forms/answerTypes.js';
 import { NOT_FOUND } from '@sedgeline/domain/calc/soil/observations.js';
 import { SPARSE_STRATUM_PERCENT } from '@sedgeline/domain/calc/vegetationDominants.js';
+import { describeRowFlag, readRowFlag } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { hasStatusOverride, INCLUDE_SPARSE_STRATUM } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { listTableRows } from '@sedgeline/domain/forms/tableRows.js';
 
@@ -35,11 +36,14 @@ function describeStatusOverride(row) {
   return `${readText(row.species)} is treated as ${status} (${listedText}). ${readText(row.statusRemark)}`;
 }
 
-/** Returns the changed statuses and morphological adaptations in the plant table `field`. */
+/** Returns the changed statuses and flags, and the morphological adaptations in the plant table `field`. */
 export function listPlantRemarks({ answers }, field) {
   const rows = listTableRows(answers, field.rowPrefix);
   const adaptedRows = field.offersAdaptations ? rows.filter((row) => row.hasAdaptations === true) : [];
+  const { rowFlag } = field;
+  const flaggedRows = rowFlag ? rows.filter((row) => readRowFlag(rowFlag, row).isOverridden) : [];
   return [
+    ...flaggedRows.map((row) => `${readText(row.species)}. ${describeRowFlag(rowFlag, row)}`),
     ...rows.filter(hasStatusOverride).map(describeStatusOverride),
     ...adaptedRows.map((row) => `${readText(row.species)} has morphological adaptations.`),
   ];
