@@ -41,6 +41,17 @@ const BUILDERS = [
     importModule: () => import('./assets/pdfFonts.js'),
   },
   {
+    name: 'blankForms',
+    inputPaths: [
+      'tools/assets/blankForms.js',
+      'tools/assets/writePdfModule.js',
+      'assets/generated/pdfFonts',
+      'formats/pdf',
+      'domain',
+    ],
+    importModule: () => import('./assets/blankForms.js'),
+  },
+  {
     name: 'documents',
     inputPaths: [
       'tools/assets/documents',

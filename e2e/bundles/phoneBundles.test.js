@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { listTemplates } from '@sedgeline/domain/forms/registry.js';
 import { runExpo } from '../../tools/expoCli.js';
 
 const OUTPUT_DIRECTORY = path.resolve('build/bundles');
@@ -55,6 +56,17 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     const fileNames = readdirSync('assets/generated', { recursive: true }).filter((name) => name.endsWith('.pdf'));
 
     expect(fileNames.filter((name) => !isAssetBundled(path.join('assets/generated', name)))).toEqual([]);
+  });
+
+  it('holds a blank PDF of every template', () => {
+    const directory = 'assets/generated/blankForms';
+    const bundledNames = readdirSync(directory).filter((name) => isAssetBundled(path.join(directory, name)));
+
+    expect(bundledNames).toHaveLength(listTemplates().length);
+  });
+
+  it('holds the fonts of the PDF writers', () => {
+    expect(isAssetBundled('assets/generated/pdfFonts/fonts.zip')).toBe(true);
   });
 
   it('holds the base map', () => {
