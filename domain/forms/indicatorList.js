@@ -46,6 +46,19 @@ export function describeItemDetails(item, answers) {
 }
 
 /**
+ * @param {object} field
+ * @param {object} item
+ * @param {object} answers
+ * @returns {boolean} whether to ask for the item's details. A checked sub-item is asked in place of its parent, unless
+ *   the parent already has details of its own.
+ */
+export function asksForDetails(field, item, answers) {
+  if (answers[item.id] !== true) return false;
+  const hasCheckedSubItem = field.items.some(({ id, parentId }) => parentId === item.id && answers[id] === true);
+  return !hasCheckedSubItem || item.details.some((detail) => isAnswered(answers[detail.id]));
+}
+
+/**
  * Checking a sub-item checks its parent, and clearing a parent clears its sub-items. Details keep their answers.
  *
  * @param {object} field

@@ -1,4 +1,3 @@
-import { FORM_TYPE_LABELS } from '../records/displayNames.js';
 import { STATE_NAMES } from '../states.js';
 import { OHWM_TEMPLATE } from './ohwm/index.js';
 import { createRegionalTemplate } from './regional/createRegionalTemplate.js';
@@ -39,8 +38,7 @@ function findStateTemplate(state, region) {
   return templates.find((template) => template.region === region) ?? templates[0] ?? null;
 }
 
-function createChoice(formType, template) {
-  const label = FORM_TYPE_LABELS[formType];
+function createChoice(formType, label, template) {
   return { formType, label, description: template?.shortTitle, template, unavailableMessage: null };
 }
 
@@ -52,15 +50,15 @@ function createChoice(formType, template) {
  *   unavailableMessage: string|null}>}
  */
 export function listFormChoices({ region, state }) {
-  const stateChoice = createChoice('wetland_state', findStateTemplate(state, region));
+  const stateChoice = createChoice('wetland_state', 'Wetland state form', findStateTemplate(state, region));
   const missingStateTexts = {
     description: `None for ${STATE_NAMES[state]}`,
     unavailableMessage: `No state form is included for ${STATE_NAMES[state]}. You can use the Corps regional sheet.`,
   };
   return [
-    createChoice('wetland_regional', getRegionalTemplate(region)),
+    createChoice('wetland_regional', 'Wetland regional sheet', getRegionalTemplate(region)),
     stateChoice.template ? stateChoice : { ...stateChoice, ...missingStateTexts },
-    createChoice('ohwm', OHWM_TEMPLATE),
-    createChoice('stream', STREAM_TEMPLATE),
+    createChoice('ohwm', 'Ordinary high water mark', OHWM_TEMPLATE),
+    createChoice('stream', 'Stream assessment', STREAM_TEMPLATE),
   ];
 }

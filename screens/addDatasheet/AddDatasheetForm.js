@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { FORM_TYPE_LABELS } from '@sedgeline/domain/records/displayNames.js';
 import { formatCount } from '@sedgeline/domain/text.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -81,7 +82,7 @@ export default function AddDatasheetForm({ title, samplePoint, source, choices }
         {unavailableMessage && <Banner message={unavailableMessage} />}
         {parts.length > 0 && (
           <>
-            <SectionLabel>{`Copy from ${source.template.shortTitle}`}</SectionLabel>
+            <SectionLabel>{`Copy from the ${FORM_TYPE_LABELS[source.formType]}`}</SectionLabel>
             <RowGroup>
               {parts.map(({ id, label, isCopied }) => (
                 <CheckboxRow key={id} label={label} isChecked={isCopied} onChange={() => togglePart(id)} />

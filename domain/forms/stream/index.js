@@ -95,7 +95,7 @@ function listWorksheets(answers) {
     rows: listSizeRows(results),
     note: 'The area is the length in the study area times the mean width.',
   };
-  return [createIndexWorksheet(results), createScoreWorksheet(answers), sizeWorksheet];
+  return [createScoreWorksheet(answers), createIndexWorksheet(results), sizeWorksheet];
 }
 
 function listTotalWarnings(subject, percentFields, answers) {

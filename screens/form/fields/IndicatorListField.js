@@ -1,10 +1,10 @@
-import { createCheckChanges } from '@sedgeline/domain/forms/indicatorList.js';
+import { asksForDetails, createCheckChanges } from '@sedgeline/domain/forms/indicatorList.js';
 import { StyleSheet, View } from 'react-native';
 import RowGroup from '../../../components/ui/RowGroup.js';
 import SectionLabel from '../../../components/ui/SectionLabel.js';
 import { spacing } from '../../../theme.js';
 import FieldAnchor from '../FieldAnchor.js';
-import { useAnswer, useSetAnswers } from '../formState.js';
+import { useFormState, useSetAnswers } from '../formState.js';
 import HelpButton from '../HelpButton.js';
 import CheckboxField from './CheckboxField.js';
 import ChoiceField from './ChoiceField.js';
@@ -25,7 +25,7 @@ function ItemDetail({ detail }) {
 
 function IndicatorItem({ field, item }) {
   const setAnswers = useSetAnswers();
-  const isChecked = useAnswer(item.id) === true;
+  const showsDetails = useFormState(({ answers }) => asksForDetails(field, item, answers));
 
   return (
     <View style={item.parentId && styles.subItem}>
@@ -33,7 +33,7 @@ function IndicatorItem({ field, item }) {
         field={item}
         onChange={(shouldCheck) => setAnswers(createCheckChanges(field, item, shouldCheck))}
       />
-      {isChecked && (
+      {showsDetails && (
         <View style={styles.details}>
           {item.details.map((detail) => (
             <ItemDetail key={detail.id} detail={detail} />

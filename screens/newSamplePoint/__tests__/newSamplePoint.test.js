@@ -282,3 +282,13 @@ describe('starting from another sheet', () => {
     expect(listTableNames(sheets[0])).toEqual(['plant']);
   });
 });
+
+it('offers the regional sheet in a state that has no form of its own', async () => {
+  await openNewPointWithFix();
+
+  await pressControl('Wetland state form', 'radio');
+  await screen.findByText(/^No state form is included for New York/);
+  await pressControl('Use regional');
+
+  expect(await screen.findByRole('radio', { name: 'Wetland regional sheet', checked: true })).toBeOnTheScreen();
+});

@@ -6,6 +6,9 @@ describe('identifyTypedPlant', () => {
     ['unknown grass', 'Unknown grass', 'unknown'],
     ['carex', 'Carex sp.', 'genus'],
     ['CAREX spp.', 'Carex sp.', 'genus'],
+    ['Carex sp. 1', 'Carex sp. 1', 'genus'],
+    ['carex sp2', 'Carex sp. 2', 'genus'],
+    ['Carex sp. a', 'Carex sp. A', 'genus'],
     [' carex  novissima ', 'Carex novissima', 'species'],
   ])('reads "%s" as %s, with no status', (text, species, identification) => {
     expect(identifyTypedPlant(text, [])).toMatchObject({ species, identification, indicatorStatus: null });

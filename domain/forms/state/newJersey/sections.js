@@ -35,7 +35,7 @@ export const FREQUENCY_INDEX_FIELD = {
   id: 'frequencyIndex',
   type: 'number',
   label: 'Prevalence index',
-  hint: 'Optional. From point-intercept frequencies, not from cover. It passes below 3.0.',
+  hint: 'Optional. From frequencies, not cover.',
   group: 'Point-intercept sampling',
   min: 1,
   max: 5,
