@@ -12,6 +12,9 @@ import PlantListScreen from '../screens/library/PlantListScreen.js';
 import LocationSettingsScreen from '../screens/locationSettings/LocationSettingsScreen.js';
 import MembersScreen from '../screens/members/MembersScreen.js';
 import NewSamplePointScreen from '../screens/newSamplePoint/NewSamplePointScreen.js';
+import CameraScreen from '../screens/photos/camera/CameraScreen.js';
+import PhotosScreen from '../screens/photos/list/PhotosScreen.js';
+import PhotoViewerScreen from '../screens/photos/viewer/PhotoViewerScreen.js';
 import ProjectEditorScreen from '../screens/projects/ProjectEditorScreen.js';
 import RecentlyDeletedScreen from '../screens/recentlyDeleted/RecentlyDeletedScreen.js';
 import SamplePointScreen from '../screens/samplePoint/SamplePointScreen.js';
@@ -30,6 +33,7 @@ export const STACK_SCREENS = {
   [ROUTES.about]: AboutScreen,
   [ROUTES.account]: AccountScreen,
   [ROUTES.addDatasheet]: AddDatasheetScreen,
+  [ROUTES.camera]: CameraScreen,
   [ROUTES.conflictReview]: ConflictReviewScreen,
   [ROUTES.document]: DocumentScreen,
   [ROUTES.form]: FormScreen,
@@ -38,6 +42,8 @@ export const STACK_SCREENS = {
   [ROUTES.mapLayers]: MapLayersScreen,
   [ROUTES.members]: MembersScreen,
   [ROUTES.newSamplePoint]: NewSamplePointScreen,
+  [ROUTES.photos]: PhotosScreen,
+  [ROUTES.photoViewer]: PhotoViewerScreen,
   [ROUTES.plantList]: PlantListScreen,
   [ROUTES.projectEditor]: ProjectEditorScreen,
   [ROUTES.project]: ProjectTabs,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FEATURE_KIND_LABELS } from '@sedgeline/domain/features/kinds.js';
 import { useMemo } from 'react';
 import FeatureMap from '../../components/map/FeatureMap.js';
+import PhotoSection from '../../components/photos/PhotoSection.js';
 import Button from '../../components/ui/Button.js';
 import EqualColumns from '../../components/ui/EqualColumns.js';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
@@ -52,6 +53,7 @@ function LoadedFeature({ feature }) {
         <FeatureMap projectId={feature.projectId} entries={mapEntries} showsFlags />
         <FeatureMeasurements feature={feature} />
         <FeatureAttributes feature={feature} />
+        <PhotoSection projectId={feature.projectId} parentId={feature.id} />
         <FlagList feature={feature} />
       </ScrollContent>
     </Screen>

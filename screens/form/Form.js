@@ -3,7 +3,9 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import DiscardPrompt from '../../components/DiscardPrompt.js';
+import PhotoSection from '../../components/photos/PhotoSection.js';
 import Header from '../../components/ui/Header.js';
+import ScrollContent from '../../components/ui/ScrollContent.js';
 import { useColors } from '../../hooks/useColors.js';
 import { AnchorContext } from './FieldAnchor.js';
 import FormActions from './FormActions.js';
@@ -13,13 +15,25 @@ import { useFormState } from './formState.js';
 import FormMenu from './menu/FormMenu.js';
 import ProjectDataLoader from './ProjectDataLoader.js';
 import ResultsPanel from './results/ResultsPanel.js';
-import SectionTabs from './SectionTabs.js';
+import SectionTabs, { PHOTOS_TAB } from './SectionTabs.js';
 
 function FormHeader({ samplePoint }) {
   const subtitle = useFormState(
     ({ template, datasheet }) => `${template.shortTitle} · ${DATASHEET_STATUS_LABELS[datasheet.status]}`,
   );
   return <Header title={samplePoint.label} subtitle={subtitle} actions={<FormMenu samplePoint={samplePoint} />} />;
+}
+
+function TabContent({ projectId, datasheetId }) {
+  const showsPhotos = useFormState((state) => state.sectionId === PHOTOS_TAB.id);
+  if (!showsPhotos) return <FormBody />;
+
+  // As on the server, a lock does not cover photos: a sheet can sync and lock while its author is still at the pit.
+  return (
+    <ScrollContent>
+      <PhotoSection projectId={projectId} parentId={datasheetId} />
+    </ScrollContent>
+  );
 }
 
 function UnsavedEntriesPrompt() {
@@ -41,7 +55,7 @@ function Form({ datasheetId, samplePoint }) {
           <SectionTabs />
           <FormBanner samplePoint={samplePoint} />
           <ResultsPanel footer={<FormActions pointLabel={samplePoint.label} />}>
-            <FormBody />
+            <TabContent projectId={samplePoint.projectId} datasheetId={datasheetId} />
           </ResultsPanel>
         </View>
         <ProjectDataLoader datasheetId={datasheetId} samplePoint={samplePoint} />

@@ -10,10 +10,13 @@ import { contentColumn, radius, sizes, spacing } from '../../theme.js';
 import { selectErrors } from './formMessages.js';
 import { useFormState, useFormStore } from './formState.js';
 
+/** Every sheet has this tab. It is no section of a template, so it is never validated, copied or printed as one. */
+export const PHOTOS_TAB = { id: 'photos', title: 'Photos' };
+
 function selectTabs(state) {
   const errors = state.showsErrors ? selectErrors(state) : [];
   const errorCounts = countBy(errors, ({ fieldId }) => findFieldOwner(state.template, fieldId)?.section.id);
-  return state.template.sections.map(({ id, title }) => ({
+  return [...state.template.sections, PHOTOS_TAB].map(({ id, title }) => ({
     id,
     title,
     isSelected: id === state.sectionId,
@@ -48,7 +51,7 @@ function SectionTab({ tab: { title, isSelected, errorCount }, ...touchableProps 
   );
 }
 
-/** One tab for each section of the template, with its error count after Mark complete. */
+/** One tab for each section of the template, with its error count after Mark complete, and then Photos. */
 export default function SectionTabs() {
   const colors = useColors();
   const formStore = useFormStore();

@@ -1,4 +1,5 @@
 import { OBSERVATION_TYPE_LABELS } from '@sedgeline/domain/records/displayNames.js';
+import PhotoSection from '../../components/photos/PhotoSection.js';
 import ResourcePicker from '../../components/ResourcePicker.js';
 import Card from '../../components/ui/Card.js';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
@@ -45,6 +46,7 @@ export default function SamplePointScreen({ route }) {
         ) : (
           <DatasheetList samplePointId={samplePointId} datasheets={datasheets} isReadOnly={isReadOnly} />
         )}
+        {samplePoint.observationType && <PhotoSection projectId={samplePoint.projectId} parentId={samplePoint.id} />}
         <Card>
           <ResourcePicker
             projectId={samplePoint.projectId}
