@@ -1,0 +1,22 @@
+import { expect } from '@playwright/test';
+
+/** Returns the locator of the topmost map of `phone`, a result of createPreviewPhone. */
+export function getMap(phone) {
+  return phone.page.getByTestId('map-surface').last();
+}
+
+/** Clicks each pixel of `path` on the map of `phone`. Pixels are offsets from the map's center, such as "0,0 80,-20". */
+export async function clickMap(phone, path) {
+  for (const pair of path.split(' ')) {
+    const [offsetX, offsetY] = pair.split(',').map(Number);
+    const { width, height } = await getMap(phone).boundingBox();
+    await getMap(phone).click({ position: { x: width / 2 + offsetX, y: height / 2 + offsetY } });
+  }
+}
+
+/** Opens a new drawing in the project Mill Creek on `phone`, and waits until the map is at the phone's position. */
+export async function openDrawing(phone) {
+  await phone.pressControl(/Mill Creek/);
+  await phone.pressControl('Draw feature');
+  await expect(phone.getText(/^Phone · /)).toBeVisible();
+}
