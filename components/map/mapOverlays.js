@@ -14,7 +14,7 @@ const MIN_CLOSED_PATH_LENGTH = 4;
 // The base map's lines are too coarse to show at site scale. The native views enlarge a tile by at most 8 levels.
 const BASE_MAP_OVERZOOM_LEVELS = 3;
 const IMAGERY_OVERZOOM_LEVELS = 8;
-const DARK_BASE_MAP_OPACITY = 0.25;
+const DARK_BASE_MAP_OPACITY = 0.6;
 
 // Reusing the arrays lets the map skip shapes that a pan did not change.
 const simplifiedPathsByShape = new WeakMap();

@@ -8,6 +8,7 @@ import {
 import { convertDraftToFeature, createDraft, createDraftFromFeature } from '../drawing/draft.js';
 import {
   deletePoint,
+  finishInclusion,
   getEndAddress,
   insertPoint,
   movePoint,
@@ -67,6 +68,12 @@ describe('editing a draft', () => {
     const draft = createDraftFromFeature(buildFeature({ inclusions }));
 
     expect(undoEdit(removeInclusion(draft, 1))).toEqual(draft);
+  });
+
+  it('removes an inclusion that is finished with fewer than 3 points', () => {
+    const draft = insertPoint(startInclusion(buildFlaggedDraft()), { ringIndex: 1, index: 0 }, MAP_POINT);
+
+    expect(finishInclusion(draft).rings).toHaveLength(1);
   });
 
   it('leaves an inclusion without points out of the feature', () => {

@@ -4,6 +4,7 @@
  * Every edit is a splice `{ ringIndex, index, removeCount, items }` of one ring, or of the list of rings when
  * `ringIndex` is null. The undo stack holds the inverse splices, so its size does not depend on the shape's.
  */
+import { MIN_RING_VERTEX_COUNT } from '../../calc/geometry.js';
 
 const MAX_UNDO_COUNT = 200;
 
@@ -23,12 +24,13 @@ function applyEdit(draft, splice) {
   return { ...draft, ...changes, undoStack: [...draft.undoStack, inverse].slice(-MAX_UNDO_COUNT) };
 }
 
-/** Reverts the last edit of `draft`, if there is one. */
+/** Reverts the last edit of `draft`, if there is one, and makes the ring that it changed the active one. */
 export function undoEdit(draft) {
   if (draft.undoStack.length === 0) return draft;
 
-  const { changes } = applySplice(draft, draft.undoStack.at(-1));
-  return { ...draft, ...changes, undoStack: draft.undoStack.slice(0, -1) };
+  const splice = draft.undoStack.at(-1);
+  const { changes } = applySplice(draft, splice);
+  return { ...draft, ...changes, activeRingIndex: splice.ringIndex ?? 0, undoStack: draft.undoStack.slice(0, -1) };
 }
 
 /** Inserts `point` so that it has `address`. */
@@ -59,9 +61,14 @@ export function startInclusion(draft) {
   return { ...applyEdit(draft, { ringIndex: null, index, removeCount: 0, items: [[]] }), activeRingIndex: index };
 }
 
-/** Makes the boundary the active ring again, and drops the active inclusion if it has no points. */
+/** Returns whether the active ring has enough points to close. */
+export function canCloseActiveRing({ rings, activeRingIndex }) {
+  return rings[activeRingIndex].length >= MIN_RING_VERTEX_COUNT;
+}
+
+/** Makes the boundary the active ring again, and removes the active inclusion if it cannot close. */
 export function finishInclusion(draft) {
-  if (draft.rings[draft.activeRingIndex].length === 0) return removeInclusion(draft, draft.activeRingIndex);
+  if (!canCloseActiveRing(draft)) return removeInclusion(draft, draft.activeRingIndex);
   return { ...draft, activeRingIndex: 0 };
 }
 

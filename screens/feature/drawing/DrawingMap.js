@@ -15,16 +15,16 @@ const removeTargets = (items) => items.map((item) => ({ ...item, target: null })
  */
 export default function DrawingMap({ scene, session, tools, ...mapProps }) {
   const { problem } = session;
-  const { rings } = session.draft;
+  const { rings, activeRingIndex } = session.draft;
   const { name, kind, geometryType } = session.feature;
   const { mode, selection } = tools;
 
   const sceneShapes = useMemo(() => removeTargets(scene.shapes), [scene.shapes]);
   const scenePoints = useMemo(() => removeTargets(scene.points), [scene.points]);
   const { shapes, points } = useMemo(() => {
-    const draftItems = createDraftItems({ rings, name, kind, geometryType, problem });
+    const draftItems = createDraftItems({ rings, activeRingIndex, name, kind, geometryType, problem });
     return { shapes: [...sceneShapes, ...draftItems.shapes], points: [...draftItems.points, ...scenePoints] };
-  }, [geometryType, kind, name, problem, rings, scenePoints, sceneShapes]);
+  }, [activeRingIndex, geometryType, kind, name, problem, rings, scenePoints, sceneShapes]);
 
   return (
     <ProjectMap

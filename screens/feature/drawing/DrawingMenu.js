@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { calculateAreaM2, MIN_RING_VERTEX_COUNT } from '@sedgeline/domain/calc/geometry.js';
+import { calculateAreaM2 } from '@sedgeline/domain/calc/geometry.js';
 import { formatAcres } from '@sedgeline/domain/calc/units.js';
 import { hasUnsavedWork } from '@sedgeline/domain/features/drawing/draft.js';
 import {
+  canCloseActiveRing,
   getEndAddress,
   removeInclusion,
   setDraftFields,
@@ -19,7 +20,7 @@ const GEOMETRY_CHANGES = {
 };
 
 function listShapeActions(draft, { editDraft, selectPoint }) {
-  const [outerRing, ...inclusionRings] = draft.rings;
+  const inclusionRings = draft.rings.slice(1);
   const isPolygon = draft.fields.geometryType === 'polygon';
   const { geometryType, ...geometryAction } = GEOMETRY_CHANGES[draft.fields.geometryType];
   const { ringIndex, index: pointCount } = getEndAddress(draft);
@@ -36,7 +37,8 @@ function listShapeActions(draft, { editDraft, selectPoint }) {
       onPress: () => editDraft((current) => setDraftFields(current, { geometryType })),
     },
     isPolygon &&
-      outerRing.length >= MIN_RING_VERTEX_COUNT && {
+      ringIndex === 0 &&
+      canCloseActiveRing(draft) && {
         label: 'Add upland inclusion',
         description: 'An island of upland, subtracted from the area.',
         icon: 'vector-difference-ba',

@@ -22,7 +22,7 @@ function listShapes({ rings, kind, geometryType, problem }) {
     .map((path, index) => createShape([path], { ...style, id: `draft:${index}` }));
 }
 
-function listVertexPoints({ rings, name, kind }) {
+function listVertexPoints({ rings, activeRingIndex, name, kind }) {
   const symbol = createVertexSymbol(kind);
   const walkedSymbol = { ...symbol, size: WALKED_POINT_SIZE };
   const points = rings.flatMap((ring, ringIndex) =>
@@ -31,7 +31,8 @@ function listVertexPoints({ rings, name, kind }) {
       position,
       label: vertex?.flagNumber ? formatFlagLabel(name, vertex.flagNumber) : null,
       symbol: vertex?.method === 'walk' ? walkedSymbol : symbol,
-      target: { ringIndex, index },
+      // An inclusion is often drawn close to the boundary, whose points must not take its taps.
+      target: activeRingIndex === 0 || activeRingIndex === ringIndex ? { ringIndex, index } : null,
     })),
   );
   // Where points are dense, earlier ones hide later ones, so flags go first.
@@ -39,7 +40,7 @@ function listVertexPoints({ rings, name, kind }) {
 }
 
 /**
- * @param {{rings: object[][], name: string, kind: string, geometryType: string, problem: object|null}} drawing
+ * @param {object} drawing - the draft's `rings`, `activeRingIndex`, `name`, `kind`, `geometryType` and `problem`
  * @returns {{shapes: object[], points: object[]}} a vertex's `target` is its address; the problem's position is marked
  */
 export function createDraftItems(drawing) {

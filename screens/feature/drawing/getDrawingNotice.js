@@ -1,4 +1,4 @@
-import { finishInclusion } from '@sedgeline/domain/features/drawing/draftEdits.js';
+import { canCloseActiveRing, finishInclusion } from '@sedgeline/domain/features/drawing/draftEdits.js';
 import { isIncompleteGeometry } from '@sedgeline/domain/features/validateFeatureGeometry.js';
 import { identity } from 'es-toolkit';
 import { getUserMessage } from '../../../hooks/errorMessages.js';
@@ -60,7 +60,7 @@ function getInclusionNotice({ session, tools }) {
     tone: 'success',
     icon: 'vector-difference-ba',
     message: 'Outline the upland inclusion. Its area is subtracted.',
-    actionLabel: 'Done',
+    actionLabel: canCloseActiveRing(session.draft) ? 'Done' : 'Cancel',
     onAction: () => tools.editDraft(finishInclusion),
   };
 }
