@@ -71,7 +71,7 @@ export function createFeatureShape(feature) {
   });
 }
 
-/** Returns the point that shows the name of `feature`. It is on the outline, since a bent shape may not hold its center. */
+/** Returns the point that names `feature`. It is on the outline, since a concave shape may not contain its center. */
 export function createFeatureLabel(feature) {
   const { id, name, geometryType, coordinates } = feature;
   const position =

@@ -25,7 +25,7 @@ export function buildPath(text, origin) {
   return text.split(' ').map((pair) => buildPosition(pair.split(',').map(Number), origin));
 }
 
-/** Returns the unclosed square with sides of `sideM` meters whose southwest corner is `[west, south]` meters from `origin`. */
+/** Returns the unclosed square of `sideM` meters whose southwest corner is `[west, south]` meters from `origin`. */
 export function buildSquare([west, south], sideM, origin) {
   const [east, north] = [west + sideM, south + sideM];
   return buildPath(`${west},${south} ${east},${south} ${east},${north} ${west},${north}`, origin);

@@ -129,7 +129,7 @@ function removeCollidingLabels(markers) {
 /**
  * @param {object[]} points - most important first
  * @param {object} viewport
- * @returns {object[]} at most MAX_MARKER_COUNT points and clusters (`{ id, position, cluster: { pointCount, bounds } }`),
+ * @returns {object[]} at most MAX_MARKER_COUNT points and clusters (with `cluster: { pointCount, bounds }`),
  *   each with its `pixel`; a label that would cover another marker is null
  */
 export function layOutMarkers(points, viewport) {
