@@ -75,6 +75,12 @@ export default defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: NATIVE_LIBRARIES }] },
   },
   {
+    files: ['screens/form/**'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'formType', message: 'Put the difference in the template.' }],
+    },
+  },
+  {
     files: ['{server,tools,bench,e2e,dev}/**', '*.config.{js,cjs}', ...TEST_FILES],
     languageOptions: { globals: globals.node },
   },

@@ -12,9 +12,9 @@ import { combineAlternatives, combineVerdicts } from './determination.js';
 import { COVER_UNITS_PER_PERCENT } from './vegetationDominants.js';
 
 /** From the top down. */
-export const FLORIDA_STRATUM_IDS = ['canopy', 'subcanopy', 'ground_cover'];
+const FLORIDA_STRATUM_IDS = ['canopy', 'subcanopy', 'ground_cover'];
 export const MIN_STRATUM_COVER_PERCENT = 10;
-export const MIN_TEST_B_PERCENT = 80;
+const MIN_TEST_B_PERCENT = 80;
 
 /** Hydric soil indicators that are also evidence of wetland hydrology. */
 export const STAND_ALONE_SOIL_CODES = ['A1', 'A2', 'A3', 'A4', 'A5', 'A7', 'A8', 'A9', 'S4', 'F2'];

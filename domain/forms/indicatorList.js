@@ -1,5 +1,5 @@
 /** Field type `indicatorList`: check boxes that can have sub-items, and that ask for details once they are checked. */
-import { ANSWER_TYPES, isAnswered } from './answerTypes.js';
+import { isAnswered } from './answerTypes.js';
 import { validateFields } from './fields.js';
 
 function createItem({ details = [], ...item }) {
@@ -31,18 +31,6 @@ export function createIndicatorListField(field) {
     subfields,
     validateRows: (answers) => validateFields([{ fields: subfields }], answers),
   };
-}
-
-/**
- * @param {object} item - of an indicator list
- * @param {object} answers
- * @returns {string} the details of a checked item, such as "Position: At; From: sand"; otherwise ''
- */
-export function describeItemDetails(item, answers) {
-  return item.details
-    .filter((detail) => detail.isVisible(answers) && isAnswered(answers[detail.id]))
-    .map((detail) => `${detail.shortLabel}: ${ANSWER_TYPES[detail.type].describe(answers[detail.id], detail)}`)
-    .join('; ');
 }
 
 /**

@@ -12,7 +12,7 @@ const LOWER_FIELD_IDS = {
   massachusetts: ['interpretedIndicators'],
   florida: ['testedStratum', 'soilA11TopDepth', 'otherSubstrate', 'lichenLinesOccurrence'],
   newJersey: ['hasAbruptBoundary', 'aHorizonBottomDepth'],
-  ohwm: ['resources', 'particleTransitionPosition', 'ohwmWidth'],
+  ohwm: ['resources', 'particleTransitionPosition', 'photoLog'],
   stream: ['flowRegime', 'bedrockPercent', 'instreamCover'],
 };
 

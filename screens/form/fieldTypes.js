@@ -7,6 +7,7 @@ import ExplanationsField from './fields/ExplanationsField.js';
 import IndicatorListField from './fields/IndicatorListField.js';
 import NoticeField from './fields/NoticeField.js';
 import NumberField from './fields/NumberField.js';
+import PhotoLogField from './fields/PhotoLogField.js';
 import PositionField from './fields/PositionField.js';
 import ScoredMetricField from './fields/ScoredMetricField.js';
 import TextAnswerField from './fields/TextAnswerField.js';
@@ -27,6 +28,7 @@ export const FIELD_EDITORS = {
   indicatorList: IndicatorListField,
   notice: NoticeField,
   number: NumberField,
+  photoLog: PhotoLogField,
   plantTable: PlantTableField,
   position: PositionField,
   scoredMetric: ScoredMetricField,

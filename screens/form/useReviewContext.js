@@ -2,7 +2,7 @@ import { hasPairedUpland } from '@sedgeline/domain/forms/pairedUpland.js';
 import { listSpeciesNames } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { useSamplePointSummaries } from '../../hooks/useRecords.js';
+import { useRecords, useSamplePointSummaries } from '../../hooks/useRecords.js';
 import { lookUpSite } from '../../reference/siteLookup.js';
 import { useFormState, useFormStore } from './formState.js';
 import { useListedPlants } from './plants/useListedPlants.js';
@@ -14,12 +14,14 @@ import { useListedPlants } from './plants/useListedPlants.js';
 export function useReviewContext(samplePoint) {
   const { lat, lon, projectId } = samplePoint;
   const formStore = useFormStore();
+  const datasheetId = useFormState((state) => state.datasheet.id);
   const region = useFormState((state) => state.template.region);
   // A plant that is added while the sheet is open has the current list's status, and needs no check.
   const [speciesNames] = useState(() => listSpeciesNames(formStore.getState().answers));
 
   const { data: listedPlants } = useListedPlants(speciesNames, region);
   const { data: samplePoints } = useSamplePointSummaries(projectId);
+  const { data: photos } = useRecords('photo', { parentId: datasheetId });
   const { data: mappedSite } = useQuery({
     queryKey: ['mappedSite', lat, lon],
     queryFn: () => lookUpSite({ lat, lon }),
@@ -30,8 +32,9 @@ export function useReviewContext(samplePoint) {
       samplePoint,
       mappedSite,
       listedPlants,
+      photos,
       hasPairedUpland: samplePoints && hasPairedUpland(samplePoint, samplePoints),
     }),
-    [listedPlants, mappedSite, samplePoint, samplePoints],
+    [listedPlants, mappedSite, photos, samplePoint, samplePoints],
   );
 }

@@ -7,7 +7,7 @@ import { listMessages, readValidNumber } from '../fieldBuilders.js';
 import { listCheckedItems } from '../fields.js';
 import { formatMeasurement, NO_VALUE } from '../formatValues.js';
 import { INDICATOR_GROUPS } from './indicators.js';
-import { BASIS, DEPTH_FIELD, INDICATORS_NOTICE, SECTIONS, WIDTH_FIELD } from './sections.js';
+import { BASIS, DEPTH_FIELD, INDICATORS_NOTICE, PHOTO_LOG_FIELD, SECTIONS, WIDTH_FIELD } from './sections.js';
 
 const ITEMS = INDICATOR_GROUPS.flatMap((group) => group.items);
 
@@ -75,13 +75,23 @@ function findErrors(answers) {
   return listMessages({ [INDICATORS_NOTICE.id]: hasNoIndicator && 'Check at least one indicator.' });
 }
 
-function findWarnings(answers) {
+function describePhotoProblem(answers, photos) {
+  if (photos.length === 0) return !readText(answers.missingPhotoReason) && 'The photo log is empty.';
+
+  const uncaptionedCount = photos.filter((photo) => !photo.caption).length;
+  return uncaptionedCount > 0 && `The photo log has ${formatCount(uncaptionedCount, 'photo')} without a caption.`;
+}
+
+function findWarnings(answers, { photos }) {
   const { indicatorCount, hasIndicatorAtMark } = calculateResults(answers);
-  const messages = [
+  const indicatorMessages = [
     indicatorCount === 1 && 'The mark rests on one indicator. Look for others that agree with it.',
     indicatorCount > 0 && !hasIndicatorAtMark && 'No indicator is noted as lying at the mark.',
   ];
-  return messages.filter(Boolean).map((message) => ({ fieldId: INDICATORS_NOTICE.id, message }));
+  return [
+    ...indicatorMessages.filter(Boolean).map((message) => ({ fieldId: INDICATORS_NOTICE.id, message })),
+    ...listMessages({ [PHOTO_LOG_FIELD.id]: photos && describePhotoProblem(answers, photos) }),
+  ];
 }
 
 export const OHWM_TEMPLATE = defineTemplate({

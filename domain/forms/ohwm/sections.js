@@ -75,6 +75,14 @@ const INDICATOR_FIELDS = [
   createRemarksField('otherIndicators', 'Other observed indicators', { group: 'Other' }),
 ];
 
+export const PHOTO_LOG_FIELD = {
+  id: 'photoLog',
+  type: 'photoLog',
+  label: 'Photo log',
+  hint: 'The exported sheet numbers these photos in the order taken. Each caption is its description.',
+  subfields: [createRemarksField('missingPhotoReason', 'If there is no photo log, explain why')],
+};
+
 const RATIONALE_FIELDS = [
   ...groupFields('Step 4 · Additional information', [
     {
@@ -96,6 +104,7 @@ const RATIONALE_FIELDS = [
     createRemarksField('additionalNotes', 'Additional observations or notes'),
   ]),
   ...groupFields('Dimensions · not on ENG Form 6250', [WIDTH_FIELD, DEPTH_FIELD]),
+  PHOTO_LOG_FIELD,
 ];
 
 export const SECTIONS = [

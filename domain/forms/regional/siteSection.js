@@ -6,8 +6,7 @@ import { groupFields } from '../fields.js';
 
 const FACTOR_LABELS = { vegetation: 'Vegetation', soil: 'Soil', hydrology: 'Hydrology' };
 
-/** The header fields that every kind of sheet starts with. */
-export const PROJECT_FIELDS = [
+const PROJECT_FIELDS = [
   { id: 'projectSite', type: 'text', label: 'Project/Site', required: true, carriesOver: true },
   { id: 'applicantOwner', type: 'text', label: 'Applicant/Owner', carriesOver: true },
   { id: 'investigators', type: 'text', label: 'Investigator(s)', required: true, carriesOver: true },

@@ -1,11 +1,27 @@
 /** What the state forms share. A finding is `{ value, reason }`, and its value is null while it is undecided. */
 import { mapValues } from 'es-toolkit';
 import { EVIDENCE } from '../../calc/determination.js';
+import { createRemarksField } from '../fieldBuilders.js';
+import { groupFields } from '../fields.js';
 import { formatYesNo } from '../formatValues.js';
 import { readPlants } from '../plants/plantRows.js';
 import { assessSoil } from '../regional/soilFinding.js';
+import { createVerdictField } from '../verdictField.js';
 
 const VALUES_BY_EVIDENCE = { present: true, absent: false, unanswered: null };
+
+/**
+ * @param {string} factor - `vegetation`, `soil` or `hydrology`
+ * @param {string} verdictLabel
+ * @param {string} remarksLabel
+ * @returns {object[]} the verdict and remarks fields that end the factor's section
+ */
+export function createFindingFields(factor, verdictLabel, remarksLabel) {
+  return groupFields('Finding', [
+    createVerdictField(factor, verdictLabel),
+    createRemarksField(`${factor}Remarks`, remarksLabel),
+  ]);
+}
 
 /**
  * @param {object} answers

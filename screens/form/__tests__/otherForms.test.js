@@ -1,6 +1,7 @@
 import { SCORE_FIELDS } from '@sedgeline/domain/forms/stream/metrics.js';
 import { screen } from '@testing-library/react-native';
-import { addSpecies, chooseOption, openSheet, withinField } from '../../../dev/testing/formTest.js';
+import { addSpecies, chooseOption, navigateToSheet, openSheet, withinField } from '../../../dev/testing/formTest.js';
+import { addDatasheet, addPhoto, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 
 const app = setUpScreenTest();
@@ -96,6 +97,7 @@ const OHWM = {
     await pressControl('Water staining', 'checkbox');
     await openTab('Rationale');
     await enterText('Rationale for the location of the OHWM', 'The undercut and the stain agree.');
+    await enterText('If there is no photo log, explain why', 'No cameras are allowed on the site.');
   },
 };
 
@@ -150,4 +152,17 @@ it('remembers the Florida status of a species', async () => {
   await pressControl('Add species to Subcanopy');
 
   expect(await screen.findByRole('button', { name: 'Acer rubrum, Red Maple, FACW' })).toBeOnTheScreen();
+});
+
+it("shows the sheet's photos in the OHWM photo log", async () => {
+  await app.seed(async (store, services) => {
+    const samplePoint = await addSamplePoint(store, await addProject(store));
+    await addPhoto({ store, services }, await addDatasheet(store, samplePoint, OHWM.sheet));
+  });
+  await app.signIn();
+  await navigateToSheet();
+
+  await openTab('Rationale');
+
+  expect(await screen.findByRole('button', { name: /^Photo: No caption/ })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { navigateToSheet, withinField } from '../../../dev/testing/formTest.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 import { addUnknownPlantSheets } from '../../../dev/testing/unknownPlantSheets.js';
+import { replacePlant } from '../plantReplacement.js';
 
 const app = setUpScreenTest();
 let datasheets;
@@ -80,4 +81,18 @@ it("updates the open sheet when it is started from the plant's details", async (
 
   await screen.findByLabelText('Hydrophytic: Yes');
   expect(withinField('plant:9').getByLabelText('Carex stricta percent cover')).toHaveDisplayValue('20');
+});
+
+it('leaves out an approved sheet that was completed after the preview', async () => {
+  const [{ id, projectId }] = datasheets;
+  const { store } = await app.addTeammate();
+  await store.updateRecord('datasheet', id, { status: 'complete' });
+
+  const sheetCount = await replacePlant(
+    store,
+    { projectId, unknownName: 'Carex sp. 1', plant: { species: 'Carex stricta' } },
+    [id],
+  );
+
+  expect(sheetCount).toBe(0);
 });

@@ -81,3 +81,18 @@ describe('completion', () => {
     ]);
   });
 });
+
+describe('photo log', () => {
+  it.each([
+    ['is empty', {}, [], ['The photo log is empty.']],
+    ['is empty for a stated reason', { missingPhotoReason: 'No cameras on site.' }, [], []],
+    [
+      'lacks a caption',
+      {},
+      [{ caption: 'Upstream' }, { caption: '' }],
+      ['The photo log has 1 photo without a caption.'],
+    ],
+  ])('is reviewed when it %s', (description, answers, photos, expectedMessages) => {
+    expect(listWarnings(answers, { photos }).map((warning) => warning.message)).toEqual(expectedMessages);
+  });
+});

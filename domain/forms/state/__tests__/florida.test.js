@@ -32,6 +32,12 @@ describe('vegetation', () => {
     expect(listErrorFieldIds({ testedStratum: 'ground_cover' })).toEqual(['stratumReason']);
   });
 
+  it('refuses a tested stratum that has no plants', () => {
+    const changes = { testedStratum: 'subcanopy', stratumReason: 'The canopy is planted.', 'plant:4': null };
+
+    expect(listErrorFieldIds(changes)).toEqual(['testedStratum']);
+  });
+
   it('never shows a failing share as 80%', () => {
     const answers = createFloridaPlantAnswers([
       ['canopy', 'Acer rubrum', '', 'FACW', 79.97],

@@ -9,7 +9,7 @@ import { ALTERATIONS_FIELD, CONCLUSION_SECTION, isDecidedByJudgment, METHOD_FIEL
 import { HYDROLOGY_SECTION, NONE_FOUND_FIELD } from './hydrology.js';
 import { calculateResults, listResultTiles, listWorksheets } from './results.js';
 import { SOIL_BOXES, SOIL_SECTION, validateIndicatorDepths } from './soil.js';
-import { VEGETATION_SECTION } from './vegetation.js';
+import { validateTestedStratum, VEGETATION_SECTION } from './vegetation.js';
 
 const REGION = 'AGCP';
 const BASIS = 'Based on the Florida DEP Chapter 62-340, F.A.C. Data Form, 62-330.201(1).';
@@ -63,14 +63,14 @@ const SITE_SECTION = {
 
 // The tests need every section answered, or marked as impossible to evaluate.
 function listUnansweredFactors(answers) {
-  const { verdicts, vegetation, isWetland } = calculateResults(answers);
+  const { verdicts, isWetland } = calculateResults(answers);
   const isSoilSkipped = answers.canEvaluateSoil === false;
   const lacksHydrology = verdicts.hydrology.value === null && isFieldVisible(NONE_FOUND_FIELD, answers);
   const needsJudgment = isWetland === null && (isSoilSkipped || answers.testedStratum === 'impossible');
   return [
     ...(isSoilSkipped ? [] : listUndecidedVerdicts({ soil: verdicts.soil })),
     ...listMessages({
-      testedStratum: vegetation.stratumLabel === null && 'Add the plants, or choose why there are none to test.',
+      testedStratum: validateTestedStratum(answers),
       [NONE_FOUND_FIELD.id]: lacksHydrology && 'Check the indicators that you found, or this box.',
       [METHOD_FIELD.id]: needsJudgment && 'The tests cannot decide without the missing evidence. Choose another way.',
     }),

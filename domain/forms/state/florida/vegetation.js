@@ -2,7 +2,7 @@ import { calculateFloridaVegetation, suggestFloridaStratum } from '../../../calc
 import { createRemarksField, findChosenOption } from '../../fieldBuilders.js';
 import { groupFields } from '../../fields.js';
 import { formatNumber, formatPercent, formatYesNo, NO_VALUE } from '../../formatValues.js';
-import { readPlants } from '../../plants/plantRows.js';
+import { findStratum, readPlants } from '../../plants/plantRows.js';
 import { createPlantTableField, defineStratum } from '../../plants/plantTableField.js';
 
 const helpTopic = 'state-methods#FL-vegetation';
@@ -104,6 +104,19 @@ export function calculatePlants(answers) {
 
   const canBeTested = stratum !== undefined && stratum.value !== 'impossible' && plants.every(isFinished);
   return canBeTested ? vegetation : { ...vegetation, wetlandPlantPercent: null, passesTestA: null, passesTestB: null };
+}
+
+/**
+ * @param {object} answers
+ * @returns {string|null} a user-facing message when there is no stratum to test, or it has no plants
+ */
+export function validateTestedStratum(answers) {
+  const plants = readPlants(answers, STRATA);
+  const stratum = chooseStratum(answers, plants);
+  if (!stratum) return 'Add the plants, or choose why there are none to test.';
+
+  const isEmpty = findStratum(STRATA, stratum.value) && plants.every((plant) => plant.stratum !== stratum.value);
+  return isEmpty ? `The ${stratum.label.toLowerCase()} has no plants. Add them, or choose another stratum.` : null;
 }
 
 /**

@@ -5,6 +5,7 @@ import { createHeaderFields } from '../../headerFields.js';
 import { WATER_OBSERVATION_FIELDS } from '../../regional/hydrologySection.js';
 import { createSoilBoxes, createSoilSection } from '../../regional/soilSection.js';
 import { createVerdictField } from '../../verdictField.js';
+import { createFindingFields } from '../findings.js';
 import { HYDROLOGY_COLUMNS } from './hydrology.js';
 import { PLANT_TABLE } from './vegetation.js';
 
@@ -53,13 +54,6 @@ const LOCATION_ENTRIES = [
   'mlra',
 ];
 
-function createFindingFields(factor, remarksLabel) {
-  return groupFields('Finding', [
-    createVerdictField(factor, VERDICT_LABELS[factor]),
-    createRemarksField(`${factor}Remarks`, remarksLabel),
-  ]);
-}
-
 export const SECTIONS = [
   {
     id: 'site',
@@ -81,14 +75,14 @@ export const SECTIONS = [
       // No pit is dug when vegetation alone decides. Otherwise the hydrology verdict asks for these.
       ...WATER_OBSERVATION_FIELDS.map((field) => ({ ...field, required: false })),
       ...HYDROLOGY_COLUMNS,
-      ...createFindingFields('hydrology', 'Hydrology remarks'),
+      ...createFindingFields('hydrology', VERDICT_LABELS.hydrology, 'Hydrology remarks'),
     ],
   },
   {
     id: 'vegetation',
     title: 'Vegetation',
     helpTopic,
-    fields: [PLANT_TABLE, ...createFindingFields('vegetation', 'Vegetation remarks')],
+    fields: [PLANT_TABLE, ...createFindingFields('vegetation', VERDICT_LABELS.vegetation, 'Vegetation remarks')],
   },
   createSoilSection({ region: PLANT_TABLE.region, soilBoxes: SOIL_BOXES }),
   {

@@ -6,7 +6,7 @@ import { groupFields } from '../../fields.js';
 import { createHeaderFields } from '../../headerFields.js';
 import { defineStratum } from '../../plants/plantTableField.js';
 import { createSoilFields } from '../../soil/index.js';
-import { createVerdictField } from '../../verdictField.js';
+import { createFindingFields } from '../findings.js';
 
 export const HELP_TOPIC = 'state-methods#NJ';
 
@@ -67,13 +67,6 @@ export function hasWaterEvidence({ surfaceWaterPresent, saturationPresent, water
   );
 }
 
-function createFindingFields(factor, rationaleLabel) {
-  return groupFields('Finding', [
-    createVerdictField(factor, VERDICT_LABELS[factor]),
-    createRemarksField(`${factor}Remarks`, rationaleLabel),
-  ]);
-}
-
 const SOIL_FIELDS = [
   ...createSoilFields(),
   ...groupFields('Hydric soil indicators', [
@@ -93,7 +86,7 @@ const SOIL_FIELDS = [
       options: createOptions({ yes: 'Yes', no: 'No', undetermined: 'Undetermined' }),
     },
   ]),
-  ...createFindingFields('soil', 'Soil rationale'),
+  ...createFindingFields('soil', VERDICT_LABELS.soil, 'Soil rationale'),
 ];
 
 const HYDROLOGY_FIELDS = [
@@ -123,7 +116,7 @@ const HYDROLOGY_FIELDS = [
       description: 'New Jersey presumes that a hydric soil that was drained for farming has wetland hydrology.',
     },
   ]),
-  ...createFindingFields('hydrology', 'Hydrology rationale'),
+  ...createFindingFields('hydrology', VERDICT_LABELS.hydrology, 'Hydrology rationale'),
 ];
 
 const COMMUNITY_ENTRIES = [
@@ -165,7 +158,7 @@ export function createSections(plantTable) {
     plantTable,
     ABRUPT_BOUNDARY_FIELD,
     FREQUENCY_INDEX_FIELD,
-    ...createFindingFields('vegetation', 'Vegetation rationale'),
+    ...createFindingFields('vegetation', VERDICT_LABELS.vegetation, 'Vegetation rationale'),
   ];
   return [
     { id: 'site', title: 'Site', helpTopic: HELP_TOPIC, fields: siteFields },
