@@ -44,9 +44,10 @@ function withRequiredMapKey(config) {
 
 /** Builds the Expo config from the environment variables that docs/building.md lists. */
 export default function createAppConfig({ projectRoot }) {
-  const { API_BASE_URL = 'http://127.0.0.1:3000', APP_ID = 'app.sedgeline', ANDROID_MAPS_API_KEY } = process.env;
+  const apiBaseUrl = process.env.API_BASE_URL ?? 'http://127.0.0.1:3000';
+  const appId = process.env.APP_ID ?? 'app.sedgeline';
   const isRelease = process.env.APP_VARIANT === 'release';
-  if (isRelease) assertReleaseInputs(projectRoot, API_BASE_URL);
+  if (isRelease) assertReleaseInputs(projectRoot, apiBaseUrl);
 
   return {
     name: 'Sedgeline',
@@ -56,15 +57,15 @@ export default function createAppConfig({ projectRoot }) {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${ICON_DIRECTORY}/icon.png`,
-    extra: { apiBaseUrl: API_BASE_URL.replace(/\/+$/, '') },
+    extra: { apiBaseUrl: apiBaseUrl.replace(/\/+$/, '') },
     ios: {
-      bundleIdentifier: APP_ID,
+      bundleIdentifier: appId,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSCameraUsageDescription: PERMISSION_TEXTS.camera },
     },
     android: {
-      package: APP_ID,
+      package: appId,
       // Clients' data must not be copied to the user's personal cloud backup.
       allowBackup: false,
       adaptiveIcon: {
@@ -89,7 +90,7 @@ export default function createAppConfig({ projectRoot }) {
       ],
       ['expo-sensors', { motionPermission: false }],
       ['react-native-ble-plx', { bluetoothAlwaysPermission: PERMISSION_TEXTS.bluetooth }],
-      ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
+      ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
       ...(isRelease ? [withRequiredMapKey] : []),
     ],
   };

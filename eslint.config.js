@@ -55,7 +55,7 @@ export default defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/no-unresolved': ['error', { ignore: ['^(?!\\.|@sedgeline/)'] }],
       'no-nested-ternary': 'error',
       'no-shadow': 'error',
       'prefer-const': 'error',
@@ -83,6 +83,7 @@ export default defineConfig([
   {
     files: ['{server,tools,bench,e2e,dev}/**', '*.config.{js,cjs}', ...TEST_FILES],
     languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: [...TEST_FILES, 'dev/testing/**'],
