@@ -1,12 +1,12 @@
-/** Answers that fill every field of a template, each with text that no other has, to check that exports lose none. */
+/** Answers that fill every field of a template, each with a value that no other has, to check that exports lose none. */
 import { isFieldVisible, listFields } from '@sedgeline/domain/forms/fields.js';
 import { findPlantTable } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { omit, range } from 'es-toolkit';
 import { createPlantAnswers } from '../sampleAnswers.js';
 
-const MARKER_PATTERN = /m\d+z/g;
+const MARKER_PATTERN = /m\d+z|\d+\.125/g;
 
-/** Returns the markers in `text`. A marker is a word, such as "m17z", that is short enough never to be split. */
+/** Returns the markers in `text`. A marker is a unique word or number, such as "m17z" or 18.125. */
 export function findMarkers(text) {
   return text.match(MARKER_PATTERN) ?? [];
 }
@@ -44,7 +44,7 @@ const checkItems = (field) => Object.fromEntries(field.items.map(({ id }) => [id
 
 const ANSWER_BUILDERS = {
   text: (field, answers, { createText }) => ({ [field.id]: createText(field.isMultiline ? 8 : 1) }),
-  number: (field) => ({ [field.id]: 12.5 }),
+  number: (field, answers) => ({ [field.id]: Object.keys(answers).length + 0.125 }),
   date: (field) => ({ [field.id]: '2026-09-30' }),
   choice: (field) => ({ [field.id]: field.options[0].value }),
   yesNo: (field) => ({ [field.id]: true }),

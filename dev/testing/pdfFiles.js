@@ -26,7 +26,11 @@ function decodeRun(font, codes) {
 
 function readPage(page) {
   const fonts = page.node.Resources().lookup(PDFName.of('Font'));
-  const items = [...readStream(page.node.Contents()).matchAll(TEXT_PATTERN)].map(([, x, y, operators]) => {
+  const streams = page.node
+    .Contents()
+    .asArray()
+    .map((ref) => readStream(page.doc.context.lookup(ref)));
+  const items = [...streams.join('').matchAll(TEXT_PATTERN)].map(([, x, y, operators]) => {
     const runs = [...operators.matchAll(RUN_PATTERN)];
     const text = runs.map(([, name, , codes]) => decodeRun(fonts.lookup(PDFName.of(name)), codes)).join('');
     const [, fontName, size] = runs[0];
@@ -37,7 +41,7 @@ function readPage(page) {
 
 /**
  * @param {Uint8Array} bytes
- * @returns {Promise<Array<{text: string, items: object[]}>>} each page's text in drawing order, and its lines as
+ * @returns {Promise<Array<{text: string, items: object[]}>>} each page's text, answers last, and its lines as
  *   `{ text, x, y, size, style }`, where `y` is the baseline's distance from the top
  */
 export async function readPdfPages(bytes) {

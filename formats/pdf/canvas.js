@@ -12,6 +12,12 @@ import { memoize } from 'es-toolkit';
 export const BLACK = '#000000';
 export const DEFAULT_FONT_SIZE = 8;
 
+/**
+ * Dark blue, so that a reviewer tells answers from the form's own text. Text of this color goes in a second stream, on
+ * top, which lets pages with the same form share the first.
+ */
+export const ANSWER_COLOR = '#0b2a75';
+
 const DEFAULT_LINE_WIDTH = 0.5;
 export const ALIGN_SHIFTS = { left: 0, center: 0.5, right: 1 };
 // The control point distance at which four Bézier curves approximate a unit circle.
@@ -32,10 +38,11 @@ function getPaintOperator({ fill, stroke }) {
 /**
  * @param {{width: number, height: number}} pageSize
  * @param {object} typefaces - by font style
- * @returns {{canvas: object, getContent: Function}} `getContent` returns `{ operators, images, opacities }`
+ * @returns {{canvas: object, getContent: Function}} `getContent` returns `{ streams, images, opacities }`
  */
 export function createCanvas(pageSize, typefaces) {
   const operators = [];
+  const answerOperators = [`${formatColor(ANSWER_COLOR)} rg`];
   const images = {};
   const opacities = {};
   const formatPoint = (x, y) => `${round(x)} ${round(pageSize.height - y)}`;
@@ -66,7 +73,8 @@ export function createCanvas(pageSize, typefaces) {
 
       let operator = `BT ${formatPoint(x - width * size * ALIGN_SHIFTS[align], y)} Td`;
       for (const { fontName, codes } of runs) operator += `/${fontName} ${size} Tf<${codes}>Tj`;
-      operators.push(color ? `q ${formatColor(color)} rg ${operator} ET Q` : `${operator} ET`);
+      if (color === ANSWER_COLOR) answerOperators.push(`${operator} ET`);
+      else operators.push(color ? `q ${formatColor(color)} rg ${operator} ET Q` : `${operator} ET`);
     },
 
     /** Draws a thin black line. */
@@ -122,5 +130,10 @@ export function createCanvas(pageSize, typefaces) {
 
   // Round line joins, so that a sharp corner of a boundary has no spike.
   operators.push(`${DEFAULT_LINE_WIDTH} w 1 j`);
-  return { canvas, getContent: () => ({ operators: operators.join('\n'), images, opacities }) };
+  const getContent = () => ({
+    streams: [operators, answerOperators].map((lines) => `${lines.join('\n')}\n`),
+    images,
+    opacities,
+  });
+  return { canvas, getContent };
 }

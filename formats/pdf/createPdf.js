@@ -1,4 +1,5 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { memoize } from 'es-toolkit';
 import { strToU8, zlibSync } from 'fflate';
 import { createCanvas, DEFAULT_FONT_SIZE } from './canvas.js';
 import { createTypeface, FONT_STYLES } from './typeface.js';
@@ -27,6 +28,12 @@ export async function createPdf({ title, fontArchive }) {
   );
   const fontsRef = context.nextRef();
 
+  // Compression is the slowest step, so a stream that repeats is compressed and stored once.
+  const registerStream = memoize((operators) => {
+    const bytes = zlibSync(strToU8(operators), { level: 1 });
+    return context.register(context.stream(bytes, { Filter: 'FlateDecode' }));
+  });
+
   function measureText(text, { size = DEFAULT_FONT_SIZE, style = 'regular' } = {}) {
     return typefaces[style].shapeText(text).width * size;
   }
@@ -45,11 +52,10 @@ export async function createPdf({ title, fontArchive }) {
       const { canvas, getContent } = createCanvas(pageSize, typefaces);
       draw(canvas);
 
-      const { operators, images, opacities } = getContent();
-      const stream = context.stream(zlibSync(strToU8(operators), { level: 1 }), { Filter: 'FlateDecode' });
+      const { streams, images, opacities } = getContent();
       const { node } = document.addPage([pageSize.width, pageSize.height]);
       node.set(PDFName.Resources, context.obj({ Font: fontsRef, XObject: images, ExtGState: opacities }));
-      node.set(PDFName.Contents, context.register(stream));
+      node.set(PDFName.Contents, context.obj(streams.map(registerStream)));
     },
 
     /** Resolves to the file's bytes. */

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
+import { ANSWER_COLOR } from '../canvas.js';
 import { createSpacer, keepWithNext } from '../layout/rows.js';
 import { layOutTable } from '../layout/table.js';
 import { BLOCK_PADDING } from '../sheets/blocks.js';
-import { ANSWER_COLOR } from '../sheets/formLines.js';
 
 const BLANK_RECORD_COUNT = 6;
 

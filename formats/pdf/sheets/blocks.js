@@ -1,6 +1,7 @@
 /** The blocks that every kind of sheet is made of. */
 import { clamp } from 'es-toolkit';
 import { describeFix } from '../../../location/fixLabels.js';
+import { ANSWER_COLOR } from '../canvas.js';
 import { divideColumns, joinColumns } from '../layout/columns.js';
 import { CONTENT_WIDTH } from '../layout/pages.js';
 import {
@@ -13,7 +14,7 @@ import {
   layOutText,
   repeatOnContinuation,
 } from '../layout/rows.js';
-import { ANSWER_COLOR, COMPACT_LINE_HEIGHT, layOutLine, layOutLines, LINE_HEIGHT } from './formLines.js';
+import { COMPACT_LINE_HEIGHT, layOutLine, layOutLines, LINE_HEIGHT } from './formLines.js';
 
 /** The width inside a full-width frame, in points. */
 export const INNER_WIDTH = CONTENT_WIDTH - 2 * FRAME_PADDING;

@@ -12,10 +12,8 @@
  * @property {string} [name] - identifies the value in a note; `label` by default
  */
 import { sumBy } from 'es-toolkit';
-import { ALIGN_SHIFTS, DEFAULT_FONT_SIZE } from '../canvas.js';
+import { ALIGN_SHIFTS, ANSWER_COLOR, DEFAULT_FONT_SIZE } from '../canvas.js';
 
-/** Answers are dark blue, so that a reviewer tells them from the form's own text. It photocopies as black. */
-export const ANSWER_COLOR = '#0b2a75';
 export const LINE_HEIGHT = 15;
 export const COMPACT_LINE_HEIGHT = 12;
 export const TEXT_LINE_HEIGHT = 10;
