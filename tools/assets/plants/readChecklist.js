@@ -28,13 +28,14 @@ const MISAPPLIED_NAME_PATTERN = / (auct\.|non |sensu )/;
 export function parseScientificName(nameWithAuthor) {
   // A named hybrid's parents follow in brackets.
   const [text] = nameWithAuthor.split('[');
-  const speciesName = text.match(SPECIES_PATTERN)?.[0];
+  const [firstName, ...otherParents] = text.trim().split(UNNAMED_HYBRID_MARKER);
+  const speciesName = firstName.match(SPECIES_PATTERN)?.[0];
   if (!speciesName) return null;
-  // "Ulmus pumila × rubra" is a plant of its own, not Ulmus pumila.
-  if (text.startsWith(speciesName + UNNAMED_HYBRID_MARKER)) return { name: text.trim(), speciesName: text.trim() };
 
-  const ranks = text.match(RANK_PATTERN) ?? [];
-  return { name: speciesName + ranks.join(''), speciesName };
+  const ranks = firstName.match(RANK_PATTERN) ?? [];
+  const name = [speciesName + ranks.join(''), ...otherParents].join(UNNAMED_HYBRID_MARKER);
+  // "Ulmus pumila × rubra" is a plant of its own, not a kind of Ulmus pumila.
+  return { name, speciesName: otherParents.length > 0 ? name : speciesName };
 }
 
 function readColumns(rows, checklistPath) {

@@ -36,7 +36,7 @@ function describeDepletedChip(color) {
 }
 
 function formatMaximum(maximum) {
-  return maximum === 0 ? '0' : `≤ ${maximum}`;
+  return maximum === 0 ? '= 0' : `≤ ${maximum}`;
 }
 
 const gleyRows = GLEYED_MATRIX_TABLE.map(({ hues, minValue, maxChroma }) => [

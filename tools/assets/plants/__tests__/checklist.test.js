@@ -32,6 +32,7 @@ describe('parseScientificName', () => {
     ['Alnus incana (L.) Moench ssp. rugosa (Du Roi) R.T. Clausen', 'Alnus incana ssp. rugosa'],
     ['Typha ×glauca Godr. (pro sp.) [angustifolia × latifolia]', 'Typha ×glauca'],
     ['Ulmus pumila × rubra [unnamed hybrid]', 'Ulmus pumila × rubra'],
+    ['Salix alba L. var. vitellina Stokes × nigra [unnamed hybrid]', 'Salix alba var. vitellina × nigra'],
     ['Poa alta Hook. f. ex Buchanan', 'Poa alta'],
     ['Acer L.', undefined],
   ])('reads %s as %s', (nameWithAuthor, expectedName) => {
