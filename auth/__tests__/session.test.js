@@ -1,4 +1,5 @@
 import { hoursToMilliseconds } from 'date-fns';
+import { waitUntil } from '../../dev/testing/waitUntil.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import {
   dropReply,
@@ -10,7 +11,7 @@ import {
   replyWithError,
   replyWithPortalPage,
 } from '../../sync/__tests__/support/network.js';
-import { getAnswers, listRefusedItems, setAnswers, setUpServer, waitUntil } from '../../sync/__tests__/support/team.js';
+import { getAnswers, listRefusedItems, setAnswers, setUpServer } from '../../sync/__tests__/support/team.js';
 import { SIGNED_OUT_REASONS } from '../../sync/client.js';
 
 const DAY_MS = hoursToMilliseconds(24);

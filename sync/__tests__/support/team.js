@@ -1,11 +1,9 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { createWetlandAnswers } from '../../../dev/sampleAnswers.js';
 import { addDatasheet, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { startTestServer } from '../../../dev/testing/startTestServer.js';
+import { waitUntil } from '../../../dev/testing/waitUntil.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
 import { startTestClient } from './startTestClient.js';
-
-const POLL_INTERVAL_MS = 5;
 
 export async function syncInOrder(...phones) {
   for (const phone of phones) await phone.startSync();
@@ -30,10 +28,6 @@ export async function getAnswers(phone, sheet) {
 
 export async function listRefusedItems(phone) {
   return (await phone.store.getUnsyncedWork()).refusedItems;
-}
-
-export async function waitUntil(isDone) {
-  while (!(await isDone())) await delay(POLL_INTERVAL_MS);
 }
 
 export function waitForSync(phone) {
