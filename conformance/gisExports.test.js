@@ -1,4 +1,5 @@
 import { buildExportProject, RECEIVER_FIX, SPECIAL_TEXT } from '../dev/testing/exportProject.js';
+import { SITE_ORIGIN } from '../dev/testing/siteGeometry.js';
 import { buildFlagCsvFiles, buildGeoJsonFiles, buildKmlFiles, buildShapefileFiles } from '../formats/gis/index.js';
 import { buildTableCsvFiles, buildWorkbookFiles } from '../formats/tables/index.js';
 import { createGdalDirectory } from './gdal.js';
@@ -11,6 +12,7 @@ const BUILDERS = [
   buildTableCsvFiles,
   buildWorkbookFiles,
 ];
+const [ORIGIN_LON, ORIGIN_LAT] = SITE_ORIGIN;
 const SQUARE_METERS_PER_ACRE = 4046.8564224;
 
 const getLayerName = (title) => title.toLowerCase().replace(' ', '_');
@@ -71,9 +73,9 @@ describe.each([
 
     expect(flags[3]).toMatchObject({
       LABEL: 'A-4',
-      x: -76.2,
-      y: 43.1,
-      LONGITUDE: -76.2,
+      x: ORIGIN_LON,
+      y: ORIGIN_LAT,
+      LONGITUDE: ORIGIN_LON,
       FIX_TYPE: 'RTK fixed',
       ACC_FT: 0.1,
       SATELLITES: 21,
@@ -135,7 +137,11 @@ it('has every flag in the flag CSV', () => {
 it('has numbers as numbers and text as text in the workbook', () => {
   const [stream] = selectRows(['Cedar Run - Tables.xlsx', 'Aquatic resources']);
 
-  expect(stream).toMatchObject({ Amount: 656.17, Longitude: expect.closeTo(-76.2, 2), Local_Waterway: SPECIAL_TEXT });
+  expect(stream).toMatchObject({
+    Amount: 656.17,
+    Longitude: expect.closeTo(ORIGIN_LON, 2),
+    Local_Waterway: SPECIAL_TEXT,
+  });
 });
 
 it('has an apostrophe before text that starts like a formula in CSV', () => {

@@ -13,6 +13,9 @@ import { groupBy, sortBy } from 'es-toolkit';
  * @property {object[]} datasheets - with their `results`
  * @property {object[]} features
  * @property {object|null} studyArea - a GeoJSON Polygon or MultiPolygon
+ * @property {boolean} [isStudyAreaMissing] - the project has a study area that could not be read
+ * @property {boolean} [isSelection] - the records are a selection of sheets, without the project's features
+ * @property {Map<string, object>} [acreageRows] - results of createAcreageRow by feature id, to avoid clipping again
  */
 
 const isLive = (record) => !record.deleted;
@@ -49,6 +52,10 @@ export function joinExportRecords({ samplePoints, datasheets, features }) {
  * @param {ProjectData} projectData
  * @returns {object[]} the same rows as the Acreage screen; see createAcreageRow
  */
-export function measureExportFeatures(features, { project, studyArea }) {
-  return features.map((feature) => createAcreageRow(feature, { studyArea, studyAreaId: project.studyAreaId }));
+export function measureExportFeatures(features, { project, studyArea, acreageRows }) {
+  const options = { studyArea, studyAreaId: project.studyAreaId };
+  return features.map((feature) => ({
+    ...(acreageRows?.get(feature.id) ?? createAcreageRow(feature, options)),
+    feature,
+  }));
 }

@@ -1,7 +1,8 @@
 import { listFlags } from '@sedgeline/domain/features/flags.js';
 import { partition } from 'es-toolkit';
 import { joinExportRecords, measureExportFeatures } from '../exportRecords.js';
-import { createTable } from '../tables/table.js';
+import { createRow, createTable } from '../tables/table.js';
+import { mapWithYields } from '../yielding.js';
 import { FLAG_ATTRIBUTES, LINE_ATTRIBUTES, POLYGON_ATTRIBUTES, SAMPLE_POINT_ATTRIBUTES } from './attributes.js';
 import { buildFeatureGeometry } from './featureGeometry.js';
 
@@ -27,12 +28,16 @@ function createFeatureLayer(title, attributes, acreageRows) {
 
 /**
  * @param {object[]} features - from joinExportRecords
- * @returns {object} the layer of every feature's flags; see listGisLayers
+ * @param {() => Promise<void>} [yieldToUi]
+ * @returns {Promise<object>} the layer of every feature's flags; see listGisLayers
  */
-export function createFlagLayer(features) {
-  const flags = features.flatMap((feature) => listFlags(feature).map((flag) => ({ ...flag, feature })));
+export async function createFlagLayer(features, yieldToUi) {
+  const listFeatureFlags = (feature) => listFlags(feature).map((flag) => ({ ...flag, feature }));
+  const flags = (await mapWithYields(features, listFeatureFlags, yieldToUi)).flat();
   return {
-    ...createTable('flags', FLAG_ATTRIBUTES, flags),
+    name: 'flags',
+    columns: FLAG_ATTRIBUTES,
+    rows: await mapWithYields(flags, (flag) => createRow(FLAG_ATTRIBUTES, flag), yieldToUi),
     title: 'Flags',
     geometries: flags.map(buildPointGeometry),
     styleIds: flags.map(() => 'flag'),
@@ -41,17 +46,18 @@ export function createFlagLayer(features) {
 
 /**
  * @param {import('../exportRecords.js').ProjectData} projectData
- * @returns {object[]} the layers that have rows. Each is a table whose first column is the label, with a `title`, and
- *   with one entry per row in `geometries` (GeoJSON) and `styleIds`.
+ * @param {() => Promise<void>} [yieldToUi]
+ * @returns {Promise<object[]>} the layers that have rows. Each is a table whose first column is the label, with a
+ *   `title`, and with one entry per row in `geometries` (GeoJSON) and `styleIds`.
  */
-export function listGisLayers(projectData) {
+export async function listGisLayers(projectData, yieldToUi) {
   const { points, features } = joinExportRecords(projectData);
   const acreageRows = measureExportFeatures(features, projectData);
   const [lineRows, polygonRows] = partition(acreageRows, ({ feature }) => feature.geometryType === 'line');
 
   const layers = [
     createSamplePointLayer(points),
-    createFlagLayer(features),
+    await createFlagLayer(features, yieldToUi),
     createFeatureLayer('Lines', LINE_ATTRIBUTES, lineRows),
     createFeatureLayer('Polygons', POLYGON_ATTRIBUTES, polygonRows),
   ];

@@ -1,9 +1,14 @@
-/** Each builder takes the ProjectData of ../exportRecords.js, and returns no file when it has nothing to write. */
+/**
+ * Each builder takes the ProjectData of ../exportRecords.js and, optionally, the `yieldToUi` of ../yielding.js. It
+ * resolves to an array of `{ fileName, bytes }`, which is empty when there is nothing to write.
+ */
 import { zipObject } from 'es-toolkit';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
 import { joinExportRecords } from '../exportRecords.js';
 import { buildProjectFileName } from '../fileNames.js';
 import { writeCsv } from '../tables/writeCsv.js';
+import { mapWithYields } from '../yielding.js';
+import { buildZip } from '../zipWriter.js';
 import { buildPrjText, DEFAULT_DATUM, getEpsgCode, summarizeDatums } from './datums.js';
 import { createFlagLayer, listGisLayers } from './gisLayers.js';
 import { writeDbf } from './writeDbf.js';
@@ -23,51 +28,55 @@ function writeGeoJson({ name, columns, rows, geometries }, declaredDatum) {
   return JSON.stringify({ type: 'FeatureCollection', name, ...crsMember, features });
 }
 
-function listShapefileEntries(layer, declaredDatum) {
+async function listShapefileEntries(layer, declaredDatum, yieldToUi) {
   const bytesByExtension = {
     ...writeShp(layer.geometries),
-    dbf: writeDbf(layer),
+    dbf: await writeDbf(layer, yieldToUi),
     prj: strToU8(buildPrjText(declaredDatum)),
     cpg: strToU8('UTF-8'),
   };
   return Object.entries(bytesByExtension).map(([extension, bytes]) => [`${layer.name}.${extension}`, bytes]);
 }
 
-/** @returns {Array<{fileName: string, bytes: Uint8Array}>} one GeoJSON file for each layer of `projectData` */
-export function buildGeoJsonFiles(projectData) {
+/** Builds one GeoJSON file for each layer of `projectData` */
+export async function buildGeoJsonFiles(projectData, yieldToUi) {
   const { declaredDatum } = summarizeDatums(projectData);
-  return listGisLayers(projectData).map((layer) => ({
+  const buildFile = (layer) => ({
     fileName: buildProjectFileName(projectData.project, layer.title, 'geojson'),
     bytes: strToU8(writeGeoJson(layer, declaredDatum)),
-  }));
+  });
+  return mapWithYields(await listGisLayers(projectData, yieldToUi), buildFile, yieldToUi);
 }
 
-/** @returns {Array<{fileName: string, bytes: Uint8Array}>} one KML file with every layer of `projectData` */
-export function buildKmlFiles(projectData) {
+/** Builds one KML file with every layer of `projectData` */
+export async function buildKmlFiles(projectData, yieldToUi) {
   const { project } = projectData;
-  const layers = listGisLayers(projectData);
+  const layers = await listGisLayers(projectData, yieldToUi);
   if (layers.length === 0) return [];
 
   // KML has no element for a datum.
   const { declaredDatum, warning } = summarizeDatums(projectData);
   const description = warning ?? `Coordinates are in ${declaredDatum}, as recorded.`;
-  const kml = writeKml(layers, { name: project.name, description });
+  const kml = await writeKml(layers, { name: project.name, description }, yieldToUi);
   return [{ fileName: buildProjectFileName(project, 'Delineation', 'kml'), bytes: strToU8(kml) }];
 }
 
-/** @returns {Array<{fileName: string, bytes: Uint8Array}>} one zip with a shapefile for each layer of `projectData` */
-export function buildShapefileFiles(projectData) {
+/** Builds one zip with a shapefile for each layer of `projectData` */
+export async function buildShapefileFiles(projectData, yieldToUi) {
   const { declaredDatum } = summarizeDatums(projectData);
-  const entries = listGisLayers(projectData).flatMap((layer) => listShapefileEntries(layer, declaredDatum));
+  const entries = [];
+  for (const layer of await listGisLayers(projectData, yieldToUi)) {
+    entries.push(...(await listShapefileEntries(layer, declaredDatum, yieldToUi)));
+  }
   if (entries.length === 0) return [];
 
-  const bytes = zipSync(Object.fromEntries(entries), { level: 1 });
+  const bytes = await buildZip(entries, yieldToUi);
   return [{ fileName: buildProjectFileName(projectData.project, 'Shapefiles', 'zip'), bytes }];
 }
 
-/** @returns {Array<{fileName: string, bytes: Uint8Array}>} the flags of `projectData` as one CSV for the surveyor */
-export function buildFlagCsvFiles(projectData) {
-  const layer = createFlagLayer(joinExportRecords(projectData).features);
+/** Builds the flags of `projectData` as one CSV for the surveyor */
+export async function buildFlagCsvFiles(projectData, yieldToUi) {
+  const layer = await createFlagLayer(joinExportRecords(projectData).features, yieldToUi);
   if (layer.rows.length === 0) return [];
 
   return [{ fileName: buildProjectFileName(projectData.project, layer.title, 'csv'), bytes: writeCsv(layer) }];

@@ -1,6 +1,7 @@
 /** Writes a shapefile's attribute table: dBASE III with UTF-8 text. */
 import { sum } from 'es-toolkit';
 import { strToU8 } from 'fflate';
+import { mapWithYields } from '../yielding.js';
 
 const DBASE_III_VERSION = 0x03;
 const DBASE_BASE_YEAR = 1900;
@@ -68,13 +69,12 @@ function encodeHeader(fields, recordCount, recordLength) {
 
 /**
  * @param {{columns: object[], rows: Array[]}} table - column names are at most 10 ASCII characters
- * @returns {Uint8Array} a .dbf file; text longer than 254 bytes is cut and ends in an ellipsis
+ * @param {() => Promise<void>} [yieldToUi]
+ * @returns {Promise<Uint8Array>} a .dbf file; text longer than 254 bytes is cut and ends in an ellipsis
  */
-export function writeDbf({ columns, rows }) {
-  const fields = columns.map((column, columnIndex) => {
-    const values = rows.map((row) => row[columnIndex]);
-    return encodeField(column, values);
-  });
+export async function writeDbf({ columns, rows }, yieldToUi) {
+  const listValues = (columnIndex) => rows.map((row) => row[columnIndex]);
+  const fields = await mapWithYields(columns, (column, index) => encodeField(column, listValues(index)), yieldToUi);
   const recordLength = DELETION_FLAG_BYTES + sum(fields.map((field) => field.width));
   const header = encodeHeader(fields, rows.length, recordLength);
 

@@ -1,4 +1,5 @@
 import { escape } from 'es-toolkit';
+import { mapWithYields } from '../yielding.js';
 
 // KML writes a color as blue, green, red. These are the map's colors.
 const FEATURE_COLORS = {
@@ -73,24 +74,25 @@ function writePlacemark(layer, row, rowIndex) {
   ].join('');
 }
 
-function writeLayer(layer) {
-  const placemarks = layer.rows.map((row, rowIndex) => writePlacemark(layer, row, rowIndex));
+async function writeLayer(layer, yieldToUi) {
+  const placemarks = await mapWithYields(layer.rows, (row, index) => writePlacemark(layer, row, index), yieldToUi);
   return `<Folder><name>${layer.title}</name>\n${placemarks.join('\n')}\n</Folder>`;
 }
 
 /**
  * @param {object[]} layers - from listGisLayers
  * @param {{name: string, description: string}} document
- * @returns {string} a KML 2.2 document
+ * @param {() => Promise<void>} [yieldToUi]
+ * @returns {Promise<string>} a KML 2.2 document
  */
-export function writeKml(layers, { name, description }) {
+export async function writeKml(layers, { name, description }, yieldToUi) {
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<kml xmlns="http://www.opengis.net/kml/2.2"><Document>',
     `<name>${escapeXml(name)}</name><description>${escapeXml(description)}</description>`,
     ...writeStyles(),
     ...layers.map(writeSchema),
-    ...layers.map(writeLayer),
+    ...(await mapWithYields(layers, (layer) => writeLayer(layer, yieldToUi), yieldToUi)),
     '</Document></kml>\n',
   ].join('\n');
 }

@@ -9,6 +9,9 @@ import { ACRE_DECIMALS, createTable, defineNumberColumn, defineTextColumn, DEGRE
 // The Corps' code for a delineation that claims no jurisdictional category.
 const DEFAULT_WATERS_TYPE = 'DELINEATE';
 
+// The table is uploaded on its own, where an unclipped amount would pass for a clipped one.
+const MISSING_AMOUNT_TEXT = 'Study area missing';
+
 // The names and order of the Corps' aquatic resources upload sheet.
 const AQUATIC_RESOURCE_COLUMNS = [
   defineTextColumn('Waters_Name', ({ feature }) => feature.name),
@@ -44,13 +47,14 @@ function getAmount({ areaM2, lengthM }) {
     : { measurementType: 'Area', amount: round(getAcres(areaM2), ACRE_DECIMALS), units: 'ACRE' };
 }
 
-function createResource(acreageRow, { project, studyArea }) {
+function createResource(acreageRow, { project, studyArea, isStudyAreaMissing }) {
   const { feature, inside, total } = acreageRow;
   const measurement = getAmount(studyArea ? inside : total);
   const [lon, lat] = pointOnFeature(buildFeatureGeometry(feature)).geometry.coordinates;
   const state = feature.linkedPoint?.state ?? project.state;
   const exclusionReason = acreageRow.exclusionReason ?? (measurement.amount === 0 ? 'Outside the study area' : null);
-  return { ...acreageRow, ...measurement, lon, lat, state, exclusionReason };
+  const amount = isStudyAreaMissing ? MISSING_AMOUNT_TEXT : measurement.amount;
+  return { ...acreageRow, ...measurement, amount, lon, lat, state, exclusionReason };
 }
 
 /**

@@ -19,8 +19,7 @@ export function listReportTables(projectData) {
     vegetationTable,
     createSoilTable(points),
     speciesTable,
-    aquaticResourceTable,
-    featureTable,
+    ...(projectData.isSelection ? [] : [aquaticResourceTable, featureTable]),
   ];
 }
 

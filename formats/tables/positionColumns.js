@@ -1,10 +1,10 @@
 /** Where a sample point or flag is, and how that was measured. */
+import { ELEVATION_DATUM_LABELS } from '@sedgeline/domain/records/displayNames.js';
 import { FIX_QUALITY_LABELS, FIX_SOURCE_LABELS } from '../../location/fixLabels.js';
 import { getFeet } from './cellValues.js';
 import { defineNumberColumn, defineTextColumn, DEGREE_DECIMALS } from './table.js';
 
 const ACCURACY_METHOD_LABELS = { phone: 'Phone', gst: 'Receiver GST', hdop_estimate: 'HDOP estimate' };
-const ELEVATION_DATUM_LABELS = { ellipsoid: 'Ellipsoid', mean_sea_level: 'Mean sea level', unknown: 'Unknown' };
 
 /**
  * @param {object} position - a sample point or vertex

@@ -34,6 +34,11 @@ function getCell(column, item) {
   return String(value);
 }
 
+/** Returns the cell of `item` in each of `columns`. */
+export function createRow(columns, item) {
+  return columns.map((column) => getCell(column, item));
+}
+
 /**
  * @param {string} name
  * @param {object[]} columns
@@ -41,5 +46,5 @@ function getCell(column, item) {
  * @returns {{name: string, columns: object[], rows: Array<Array<string|number|null>>}}
  */
 export function createTable(name, columns, items) {
-  return { name, columns, rows: items.map((item) => columns.map((column) => getCell(column, item))) };
+  return { name, columns, rows: items.map((item) => createRow(columns, item)) };
 }

@@ -6,12 +6,14 @@ import {
   RECEIVER_FIX,
   SPECIAL_TEXT,
 } from '../../../dev/testing/exportProject.js';
+import { SITE_ORIGIN } from '../../../dev/testing/siteGeometry.js';
 import { CORRECTION_DATUMS } from '../../../location/locationSettings.js';
 import { readVectorFile } from '../../layers/readLayerFile.js';
 import { summarizeDatums } from '../datums.js';
 import { buildFlagCsvFiles, buildGeoJsonFiles, buildKmlFiles, buildShapefileFiles } from '../index.js';
 
-async function readAttributes(files) {
+async function readAttributes(pendingFiles) {
+  const files = await pendingFiles;
   const layers = await Promise.all(files.map(({ fileName, bytes }) => readVectorFile(fileName, bytes)));
   return layers.flatMap((layer) => layer.features.map((feature) => feature.properties));
 }
@@ -52,8 +54,8 @@ describe.each([
     expect(rows.map((row) => [row.LABEL, row.POINT])).toEqual([['Wetland A', undefined]]);
   });
 
-  it('writes no file for an empty project', () => {
-    expect(buildFiles({ ...buildExportProject(), samplePoints: [], features: [] })).toEqual([]);
+  it('writes no file for an empty project', async () => {
+    expect(await buildFiles({ ...buildExportProject(), samplePoints: [], features: [] })).toEqual([]);
   });
 });
 
@@ -71,10 +73,10 @@ it('does not credit typed coordinates to the phone', async () => {
   expect(row.SOURCE).toBe('Typed');
 });
 
-it('starts each row of the flag CSV with the label and coordinates', () => {
-  const [{ bytes }] = buildFlagCsvFiles(buildExportProject());
+it('starts each row of the flag CSV with the label and coordinates', async () => {
+  const [{ bytes }] = await buildFlagCsvFiles(buildExportProject());
 
-  expect(strFromU8(bytes)).toContain('\r\nA-4,43.1,-76.2,WGS84,');
+  expect(strFromU8(bytes)).toContain(`\r\nA-4,${SITE_ORIGIN[1]},${SITE_ORIGIN[0]},WGS84,`);
 });
 
 describe('summarizeDatums', () => {
