@@ -1,20 +1,7 @@
-import { closeRing } from '@sedgeline/domain/calc/geometryPositions.js';
 import { useMemo } from 'react';
+import { getFeaturePolygon, getLayerPolygons } from '../files/studyArea.js';
 import { useLayerShapes } from './useLayerCache.js';
 import { useRecord } from './useRecords.js';
-
-function getFeaturePolygon(feature) {
-  const rings = [feature, ...feature.inclusions].map(({ coordinates }) => closeRing(coordinates));
-  return { type: 'Polygon', coordinates: rings };
-}
-
-// The parts may touch or overlap, as parcels do. domain/calc/studyArea.js accepts that.
-function getLayerPolygons({ features }) {
-  const coordinates = features
-    .filter(({ geometry }) => geometry.type.endsWith('Polygon'))
-    .flatMap(({ geometry }) => (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates));
-  return coordinates.length > 0 ? { type: 'MultiPolygon', coordinates } : null;
-}
 
 function useLiveRecord(entity, id) {
   const { data: record, isPending } = useRecord(entity, id);

@@ -5,6 +5,7 @@ import AboutScreen from '../screens/about/AboutScreen.js';
 import AccountScreen from '../screens/account/AccountScreen.js';
 import AddDatasheetScreen from '../screens/addDatasheet/AddDatasheetScreen.js';
 import ConflictReviewScreen from '../screens/conflict/ConflictReviewScreen.js';
+import ExportScreen from '../screens/export/ExportScreen.js';
 import FormScreen from '../screens/form/FormScreen.js';
 import MapLayersScreen from '../screens/layers/MapLayersScreen.js';
 import DocumentScreen from '../screens/library/DocumentScreen.js';
@@ -36,6 +37,7 @@ export const STACK_SCREENS = {
   [ROUTES.camera]: CameraScreen,
   [ROUTES.conflictReview]: ConflictReviewScreen,
   [ROUTES.document]: DocumentScreen,
+  [ROUTES.export]: ExportScreen,
   [ROUTES.form]: FormScreen,
   [ROUTES.identifyPlant]: IdentifyPlantScreen,
   [ROUTES.locationSettings]: LocationSettingsScreen,
