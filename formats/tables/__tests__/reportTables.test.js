@@ -1,6 +1,7 @@
 import { zipObject } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { createPlantAnswers, createWetlandAnswers } from '../../../dev/sampleAnswers.js';
+import { SAMPLE_SHEETS } from '../../../dev/sampleFormAnswers.js';
 import {
   buildExportFeature,
   buildExportPoint,
@@ -166,4 +167,22 @@ it(`writes no formula into the workbook for ${SPECIAL_TEXT}`, async () => {
   const [{ bytes }] = await buildWorkbookFiles(buildExportProject());
 
   expect(strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml'])).not.toContain('<f>');
+});
+
+describe('the state, OHWM and stream forms', () => {
+  it.each([
+    ['massachusetts', 'Sample points', { Result: 'Wetland', 'Dominance test (%)': 75 }],
+    ['massachusetts', 'Vegetation', { 'Indicator status': 'FACU', 'State criterion': 'Wetland indicator: Yes' }],
+    ['florida', 'Sample points', { Result: 'Wetland', 'Hydric soil': 'Yes', 'Dominance test (%)': null }],
+    ['florida', 'Vegetation', { Stratum: 'Canopy', Dominant: null, 'Plant list': 'Florida 62-340.450' }],
+    ['newJersey', 'Sample points', { Result: 'Wetland', 'Prevalence index': null }],
+    ['ohwm', 'Sample points', { Result: 'OHWM, 4 indicators', 'Hydric soil': null }],
+    ['stream', 'Sample points', { Result: 'Good 0.73', 'Hydric soil': null }],
+  ])('fill the first row of %s in %s', (formName, tableName, expectedRow) => {
+    const sheet = SAMPLE_SHEETS[formName];
+
+    const [row] = listRowsOfSheet(tableName, sheet.answers, sheet);
+
+    expect(row).toMatchObject(expectedRow);
+  });
 });

@@ -1,5 +1,6 @@
 import { SCORE_FIELDS } from '@sedgeline/domain/forms/stream/metrics.js';
 import { screen } from '@testing-library/react-native';
+import { SAMPLE_SHEETS } from '../../../dev/sampleFormAnswers.js';
 import { addSpecies, chooseOption, navigateToSheet, openSheet, withinField } from '../../../dev/testing/formTest.js';
 import { addDatasheet, addPhoto, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
@@ -165,4 +166,17 @@ it("shows the sheet's photos in the OHWM photo log", async () => {
   await openTab('Rationale');
 
   expect(await screen.findByRole('button', { name: /^Photo: No caption/ })).toBeOnTheScreen();
+});
+
+it("duplicates a state form without the first point's conclusion", async () => {
+  const { florida } = SAMPLE_SHEETS;
+  const judgment = { determinationMethod: 'definition', isJudgedWetland: false };
+  await openSheet(app, { ...florida, answers: { ...florida.answers, ...judgment } });
+  await pressControl('More actions');
+  await pressControl('Duplicate point');
+  await screen.findAllByText(/^Phone · /);
+
+  await pressControl('Create point');
+
+  expect(await screen.findByLabelText('Wetland: Yes')).toBeOnTheScreen();
 });

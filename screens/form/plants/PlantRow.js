@@ -27,16 +27,7 @@ function PlantRow({ fieldId, stratumId, onOpen }) {
   if (!row) return null;
 
   const coverError = validateValue(COVER_FIELD, row.coverPercent);
-  const name = (
-    <>
-      <PlantName plant={row} />
-      {rowFlag && (
-        <AppText variant="caption" color="secondary">
-          {describeRowFlag(rowFlag, row)}
-        </AppText>
-      )}
-    </>
-  );
+  const name = <PlantName plant={row} />;
   return (
     <FieldAnchor fieldId={fieldId} error={coverError}>
       <View style={styles.row}>
@@ -58,6 +49,11 @@ function PlantRow({ fieldId, stratumId, onOpen }) {
           hasError={Boolean(coverError)}
         />
       </View>
+      {rowFlag && (
+        <AppText variant="caption" color="secondary" style={styles.flag}>
+          {describeRowFlag(rowFlag, row)}
+        </AppText>
+      )}
     </FieldAnchor>
   );
 }
@@ -66,5 +62,6 @@ export default memo(PlantRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  flag: { marginTop: -spacing.sm, paddingBottom: spacing.sm },
   name: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });
