@@ -5,16 +5,17 @@ import { useSync } from '../../hooks/useSync.js';
 import Banner from '../ui/Banner.js';
 import ProgressBar from '../ui/ProgressBar.js';
 
-/** The progress of the uploads among `photos`, or their failures with Retry. Renders nothing otherwise. */
+/** The state of this phone's uploads among `photos`: in progress, waiting or failed. Renders nothing without any. */
 export default function UploadSummary({ photos }) {
   const { uploads: allUploads, retryUploads } = useFileTransfers();
-  const { progress } = useSync();
+  const { progress, isOnline } = useSync();
   const retry = useMutation({ mutationFn: retryUploads });
 
   const photoIds = new Set(photos.map((photo) => photo.id));
   const uploads = allUploads.filter((upload) => photoIds.has(upload.id));
   const failures = uploads.filter((upload) => upload.uploadState === 'failed');
 
+  if (uploads.length === 0) return null;
   if (progress?.phase === 'upload' && uploads.length > failures.length) {
     const { completedCount, totalCount, fileFraction } = progress;
     return (
@@ -24,8 +25,16 @@ export default function UploadSummary({ photos }) {
       />
     );
   }
-  if (failures.length === 0) return null;
-
+  if (failures.length === 0) {
+    return (
+      <Banner
+        icon="cloud-upload-outline"
+        message={`${formatCount(uploads.length, 'photo is', 'photos are')} only on this phone.`}
+        actionLabel={isOnline ? 'Upload' : undefined}
+        onAction={() => retry.mutate()}
+      />
+    );
+  }
   return (
     <Banner
       tone="error"

@@ -90,6 +90,7 @@ test('photo faults', async ({ openPhone, server, team }) => {
   await phone.saveScreenshot('photos-disk-full');
 
   await phone.pressControl('Done');
+  await phone.pressControl('Upload');
   await expect(phone.getText('Upload failed')).toBeVisible();
   await phone.saveScreenshot('photos-upload-failed');
 

@@ -134,15 +134,11 @@ describe('the grid', () => {
     await openSheetCamera();
     await takePhoto();
     await pressControl('Done');
-    await findTile('No caption', 'Not uploaded');
-    await pressControl('Back');
-    // Each manual sync makes one attempt, without waiting for the backoff.
+    // Each press makes one attempt, without waiting for the backoff.
     for (const attemptIndex of range(5)) {
-      await pressControl(/^Sync/);
+      await pressControl('Upload');
       await waitFor(() => expect(uploadFile.mock.calls.length).toBeGreaterThan(attemptIndex));
     }
-    await pressControl(/SP-1/);
-    await pressControl('Photos', 'tab');
     await findTile('No caption', 'Upload failed');
     app.server.switches.reset();
 

@@ -4,6 +4,7 @@ import AppText from '../../../components/ui/AppText.js';
 import Banner from '../../../components/ui/Banner.js';
 import IconButton from '../../../components/ui/IconButton.js';
 import Screen from '../../../components/ui/Screen.js';
+import { getUserMessage } from '../../../hooks/errorMessages.js';
 import { useCameraBearing, useLocation } from '../../../hooks/useLocation.js';
 import { usePhotos } from '../../../hooks/usePhotos.js';
 import { buildPhotoMetadata } from '../../../location/photoMetadata.js';
@@ -31,7 +32,7 @@ export default function CameraSession({ filter, parent, isActive }) {
 
   // A caption serves one photo, so that "Facing north" never labels the next view. One chosen meanwhile is kept.
   const clearUsedCaption = (photo) => setCaption((current) => (current === photo.caption ? null : current));
-  const { takePhoto, retrySave, hasUnsavedPhoto, isBusy } = usePhotoCapture(cameraRef, clearUsedCaption);
+  const { takePhoto, retrySave, hasUnsavedPhoto, isBusy, error } = usePhotoCapture(cameraRef, clearUsedCaption);
 
   function handleShutterPress() {
     takePhoto({ usesFlash, fields: { ...filter, ...buildPhotoMetadata(new Date(), fix), bearingDeg, caption } });
@@ -59,8 +60,13 @@ export default function CameraSession({ filter, parent, isActive }) {
         onSelect={setCaption}
         onType={setCaption}
       />
-      {hasUnsavedPhoto && (
-        <Banner tone="error" message="The last photo is not saved." actionLabel="Retry" onAction={retrySave} />
+      {error && (
+        <Banner
+          tone="error"
+          message={`The last photo is not saved. ${getUserMessage(error)}`}
+          actionLabel={hasUnsavedPhoto ? 'Retry' : undefined}
+          onAction={retrySave}
+        />
       )}
       <ShutterBar photos={photos} filter={filter} isReady={isReady} isBusy={isBusy} onPress={handleShutterPress} />
     </>
@@ -76,7 +82,7 @@ export default function CameraSession({ filter, parent, isActive }) {
         isReady={isReady}
         onReadyChange={setIsReady}
       />
-      <DiscardPrompt isDirty={hasUnsavedPhoto} />
+      <DiscardPrompt isDirty={isBusy || hasUnsavedPhoto} />
     </Screen>
   );
 }

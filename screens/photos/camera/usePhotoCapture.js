@@ -9,7 +9,7 @@ import { useServices } from '../../../hooks/useServices.js';
  *
  * @param {object} cameraRef - of a CameraView
  * @param {(photo: object) => void} onSaved
- * @returns {object} those values, with `isBusy`; a failure shows a snackbar, also after the screen has closed
+ * @returns {object} those values, with `isBusy` and `error`
  */
 export function usePhotoCapture(cameraRef, onSaved) {
   const services = useServices();
@@ -18,10 +18,12 @@ export function usePhotoCapture(cameraRef, onSaved) {
   const saving = useMutation({
     mutationFn: ({ sourceUri, fields }) => savePhoto({ store, services }, sourceUri, fields),
     onSuccess: onSaved,
+    meta: { showsOwnError: true },
   });
   const capture = useMutation({
     mutationFn: ({ usesFlash }) => cameraRef.current.takePhoto({ usesFlash }),
     onSuccess: (sourceUri, { fields }) => saving.mutate({ sourceUri, fields }),
+    meta: { showsOwnError: true },
   });
 
   return {
@@ -29,5 +31,6 @@ export function usePhotoCapture(cameraRef, onSaved) {
     retrySave: () => saving.mutate(saving.variables),
     hasUnsavedPhoto: saving.isError,
     isBusy: capture.isPending || saving.isPending,
+    error: saving.error ?? capture.error,
   };
 }

@@ -12,6 +12,7 @@ import { spacing } from '../../../theme.js';
 /** A photo's caption, upload state, time, position and bearing. */
 export default function PhotoDetails({ photo }) {
   const { getUploadState } = useFileTransfers();
+  const uploadState = getUploadState(photo);
   const position = photo.lat === null || photo.lon === null ? 'No position' : formatCoordinates(photo);
   const bearing = photo.bearingDeg === null ? 'No bearing' : `${formatBearing(photo.bearingDeg)} true`;
 
@@ -26,7 +27,7 @@ export default function PhotoDetails({ photo }) {
         >
           {photo.caption || 'No caption'}
         </AppText>
-        <Badge {...UPLOAD_BADGES[getUploadState(photo)]} />
+        <Badge {...UPLOAD_BADGES[uploadState]} />
       </View>
       <View>
         <AppText variant="caption" color="textSecondary">
@@ -36,7 +37,7 @@ export default function PhotoDetails({ photo }) {
           {joinDetails([position, bearing])}
         </AppText>
       </View>
-      <UploadSummary photos={[photo]} />
+      {uploadState === 'failed' && <UploadSummary photos={[photo]} />}
     </>
   );
 }

@@ -18,8 +18,9 @@ export default function PhotoPage({ photo, frame }) {
   const aspectRatio = photo.widthPx && photo.heightPx ? photo.widthPx / photo.heightPx : 1;
   return (
     <Image
+      accessible
       role="img"
-      alt={photo.caption || 'Photo with no caption'}
+      aria-label={photo.caption || 'Photo with no caption'}
       source={{ uri: fileSystem.getImageUri(uri) }}
       resizeMode="contain"
       // Android would otherwise decode at the size on screen, and zooming in would show no more detail.
