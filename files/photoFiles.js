@@ -1,5 +1,6 @@
 import { limitImageSize } from '@sedgeline/domain/photos/imageSize.js';
 import { Mutex } from 'async-mutex';
+import { getThumbnailUri } from './recordFiles.js';
 
 const PHOTO_FORMAT = { maxEdgePx: 2048, quality: 0.8 };
 const THUMBNAIL_FORMAT = { maxEdgePx: 480, quality: 0.7 };
@@ -50,15 +51,6 @@ export async function savePhoto({ store, services }, sourceUri, fields) {
   });
   await fileSystem.remove(sourceUri);
   return photo;
-}
-
-/**
- * @param {object} fileSystem
- * @param {string} photoId
- * @returns {string} the URI of the photo's thumbnail, which may not exist yet
- */
-export function getThumbnailUri(fileSystem, photoId) {
-  return `${fileSystem.cacheDirectory}thumbnails/${photoId}.jpg`;
 }
 
 /**

@@ -6,6 +6,15 @@ const RELATIVE_PATH_BUILDERS = {
 };
 
 /**
+ * @param {object} fileSystem
+ * @param {string} photoId
+ * @returns {string} the URI of the photo's thumbnail, which may not exist yet
+ */
+export function getThumbnailUri(fileSystem, photoId) {
+  return `${fileSystem.cacheDirectory}thumbnails/${photoId}.jpg`;
+}
+
+/**
  * Locates the files of one user's photos and map layers. A URI is derived from the record's id and never stored,
  * because the path of the iOS container changes between app versions.
  *
@@ -20,6 +29,7 @@ export function createRecordFiles(fileSystem, userId) {
   async function removeFiles(records) {
     for (const { entity, id } of records) {
       if (ENTITIES[entity].hasFile) await fileSystem.remove(getFileUri(entity, id));
+      if (entity === 'photo') await fileSystem.remove(getThumbnailUri(fileSystem, id));
     }
   }
 

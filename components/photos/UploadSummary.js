@@ -1,6 +1,7 @@
 import { formatCount } from '@sedgeline/domain/text.js';
 import { useMutation } from '@tanstack/react-query';
 import { useFileTransfers } from '../../hooks/useRecordFile.js';
+import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { useSync } from '../../hooks/useSync.js';
 import Banner from '../ui/Banner.js';
 import ProgressBar from '../ui/ProgressBar.js';
@@ -9,7 +10,13 @@ import ProgressBar from '../ui/ProgressBar.js';
 export default function UploadSummary({ photos }) {
   const { uploads: allUploads, retryUploads } = useFileTransfers();
   const { progress, isOnline } = useSync();
-  const retry = useMutation({ mutationFn: retryUploads });
+  const showSnackbar = useSnackbar();
+  const retry = useMutation({
+    mutationFn: retryUploads,
+    onSuccess({ outcome, message }) {
+      if (outcome === 'failed') showSnackbar({ message });
+    },
+  });
 
   const photoIds = new Set(photos.map((photo) => photo.id));
   const uploads = allUploads.filter((upload) => photoIds.has(upload.id));

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
-import { getThumbnailUri, writeThumbnail } from '../../files/photoFiles.js';
+import { writeThumbnail } from '../../files/photoFiles.js';
+import { getThumbnailUri } from '../../files/recordFiles.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession, useWorkspace } from '../../hooks/useSession.js';
 

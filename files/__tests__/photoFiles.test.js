@@ -77,4 +77,13 @@ describe('writeThumbnail', () => {
 
     expect(await readImageSize(phone, uri)).toMatchObject({ width: 480, height: 50 });
   });
+
+  it("writes a copy that is removed with the photo's files", async () => {
+    const phone = await createPhoneWithCapture();
+    const uri = await writeThumbnail(phone.services, 'photo-id', SOURCE_URI);
+
+    await phone.store.removeFiles([{ entity: 'photo', id: 'photo-id' }]);
+
+    expect(await phone.fileSystem.exists(uri)).toBe(false);
+  });
 });

@@ -11,6 +11,7 @@ import PhotoPage from './PhotoPage.js';
 
 // Only the shown photo and its two neighbors are decoded.
 const MOUNTED_PAGE_COUNT = 3;
+const MAX_ZOOM_SCALE = 4;
 
 /**
  * Pages through `photos` by swipe or button, with pinch and double-tap zoom.
@@ -45,6 +46,7 @@ export default function PhotoPager({ photos, index, onSelect }) {
         data={photos}
         initialIndex={index}
         windowSize={MOUNTED_PAGE_COUNT}
+        maxScale={MAX_ZOOM_SCALE}
         gap={spacing.lg}
         tapOnEdgeToItem={false}
         keyExtractor={(photo) => photo.id}
