@@ -52,6 +52,7 @@ const ANSWER_BUILDERS = {
   verdict: (field) => ({ [field.id]: true }),
   checklist: checkItems,
   chipList: checkItems,
+  indicatorList: checkItems,
   soilIndicators: checkItems,
   plantTable: createPlants,
   soilProfile: createLayers,

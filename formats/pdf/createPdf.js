@@ -58,12 +58,12 @@ export async function createPdf({ title, fontArchive }) {
       node.set(PDFName.Contents, context.obj(streams.map(registerStream)));
     },
 
-    /** Resolves to the file's bytes. */
-    save() {
+    /** Resolves to the file's bytes. It yields to the event loop after every `objectsPerTick` objects. */
+    save({ objectsPerTick } = {}) {
       const fontRefs = {};
       for (const typeface of Object.values(typefaces)) Object.assign(fontRefs, typeface.embedFonts());
       context.assign(fontsRef, context.obj(fontRefs));
-      return document.save({ useObjectStreams: false });
+      return document.save({ useObjectStreams: false, objectsPerTick });
     },
   };
 }

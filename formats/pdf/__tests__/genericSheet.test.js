@@ -32,3 +32,17 @@ it('prints a choice that is not one of the options', async () => {
     'Flow regime: tidal',
   );
 });
+
+it('lists the photos of an OHWM sheet by their numbers in the photo log', async () => {
+  const photo = {
+    number: 7,
+    caption: 'Upstream',
+    bearingDeg: 47,
+    takenAt: '2026-05-04T15:00:00.000Z',
+    utcOffsetMinutes: -240,
+  };
+
+  const pages = await printSample('ohwm', {}, { photos: [photo] });
+
+  expect(readLine(pages, 'Upstream')).toBe('7 Upstream NE 47° May 4, 2026, 11:00 AM');
+});

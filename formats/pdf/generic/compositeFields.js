@@ -99,7 +99,7 @@ export function layOutPhotoLog(sheet, { subfields: [reasonField] }) {
 
   const records = sheet.photos.map((photo) => [
     String(photo.number),
-    photo.caption,
+    photo.caption ?? '',
     photo.bearingDeg === null ? '' : formatBearing(photo.bearingDeg),
     formatTakenAt(photo),
   ]);

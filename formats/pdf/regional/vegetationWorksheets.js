@@ -102,9 +102,11 @@ function layOutParagraph({ pdf }, text) {
   return [createSpacer(FRAME_PADDING), ...layOutText(pdf, text, { width: WORKSHEET_WIDTH })];
 }
 
-function layOutDefinitions(sheet) {
+function layOutDefinitions(sheet, { definitions = {} }) {
   const strata = sheet.getField('plants').listStrata(sheet.answers);
-  const rows = strata.flatMap(({ label, definition }) => layOutParagraph(sheet, `${label} – ${definition}`));
+  const rows = strata.flatMap(({ id, label, definition }) =>
+    layOutParagraph(sheet, `${label} – ${definitions[id] ?? definition}`),
+  );
   return [layOutSubheading(sheet, 'Definitions of Vegetation Strata:'), ...rows];
 }
 
@@ -132,7 +134,7 @@ export function layOutWorksheets(sheet, layout, height) {
     ...layOutPrevalenceIndex(sheet, layout.worksheetLineHeight),
     ...DIVIDER_ROWS,
     ...layOutIndicators(sheet, layout),
-    ...(layout.hasStrataDefinitions ? [...DIVIDER_ROWS, ...layOutDefinitions(sheet)] : []),
+    ...(layout.hasStrataDefinitions ? [...DIVIDER_ROWS, ...layOutDefinitions(sheet, layout)] : []),
   ];
   const verdictRows = [...DIVIDER_ROWS, ...layOutVerdict(sheet)];
   const gap = Math.max(0, height - measureRows(worksheetRows) - measureRows(verdictRows));
