@@ -2,6 +2,7 @@ import { mapLayerSchema } from '@sedgeline/domain/records/schemas.js';
 import { splitFileName } from '../formats/fileNames.js';
 import { classifyLayerFile, readVectorFile } from '../formats/layers/readLayerFile.js';
 import { encodeVectorLayer, summarizeVectorLayer } from '../formats/layers/vectorLayer.js';
+import { createYieldToUi } from '../formats/yielding.js';
 import { getTileDirectoryUri, tileMutex, unpackImagery } from './imageryTiles.js';
 import { yieldUnlessAborted } from './tileStorage.js';
 
@@ -10,9 +11,11 @@ function getLayerName(fileName) {
   return name.slice(0, mapLayerSchema.shape.name.maxLength);
 }
 
-async function storeVectorFile({ fileSystem, store }, { layerId, file }) {
-  const featureCollection = await readVectorFile(file.name, await fileSystem.readBytes(file.uri));
-  await fileSystem.writeBytes(store.getFileUri('mapLayer', layerId), encodeVectorLayer(featureCollection));
+async function storeVectorFile({ fileSystem, store }, { layerId, file, signal }) {
+  const yieldToUi = createYieldToUi(signal);
+  const featureCollection = await readVectorFile(file.name, await fileSystem.readBytes(file.uri), yieldToUi);
+  const bytes = await encodeVectorLayer(featureCollection, yieldToUi);
+  await fileSystem.writeBytes(store.getFileUri('mapLayer', layerId), bytes);
   return summarizeVectorLayer(featureCollection);
 }
 

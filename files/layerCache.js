@@ -2,6 +2,7 @@
  * Keeps each map layer usable offline. `context` is `{ fileSystem, openDatabaseFile, createId }` from the services,
  * the user's `userId` and record `store`, and `ensureLocalFile`, which downloads a record's file unless it is cached.
  */
+import { createYieldToUi } from '../formats/yielding.js';
 import { getTileDirectoryUri, tileMutex, unpackImagery } from './imageryTiles.js';
 
 /**
@@ -27,5 +28,5 @@ export async function ensureLayerCached(context, layer) {
  */
 export async function readLayerShapes(context, fileUri) {
   const { decodeVectorLayer } = await import('../formats/layers/vectorLayer.js');
-  return decodeVectorLayer(await context.fileSystem.readBytes(fileUri));
+  return decodeVectorLayer(await context.fileSystem.readBytes(fileUri), createYieldToUi());
 }

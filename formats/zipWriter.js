@@ -1,11 +1,11 @@
-import { noop, sumBy } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { concatenateChunks, pushChunks } from './byteChunks.js';
 import { splitFileName } from './fileNames.js';
 
 // fflate writes no Zip64 records. The byte limit leaves room below 4 GiB for the central directory.
 const MAX_ZIP_BYTE_COUNT = 4_000_000_000;
 const MAX_ENTRY_COUNT = 0xffff;
-const CHUNK_BYTE_COUNT = 64 * 1024;
 const COMPRESSED_EXTENSIONS = new Set(['jpg', 'pdf', 'xlsx', 'zip']);
 
 class ZipLimitError extends RangeError {
@@ -47,12 +47,10 @@ export function createZipWriter({ write, yieldToUi = noop }) {
 
     const entry = createEntry(path);
     zip.add(entry);
-    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
-      entry.push(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT));
+    await pushChunks(entry, bytes, async () => {
       await flushChunks();
       await yieldToUi();
-    }
-    entry.push(new Uint8Array(0), true);
+    });
     await flushChunks();
   }
 
@@ -74,12 +72,5 @@ export async function buildZip(entries, yieldToUi) {
   const zip = createZipWriter({ write: (chunk) => chunks.push(chunk), yieldToUi });
   for (const [path, bytes] of entries) await zip.addFile(path, bytes);
   await zip.finish();
-
-  const zipBytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    zipBytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return zipBytes;
+  return concatenateChunks(chunks);
 }

@@ -1,15 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import { sumBy } from 'es-toolkit';
-
-function concatenateChunks(chunks) {
-  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
+import { concatenateChunks } from '../../formats/byteChunks.js';
 
 const trimSlash = (uri) => uri.replace(/\/$/, '');
 

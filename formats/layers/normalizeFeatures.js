@@ -1,11 +1,15 @@
 import { isEqual, pickBy, round } from 'es-toolkit';
+import { mapWithYields } from '../yielding.js';
 import { LayerFileError } from './layerErrors.js';
 import { MAX_LAYER_VERTEX_COUNT, MAX_SHAPE_COUNT } from './limits.js';
 
-// About 1 mm.
-const COORDINATE_DECIMALS = 8;
-const MIN_LINE_LENGTH = 2;
-const MIN_CLOSED_RING_LENGTH = 4;
+export const MIN_LINE_LENGTH = 2;
+export const MIN_CLOSED_RING_LENGTH = 4;
+
+// A step is about 1 mm.
+const STEPS_PER_DEGREE = 1e8;
+
+const roundDegrees = (degrees) => Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 
 // Each function takes `progress`, { shapeNumber, vertexCount }, to count vertices and to name the shape in an error.
 function assertList(list, minLength, progress) {
@@ -14,7 +18,8 @@ function assertList(list, minLength, progress) {
 
 function normalizePosition(position, progress) {
   assertList(position, 2, progress);
-  const [lon, lat] = position;
+  const lon = position[0];
+  const lat = position[1];
   if (!Number.isFinite(lon) || !Number.isFinite(lat)) throw new LayerFileError('invalid_shape', progress);
   if (Math.abs(lon) > 180 || Math.abs(lat) > 90) {
     throw new LayerFileError('not_degrees', { position: [round(lon, 2), round(lat, 2)] });
@@ -24,7 +29,7 @@ function normalizePosition(position, progress) {
   if (progress.vertexCount > MAX_LAYER_VERTEX_COUNT) {
     throw new LayerFileError('too_many_items', { maxCount: MAX_LAYER_VERTEX_COUNT, itemName: 'vertices' });
   }
-  return [round(lon, COORDINATE_DECIMALS), round(lat, COORDINATE_DECIMALS)];
+  return [roundDegrees(lon), roundDegrees(lat)];
 }
 
 function createListNormalizer(normalizeItem, minLength = 1) {
@@ -85,18 +90,20 @@ export function assertShapeCount(shapeCount) {
  * no empty geometries or geometry collections, and only text, number and boolean attributes.
  *
  * @param {object[]} sourceFeatures - GeoJSON features in degrees
- * @returns {object} a GeoJSON FeatureCollection with at least one feature
+ * @param {() => Promise<void>} [yieldToUi]
+ * @returns {Promise<object>} a GeoJSON FeatureCollection with at least one feature
  */
-export function normalizeFeatures(sourceFeatures) {
+export async function normalizeFeatures(sourceFeatures, yieldToUi) {
   assertShapeCount(sourceFeatures.length);
 
   const progress = { shapeNumber: 0, vertexCount: 0 };
-  const features = sourceFeatures.flatMap((feature) => {
+  function normalizeFeature(feature) {
     progress.shapeNumber += 1;
     const properties = pickBy(feature?.properties ?? {}, isDisplayable);
     return listGeometries(feature?.geometry, progress).map((geometry) => ({ type: 'Feature', properties, geometry }));
-  });
+  }
 
+  const features = (await mapWithYields(sourceFeatures, normalizeFeature, yieldToUi)).flat();
   assertShapeCount(features.length);
   if (features.length === 0) throw new LayerFileError('no_shapes');
   return { type: 'FeatureCollection', features };

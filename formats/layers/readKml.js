@@ -1,25 +1,10 @@
-import { kml } from '@tmcw/togeojson';
-import { omitBy } from 'es-toolkit';
 import { decode } from 'html-entities';
+import { readGeometryCollection } from './kmlGeometry.js';
 import { LayerFileError } from './layerErrors.js';
-import { parseXml } from './parseXml.js';
+import { assertShapeCount } from './normalizeFeatures.js';
+import { getChildTexts, listChildren, parseXml } from './parseXml.js';
 
-// togeojson reports these beside the user's attributes.
-const STYLE_PROPERTY = /^(styleUrl|visibility|open|(stroke|fill|icon)(-.+)?|label-.+)$/;
-
-// togeojson sets this property on a GroundOverlay or NetworkLink, whose geometry is only its extent.
-const ELEMENT_TYPE_PROPERTY = '@geometry-type';
-
-const NON_NUMERIC_CHARACTER = /[^\d\s,.eE+-]/;
-
-// togeojson skips a value that is not a number, and splits "lon, lat" in two. Both would silently change the shape.
-function normalizeCoordinateText(document) {
-  for (const element of Array.from(document.getElementsByTagNameNS('*', 'coordinates'))) {
-    if (NON_NUMERIC_CHARACTER.test(element.textContent)) throw new LayerFileError('non_numeric_coordinates');
-    const values = element.textContent.split(',');
-    element.textContent = values.map((value) => value.trim()).join(',');
-  }
-}
+const ATTRIBUTE_NAMES = ['name', 'address', 'phoneNumber', 'description'];
 
 // ArcGIS puts a shape's attributes in its description, as an HTML table. Each row becomes a "name: value" line.
 function convertHtmlToText(html) {
@@ -35,28 +20,46 @@ function convertHtmlToText(html) {
     .join('\n');
 }
 
-function getAttributes(properties) {
-  const attributes = omitBy(properties, (value, name) => STYLE_PROPERTY.test(name));
-  // A description in a CDATA section arrives as { '@type': 'html', value }.
-  const description = properties.description?.value ?? properties.description;
-  return typeof description === 'string' ? { ...attributes, description: convertHtmlToText(description) } : attributes;
+function listExtendedEntries(extendedData) {
+  const untypedFields = listChildren(extendedData, 'Data');
+  const typedFields = listChildren(extendedData, 'SchemaData').flatMap((data) => listChildren(data, 'SimpleData'));
+  return [
+    ...untypedFields.map((field) => [field.attributes.name, getChildTexts(field, ['value']).value]),
+    ...typedFields.map((field) => [field.attributes.name, field.text]),
+  ];
+}
+
+function readAttributes(placemark) {
+  const { description, ...attributes } = getChildTexts(placemark, ATTRIBUTE_NAMES);
+  const [timeStamp] = listChildren(placemark, 'TimeStamp');
+  return {
+    ...attributes,
+    description: description && convertHtmlToText(description),
+    timestamp: timeStamp && getChildTexts(timeStamp, ['when']).when,
+    ...Object.fromEntries(listChildren(placemark, 'ExtendedData').flatMap(listExtendedEntries)),
+  };
 }
 
 /**
  * @param {Uint8Array[]} documents - one KML file, or every KML entry of a KMZ
- * @returns {object[]} a GeoJSON feature for each placemark
+ * @param {() => Promise<void>} yieldToUi
+ * @returns {Promise<object[]>} a GeoJSON feature for each placemark
  */
-export function readKml(documents) {
-  const features = documents.flatMap((bytes) => {
-    const document = parseXml(bytes, 'KML');
-    normalizeCoordinateText(document);
-    return kml(document).features;
-  });
+export async function readKml(documents, yieldToUi) {
+  const features = [];
+  const skippedNames = new Set();
 
-  const placemarks = features.filter(({ properties }) => !properties[ELEMENT_TYPE_PROPERTY]);
-  if (placemarks.length === 0 && features.length > 0) {
-    const hasOverlay = features.some(({ properties }) => properties[ELEMENT_TYPE_PROPERTY] === 'groundoverlay');
-    throw new LayerFileError(hasOverlay ? 'only_image_overlays' : 'only_network_links');
+  function addFeature(placemark) {
+    features.push({ geometry: readGeometryCollection(placemark), properties: readAttributes(placemark) });
+    assertShapeCount(features.length);
   }
-  return placemarks.map((placemark) => ({ ...placemark, properties: getAttributes(placemark.properties) }));
+
+  const skipElement = ({ name }) => skippedNames.add(name);
+  const handlers = { Placemark: addFeature, GroundOverlay: skipElement, NetworkLink: skipElement };
+  for (const bytes of documents) await parseXml(bytes, { formatName: 'KML', handlers, yieldToUi });
+
+  if (features.length === 0 && skippedNames.size > 0) {
+    throw new LayerFileError(skippedNames.has('GroundOverlay') ? 'only_image_overlays' : 'only_network_links');
+  }
+  return features;
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { splitFileName } from '../fileNames.js';
 import { LayerFileError } from './layerErrors.js';
 import { MAX_IMAGERY_BYTES, MAX_VECTOR_BYTES } from './limits.js';
@@ -9,17 +10,17 @@ import { readKml } from './readKml.js';
 import { readShapefiles, SHAPEFILE_EXTENSIONS } from './readShapefiles.js';
 
 // Mail programs rename a KMZ to .zip, so the entries decide how an archive is read.
-function readZip(bytes) {
+function readZip(bytes, yieldToUi) {
   const entries = readArchive(bytes, [...SHAPEFILE_EXTENSIONS, 'kml']);
-  if (entries.some(({ extension }) => extension === 'shp')) return readShapefiles(entries);
+  if (entries.some(({ extension }) => extension === 'shp')) return readShapefiles(entries, yieldToUi);
 
-  const kmlEntries = entries.filter(({ extension }) => extension === 'kml');
-  if (kmlEntries.length === 0) throw new LayerFileError('no_layer_in_archive');
-  return readKml(kmlEntries.map((entry) => entry.bytes));
+  const documents = entries.filter(({ extension }) => extension === 'kml').map((entry) => entry.bytes);
+  if (documents.length === 0) throw new LayerFileError('no_layer_in_archive');
+  return readKml(documents, yieldToUi);
 }
 
 const VECTOR_READERS = new Map([
-  ['kml', (bytes) => readKml([bytes])],
+  ['kml', (bytes, yieldToUi) => readKml([bytes], yieldToUi)],
   ['kmz', readZip],
   ['zip', readZip],
   ['geojson', readGeoJson],
@@ -49,10 +50,11 @@ export function classifyLayerFile({ name, byteCount }) {
 /**
  * @param {string} fileName - a name that classifyLayerFile reports as vector
  * @param {Uint8Array} bytes
+ * @param {() => Promise<void>} [yieldToUi] - see ../yielding.js
  * @returns {Promise<object>} a GeoJSON FeatureCollection in degrees
  * @throws {LayerFileError}
  */
-export async function readVectorFile(fileName, bytes) {
+export async function readVectorFile(fileName, bytes, yieldToUi = noop) {
   const readFeatures = VECTOR_READERS.get(splitFileName(fileName).extension);
-  return normalizeFeatures(await readFeatures(bytes));
+  return normalizeFeatures(await readFeatures(bytes, yieldToUi), yieldToUi);
 }

@@ -4,6 +4,7 @@ import { mapValues } from 'es-toolkit';
 import { strFromU8 } from 'fflate';
 // The package's main entry requires Node's streams.
 import { open as openShapefile } from 'shapefile/dist/shapefile.js';
+import { mapWithYields } from '../yielding.js';
 import { LayerFileError } from './layerErrors.js';
 import { assertShapeCount } from './normalizeFeatures.js';
 import { createDegreeConverter } from './projection.js';
@@ -31,19 +32,20 @@ function assertCompleteShp(bytes) {
   if (bytes.length < declaredLength) throw new RangeError(`shp has ${bytes.length} bytes, expected ${declaredLength}`);
 }
 
-async function readRecords(shpBytes, dbfBytes) {
+function openRecords(shpBytes, dbfBytes) {
   assertCompleteShp(shpBytes);
   // The phone's TextDecoder supports only UTF-8.
-  const source = await openShapefile(shpBytes, dbfBytes, { encoding: 'utf-8' });
-  const records = [];
-  for (let result = await source.read(); !result.done; result = await source.read()) {
-    records.push(result.value);
-    assertShapeCount(records.length);
-  }
-  return records;
+  return openShapefile(shpBytes, dbfBytes, { encoding: 'utf-8' });
 }
 
-async function readShapefile(shpEntry, entries) {
+function convertRecord({ geometry, properties = {} }, convertPosition) {
+  return {
+    geometry: geometry && { ...geometry, coordinates: convertCoordinates(geometry.coordinates, convertPosition) },
+    properties: mapValues(properties, convertAttribute),
+  };
+}
+
+async function readShapefile(shpEntry, entries, yieldToUi) {
   const shapefileName = `${shpEntry.baseName.split(/[/\\]/).pop()}.shp`;
   const siblings = entries.filter(({ baseName }) => baseName.toLowerCase() === shpEntry.baseName.toLowerCase());
   const prjEntry = siblings.find(({ extension }) => extension === 'prj');
@@ -52,11 +54,14 @@ async function readShapefile(shpEntry, entries) {
   const convertPosition = createDegreeConverter(strFromU8(prjEntry.bytes), shapefileName);
 
   try {
-    const records = await readRecords(shpEntry.bytes, dbfEntry?.bytes);
-    return records.map(({ geometry, properties = {} }) => ({
-      geometry: geometry && { ...geometry, coordinates: convertCoordinates(geometry.coordinates, convertPosition) },
-      properties: mapValues(properties, convertAttribute),
-    }));
+    const source = await openRecords(shpEntry.bytes, dbfEntry?.bytes);
+    const features = [];
+    for (let result = await source.read(); !result.done; result = await source.read()) {
+      features.push(convertRecord(result.value, convertPosition));
+      assertShapeCount(features.length);
+      await yieldToUi();
+    }
+    return features;
   } catch (error) {
     if (error instanceof LayerFileError) throw error;
     throw new LayerFileError('damaged_file', { formatName: `shapefile ${shapefileName}`, cause: error });
@@ -65,10 +70,15 @@ async function readShapefile(shpEntry, entries) {
 
 /**
  * @param {Array<{baseName: string, extension: string, bytes: Uint8Array}>} entries - from readArchive
+ * @param {() => Promise<void>} yieldToUi
  * @returns {Promise<object[]>} the GeoJSON features of every shapefile, in degrees
  */
-export async function readShapefiles(entries) {
+export async function readShapefiles(entries, yieldToUi) {
   const shpEntries = entries.filter(({ extension }) => extension === 'shp');
-  const featureLists = await Promise.all(shpEntries.map((shpEntry) => readShapefile(shpEntry, entries)));
+  const featureLists = await mapWithYields(
+    shpEntries,
+    (shpEntry) => readShapefile(shpEntry, entries, yieldToUi),
+    yieldToUi,
+  );
   return featureLists.flat();
 }

@@ -1,13 +1,11 @@
 /** A vector layer is stored and synced as gzipped GeoJSON, whatever format it was imported from. */
 import { bbox } from '@turf/bbox';
-import { gunzipSync, gzipSync, strToU8 } from 'fflate';
+import { Gunzip, Gzip, strToU8 } from 'fflate';
+import { concatenateChunks, pushChunks } from '../byteChunks.js';
 import { LayerFileError } from './layerErrors.js';
 import { MAX_STORED_GEOJSON_BYTES } from './limits.js';
 import { normalizeFeatures } from './normalizeFeatures.js';
 import { readGeoJson } from './readGeoJson.js';
-
-// A gzip file ends with its uncompressed length.
-const GZIP_LENGTH_FIELD_BYTES = 4;
 
 function assertStoredSize(byteCount) {
   if (byteCount > MAX_STORED_GEOJSON_BYTES) {
@@ -17,25 +15,42 @@ function assertStoredSize(byteCount) {
 
 /**
  * @param {object} featureCollection - from readVectorFile
- * @returns {Uint8Array} the layer's file
+ * @param {() => Promise<void>} [yieldToUi]
+ * @returns {Promise<Uint8Array>} the layer's file
  */
-export function encodeVectorLayer(featureCollection) {
+export async function encodeVectorLayer(featureCollection, yieldToUi) {
   const jsonBytes = strToU8(JSON.stringify(featureCollection));
   assertStoredSize(jsonBytes.length);
-  return gzipSync(jsonBytes, { level: 1 });
+
+  const chunks = [];
+  const compressor = new Gzip({ level: 1 }, (chunk) => chunks.push(chunk));
+  await pushChunks(compressor, jsonBytes, yieldToUi);
+  return concatenateChunks(chunks);
+}
+
+async function decompressLayer(bytes, yieldToUi) {
+  const chunks = [];
+  let byteCount = 0;
+  const decompressor = new Gunzip((chunk) => {
+    byteCount += chunk.length;
+    assertStoredSize(byteCount);
+    chunks.push(chunk);
+  });
+  await pushChunks(decompressor, bytes, yieldToUi);
+  return concatenateChunks(chunks);
 }
 
 /**
  * Validates the file again, because it may come from another phone.
  *
  * @param {Uint8Array} bytes - the layer's file
- * @returns {object} a GeoJSON FeatureCollection
+ * @param {() => Promise<void>} [yieldToUi]
+ * @returns {Promise<object>} a GeoJSON FeatureCollection
  */
-export function decodeVectorLayer(bytes) {
+export async function decodeVectorLayer(bytes, yieldToUi) {
   try {
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-    assertStoredSize(view.getUint32(bytes.length - GZIP_LENGTH_FIELD_BYTES, true));
-    return normalizeFeatures(readGeoJson(gunzipSync(bytes)));
+    const features = readGeoJson(await decompressLayer(bytes, yieldToUi));
+    return await normalizeFeatures(features, yieldToUi);
   } catch (error) {
     throw new LayerFileError('damaged_file', { formatName: 'layer file', cause: error });
   }

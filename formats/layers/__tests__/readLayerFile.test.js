@@ -1,11 +1,13 @@
 import { gzipSync, strToU8, zipSync } from 'fflate';
 import { buildKml, buildParcelKml, PARCEL_RING } from '../../../dev/testing/layerFiles.js';
+import { createYieldToUi } from '../../yielding.js';
 import { MAX_IMAGERY_BYTES, MAX_LAYER_VERTEX_COUNT, MAX_SHAPE_COUNT, MAX_VECTOR_BYTES } from '../limits.js';
 import { classifyLayerFile, readVectorFile } from '../readLayerFile.js';
 import { decodeVectorLayer, encodeVectorLayer } from '../vectorLayer.js';
 
 const PARCEL = { type: 'Polygon', coordinates: [PARCEL_RING] };
 const POINT = { type: 'Point', coordinates: [-76.5, 42.44] };
+const LINE = { type: 'LineString', coordinates: PARCEL_RING.slice(0, 2) };
 
 const readJson = (value) => readVectorFile('site.geojson', strToU8(JSON.stringify(value)));
 const listGeometries = ({ features }) => features.map((feature) => feature.geometry);
@@ -31,6 +33,9 @@ describe('classifyLayerFile', () => {
 });
 
 describe('KML', () => {
+  const POINT_KML = `<Point><coordinates>${POINT.coordinates}</coordinates></Point>`;
+  const LINE_KML = `<LineString><coordinates>${LINE.coordinates.join(' ')}</coordinates></LineString>`;
+
   it.each([
     ['altitudes', PARCEL_RING.map((position) => `${position},120`).join('\n')],
     ['spaces after commas', PARCEL_RING.map(([lon, lat]) => `${lon}, ${lat}, 0`).join(' ')],
@@ -57,6 +62,51 @@ describe('KML', () => {
     const layer = await readVectorFile('site.kml', buildParcelKml({ content }));
 
     expect(layer.features[0].properties.description).toBe('Owner: A & B\nAcres: 12');
+  });
+
+  it.each([
+    ['a MultiGeometry', `<MultiGeometry>${POINT_KML}${LINE_KML}</MultiGeometry>`, [POINT, LINE]],
+    ['a track', '<gx:Track><gx:coord>-76.5 42.44 9</gx:coord><gx:coord>-76.49 42.44 9</gx:coord></gx:Track>', [LINE]],
+    [
+      'a point beside a path of one position',
+      `${POINT_KML}<LineString><coordinates>1,1</coordinates></LineString>`,
+      [POINT],
+    ],
+  ])('reads %s', async (_description, content, expectedGeometries) => {
+    const layer = await readVectorFile('site.kml', buildKml(`<Placemark>${content}</Placemark>`));
+
+    expect(listGeometries(layer)).toEqual(expectedGeometries);
+  });
+
+  it('puts the outer ring first when the file lists a hole before it', async () => {
+    const hole = '<LinearRing><coordinates>-76.492,42.441 -76.491,42.441 -76.491,42.442</coordinates></LinearRing>';
+    const outer = `<LinearRing><coordinates>${PARCEL_RING.join(' ')}</coordinates></LinearRing>`;
+    const polygon = `<Polygon><innerBoundaryIs>${hole}</innerBoundaryIs><outerBoundaryIs>${outer}</outerBoundaryIs></Polygon>`;
+
+    const layer = await readVectorFile('site.kml', buildKml(`<Placemark>${polygon}</Placemark>`));
+
+    expect(layer.features[0].geometry.coordinates).toEqual([PARCEL_RING, expect.any(Array)]);
+  });
+
+  it('keeps multibyte text that spans several chunks', async () => {
+    const name = 'ʻōhiʻa≤'.repeat(30_000);
+
+    const layer = await readVectorFile('site.kml', buildParcelKml({ content: `<name>${name}</name>` }));
+
+    expect(layer.features[0].properties.name).toBe(name);
+  });
+
+  it('accepts a byte order mark and a blank line before the declaration', async () => {
+    const text = `\uFEFF\n<?xml version="1.0"?><kml><Placemark>${POINT_KML}</Placemark></kml>`;
+
+    expect(listGeometries(await readVectorFile('site.kml', strToU8(text)))).toEqual([POINT]);
+  });
+
+  it('stops before the end of a file once the import is canceled', async () => {
+    const bytes = buildKml(`${`<Placemark>${POINT_KML}</Placemark>`.repeat(2000)}</Unopened>`);
+    const yieldToUi = createYieldToUi(AbortSignal.abort());
+
+    await expect(readVectorFile('site.kml', bytes, yieldToUi)).rejects.toThrow('signal was aborted');
   });
 
   it('accepts the undeclared xsi prefix', async () => {
@@ -101,7 +151,27 @@ describe('GPX', () => {
 
     const layer = await readVectorFile('walk.gpx', strToU8(gpx));
 
-    expect(listGeometries(layer)).toEqual([{ type: 'LineString', coordinates: PARCEL_RING.slice(0, 2) }, POINT]);
+    expect(listGeometries(layer)).toEqual([POINT, LINE]);
+  });
+
+  it('reads a route with its own name, not that of a point', async () => {
+    const gpx = `<gpx><rte><name>Access</name>
+      <rtept lat="42.44" lon="-76.5"><name>Gate</name></rtept><rtept lat="42.44" lon="-76.49"/></rte></gpx>`;
+
+    const { features } = await readVectorFile('walk.gpx', strToU8(gpx));
+
+    expect(features).toEqual([{ type: 'Feature', properties: { name: 'Access' }, geometry: LINE }]);
+  });
+
+  it('keeps the segments of a track apart, and skips one with a single point', async () => {
+    const segment = '<trkseg><trkpt lat="42.44" lon="-76.5"/><trkpt lat="42.44" lon="-76.49"/></trkseg>';
+    const gpx = `<gpx><trk>${segment}<trkseg><trkpt lat="1" lon="1"/></trkseg>${segment}</trk></gpx>`;
+
+    const layer = await readVectorFile('walk.gpx', strToU8(gpx));
+
+    expect(listGeometries(layer)).toEqual([
+      { type: 'MultiLineString', coordinates: [LINE.coordinates, LINE.coordinates] },
+    ]);
   });
 });
 
@@ -147,12 +217,18 @@ describe('the stored layer file', () => {
   it('decodes to the shapes that were encoded', async () => {
     const layer = await readVectorFile('site.kml', buildParcelKml());
 
-    expect(decodeVectorLayer(encodeVectorLayer(layer))).toEqual(layer);
+    expect(await decodeVectorLayer(await encodeVectorLayer(layer))).toEqual(layer);
   });
 
-  it('is refused when its shapes are invalid', () => {
+  it('is refused when its shapes are invalid', async () => {
     const bytes = gzipSync(strToU8('{"type":"Polygon","coordinates":"none"}'));
 
-    expect(() => decodeVectorLayer(bytes)).toThrow('damaged_file');
+    await expect(decodeVectorLayer(bytes)).rejects.toThrow('damaged_file');
+  });
+
+  it('is refused when it is cut off', async () => {
+    const bytes = await encodeVectorLayer(await readVectorFile('site.kml', buildParcelKml()));
+
+    await expect(decodeVectorLayer(bytes.slice(0, -20))).rejects.toThrow('damaged_file');
   });
 });

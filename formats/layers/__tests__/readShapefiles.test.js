@@ -23,10 +23,16 @@ const DEGREE_POSITION = [-76.5, 42.44];
 const STATE_PLANE_POSITION = [842701.839898, 889002.168484];
 const UTM_POSITION = [376631.749473, 4699720.685663];
 
+let dbfBytes;
+
+beforeAll(async () => {
+  dbfBytes = await writeDbf({ columns: [{ name: 'NAME', type: 'text' }], rows: [['Peñasco']] });
+});
+
 function buildEntries({ baseName = 'site', wkt = NAD83, position = DEGREE_POSITION } = {}) {
   return {
     [`${baseName}.shp`]: writeShp([{ type: 'Point', coordinates: position }]).shp,
-    [`${baseName}.dbf`]: writeDbf({ columns: [{ name: 'NAME', type: 'text' }], rows: [['Peñasco']] }),
+    [`${baseName}.dbf`]: dbfBytes,
     [`${baseName}.prj`]: strToU8(wkt),
   };
 }
