@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { noop } from 'es-toolkit';
 import { ApiError } from '../sync/ApiError.js';
 

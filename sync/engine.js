@@ -1,5 +1,5 @@
 import { MAX_PULL_PAGE_SIZE, MAX_REQUEST_BYTES } from '@sedgeline/domain/records/limits.js';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { noop, pick } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { createAdaptiveLimit } from './adaptiveLimit.js';

@@ -1,5 +1,7 @@
 /** How each type of field checks and prints its stored value. Answers arrive as untrusted JSON. */
-import { format, isValid, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { MAX_TEXT_LENGTH } from '../records/limits.js';
 import { formatYesNo } from './formatValues.js';
 import { parseNumber } from './parseNumber.js';

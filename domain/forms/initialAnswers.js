@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { pickBy } from 'es-toolkit';
 import { isAnswered } from './answerTypes.js';
 import { findFieldOwner, listFields } from './fields.js';

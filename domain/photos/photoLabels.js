@@ -1,4 +1,6 @@
-import { addMinutes, format, parseISO } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const DEGREES_PER_POINT = 360 / COMPASS_POINTS.length;

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { strToU8 } from 'fflate';
 
 export const NOTES_FILE_NAME = 'Export notes.txt';

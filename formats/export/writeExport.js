@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { noop } from 'es-toolkit';
 import { buildFileName, buildProjectFileName } from '../fileNames.js';
 import { EXPORT_CONTENTS, getExportFormat } from './contents.js';

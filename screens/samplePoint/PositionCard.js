@@ -1,7 +1,7 @@
 import { formatFeet } from '@sedgeline/domain/calc/units.js';
 import { ELEVATION_DATUM_LABELS } from '@sedgeline/domain/records/displayNames.js';
 import { joinDetails } from '@sedgeline/domain/text.js';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import { describeFix, formatCoordinates } from '../../location/fixLabels.js';

@@ -1,5 +1,5 @@
 import { formatCount, formatTimestamp } from '@sedgeline/domain/text.js';
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText.js';
 import Banner from '../../components/ui/Banner.js';

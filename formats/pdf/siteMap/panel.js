@@ -2,7 +2,7 @@
 import { sumAcreageRows, sumByCowardinClass } from '@sedgeline/domain/features/acreage.js';
 import { STATE_NAMES } from '@sedgeline/domain/states.js';
 import { formatCount, joinDetails } from '@sedgeline/domain/text.js';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { compact } from 'es-toolkit';
 import { drawRows } from '../layout/pages.js';
 import { createRule, createSpacer, getBaseline, indentRows, layOutText, measureRows } from '../layout/rows.js';
