@@ -61,6 +61,7 @@ export function buildSite(wetlandPlans, { otherFeatures = [], ...overrides } = {
     datasheets: wetlands.flatMap((wetland) => wetland.datasheets),
     features: [...wetlands.map((wetland) => wetland.feature), ...otherFeatures],
     studyArea: null,
+    overlaps: [],
     loadedAt: '2026-05-04T15:00:00.000Z',
     ...overrides,
   };

@@ -3,7 +3,7 @@ export const EXPORT_CONTENTS = [
   { id: 'sheets', label: 'Data sheets', description: 'One PDF, in order of sample point' },
   { id: 'photoLog', label: 'Photo log', description: 'Numbered photos with captions, as PDF' },
   { id: 'siteMap', label: 'Site map', description: 'An overview and a page for each resource', needsProject: true },
-  { id: 'tables', label: 'Tables', description: 'An Excel workbook, and the same tables as CSV' },
+  { id: 'tables', label: 'Tables', description: 'An Excel workbook and CSV files' },
   { id: 'gis', label: 'GIS files', description: 'Shapefiles, KML, GeoJSON and a flag CSV', needsProject: true },
   { id: 'sheetFiles', label: 'Separate sheets', description: 'One PDF for each data sheet' },
   { id: 'photoFiles', label: 'Photo files', description: 'JPEGs, numbered as in the photo log' },

@@ -9,7 +9,7 @@ import { listSheets } from './sheets.js';
 import { createZipWriter } from '../zipWriter.js';
 
 class EmptyExportError extends Error {
-  userMessage = 'There is nothing to export for the contents you chose. Choose other contents.';
+  userMessage = 'There is nothing to export yet for the contents you chose.';
 }
 
 /**
@@ -42,6 +42,10 @@ export function buildExportFileName(exportData, contentIds) {
  */
 export async function writeExport(exportData, options) {
   const { contentIds, fontArchive, readPhotoFile, write, yieldToUi, onProgress = noop } = options;
+  if (exportData.samplePoints.length + exportData.features.length === 0) {
+    throw new EmptyExportError('exportData has no samplePoints and no features');
+  }
+
   const zip = getExportFormat(contentIds).extension === 'zip' ? createZipWriter({ write, yieldToUi }) : null;
   const contents = EXPORT_CONTENTS.filter(({ id }) => contentIds.includes(id));
   const damagedPhotos = new Set();

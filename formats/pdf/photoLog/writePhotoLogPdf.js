@@ -9,6 +9,8 @@ import { layOutPhotoEntry } from './photoEntry.js';
 export const MAX_VOLUME_PHOTO_COUNT = 40;
 
 const PHOTOS_PER_PAGE = 2;
+// pdf-lib copies an image byte by byte, and by default yields only after 50 objects.
+const OBJECTS_PER_TICK = 2;
 const FOOTER_TEXT =
   'Times are local to the photographer. Coordinates are in decimal degrees. Directions are from true north.';
 
@@ -64,5 +66,5 @@ export async function writePhotoLogPdf({ project, volume, fontArchive, readPhoto
     rows.push(...layOutPhotoEntry(pdf, { photo, image: await embedPhoto(photo), height: entryHeight }));
   }
   addPages(pdf, [rows], pageOptions);
-  return pdf.save();
+  return pdf.save({ objectsPerTick: OBJECTS_PER_TICK });
 }

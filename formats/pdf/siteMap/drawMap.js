@@ -43,7 +43,7 @@ function drawCornerLabel(canvas, { text, box }) {
  * @param {object} pdf - from createPdf
  * @param {object} canvas
  * @param {import('./figures.js').Figure} figure
- * @returns {number} how many labels had no room
+ * @returns {number} how many labels, other than optional ones, had no room
  */
 export function drawMap(pdf, canvas, { view, outlines, markers, labels }) {
   canvas.clipTo(view.frame, () => {
@@ -61,7 +61,8 @@ export function drawMap(pdf, canvas, { view, outlines, markers, labels }) {
 
   let omittedLabelCount = 0;
   for (const label of labels) {
-    if (!drawLabel({ pdf, canvas, placer }, label)) omittedLabelCount += 1;
+    const isDrawn = drawLabel({ pdf, canvas, placer }, label);
+    if (!isDrawn && !label.isOptional) omittedLabelCount += 1;
   }
   canvas.drawRectangle(view.frame, FRAME_PAINT);
   return omittedLabelCount;

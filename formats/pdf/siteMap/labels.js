@@ -15,7 +15,7 @@ const LEADER_PAINT = { stroke: GRAY, lineWidth: 0.35 };
 const STYLES = {
   resource: { size: 7, titleStyle: 'bold', distances: [0, 14, 26, 40, 58, 80, 105, 135, 170, 210] },
   feature: { size: 8.5, titleStyle: 'bold', distances: [0, 14, 45, 70, 100, 140, 190] },
-  neighbor: { size: 7, titleStyle: 'italic', color: GRAY, distances: [0, 14, 30] },
+  neighbor: { size: 7, titleStyle: 'italic', color: GRAY, distances: [0, 14, 30], isOptional: true },
   point: { size: 7, titleStyle: 'bold', distances: [6.5, 8.5, 16, 26, 40] },
   overviewPoint: { size: 6, titleStyle: 'regular', distances: [6.5, 8.5, 16] },
   flag: { size: 6, titleStyle: 'regular', distances: [4.5, 6, 13, 20] },

@@ -83,6 +83,7 @@ export async function createSite(exportData, yieldToUi) {
     studyAreaParts,
     hasStudyArea: studyArea !== null,
     isStudyAreaMissing,
+    hasOverlaps: exportData.overlaps.length > 0,
     datums: summarizeDatums(exportData),
     resources: listMappedResources(shapes, points),
     bounds: calculateContentBounds({ shapes: [...shapes, ...studyAreaParts], points }),

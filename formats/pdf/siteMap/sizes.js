@@ -17,7 +17,12 @@ export function describeSize({ total, inside }) {
 }
 
 /** Returns the note that says what the sizes of `site` measure. */
-export function describeSizeBasis({ hasStudyArea, isStudyAreaMissing }) {
-  if (isStudyAreaMissing) return 'NOT CLIPPED: the study area was not on the phone, so sizes are of whole features.';
-  return `Areas exclude upland inclusions.${hasStudyArea ? '' : ' No study area is set.'}`;
+export function describeSizeBasis({ hasStudyArea, isStudyAreaMissing, hasOverlaps }) {
+  const sentences = [
+    isStudyAreaMissing && 'NOT CLIPPED: the study area was not on the phone, so sizes are of whole features.',
+    'Areas exclude upland inclusions.',
+    !hasStudyArea && !isStudyAreaMissing && 'No study area is set.',
+    hasOverlaps && 'Some features overlap, and totals count the shared area twice.',
+  ];
+  return compact(sentences).join(' ');
 }
