@@ -1,0 +1,104 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { unzipSync } from 'fflate';
+import { addFinishedProject } from '../../../dev/testing/finishedProject.js';
+import { addDatasheet, addPhoto, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
+import { pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
+
+const app = setUpScreenTest();
+
+async function openExport(addRecords) {
+  await app.seed(async (store, services) => {
+    const records = await addFinishedProject(store);
+    await addRecords?.({ store, services, ...records });
+  });
+  await app.signIn();
+  await pressControl(/Cedar Run Solar/);
+  await pressControl('Project menu');
+  await pressControl('Export project');
+}
+
+const waitForSharedFiles = (count) => waitFor(() => expect(app.phone.sharedFiles).toHaveLength(count));
+
+it('shares the chosen contents, and shares them again', async () => {
+  await openExport();
+  await screen.findByText('Nothing is missing or unfinished.');
+
+  for (const label of ['Data sheets', 'Tables', 'GIS files']) await pressControl(label, 'checkbox');
+  await pressControl('Export zip');
+  await pressControl('Share again');
+
+  await waitForSharedFiles(2);
+  expect(Object.keys(unzipSync(app.phone.sharedFiles[1].bytes))).toEqual([
+    'Cedar Run Solar - Site map.pdf',
+    'Export notes.txt',
+  ]);
+});
+
+it('shares a selected sheet as one PDF', async () => {
+  await openExport();
+
+  await pressControl('Selected sheets', 'radio');
+  await pressControl('SP-2 Corps sheet', 'checkbox');
+  await pressControl('Use 1 sheet');
+  await pressControl('Export PDF');
+
+  await waitForSharedFiles(1);
+  expect(app.phone.sharedFiles[0]).toMatchObject({
+    name: 'SP-2 Corps sheet - Cedar Run Solar.pdf',
+    mimeType: 'application/pdf',
+  });
+});
+
+it('opens a draft from the list of unfinished work', async () => {
+  await openExport(async ({ store, project }) =>
+    addDatasheet(store, await addSamplePoint(store, project, { label: 'SP-9' })),
+  );
+
+  await pressControl('Drafts: 1');
+  await pressControl(/SP-9 Corps sheet/);
+
+  expect(await screen.findByRole('button', { name: 'Mark complete' })).toBeOnTheScreen();
+});
+
+it("downloads a teammate's photos", async () => {
+  await openExport((phone) => addPhoto(phone, phone.features[0]));
+  await screen.findByText('Photos not on this phone');
+
+  await pressControl('Download photos');
+
+  expect(await screen.findByText('Nothing is missing or unfinished.')).toBeOnTheScreen();
+});
+
+it('says what a finished export lacks', async () => {
+  await openExport((phone) => addPhoto(phone, phone.features[0]));
+
+  await pressControl('Export zip');
+
+  expect(await screen.findByText('Your export is ready, but parts are missing.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Photos not on this phone: 1' })).toBeOnTheScreen();
+});
+
+it('says that the phone is full', async () => {
+  await openExport();
+  app.phone.controls.fileSystem.setDiskFull(true);
+
+  await pressControl('Export zip');
+
+  expect(await screen.findByText(/^No file was made. This phone is out of storage/)).toBeOnTheScreen();
+});
+
+it('returns to the options after Cancel, and shares nothing', async () => {
+  const { fileSystem } = app.phone.services;
+  const { openWriter } = fileSystem;
+  fileSystem.openWriter = async (uri) => {
+    await pressControl('Cancel');
+    return openWriter(uri);
+  };
+  await openExport();
+
+  await pressControl('Export zip');
+  await screen.findByText('Export canceled.');
+
+  expect(await screen.findByRole('button', { name: 'Export zip' })).toBeOnTheScreen();
+  expect(app.phone.sharedFiles).toEqual([]);
+});
