@@ -8,7 +8,8 @@ import { useServices } from '../../hooks/useServices.js';
  *
  * @param {(options: {signal: AbortSignal, onProgress: Function}) => Promise<*>} runTask
  * @param {object} callbacks - of TanStack Query's `mutate`, which are not called after unmounting
- * @returns {object} `{ start, cancel, reset, isRunning, progress, result, errorMessage }`; a canceled task's result is null
+ * @returns {object} `{ start, cancel, reset, isRunning, progress, result, errorMessage }`; `result` is null
+ *   after a cancel
  */
 export function useCancelableTask(runTask, callbacks) {
   const { keepAwake } = useServices();

@@ -1,4 +1,4 @@
-/** A feature records that it continues off site, but not where. That is taken to be where it reaches the study area's edge. */
+/** A feature does not record where it continues off site. That is taken to be at the edge of the study area. */
 import { calculateBearingDeg } from '@sedgeline/domain/calc/geometry.js';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { range } from 'es-toolkit';

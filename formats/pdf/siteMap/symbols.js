@@ -38,7 +38,7 @@ const defineArea = (label, stroke, fill) => ({
 const defineLine = (label, stroke, lineWidth, dash) => ({ type: 'line', label, paint: { stroke, lineWidth, dash } });
 const defineMarker = (label, fill, shape) => ({ type: 'marker', label, paint: { fill, stroke: BLACK }, ...shape });
 
-/** In the legend's order. A feature's id is its `kind` and `geometryType`. A marker without an `outline` is a circle. */
+/** In the legend's order. A feature's id is its `kind` and `geometryType`. A marker with no `outline` is round. */
 export const SYMBOLS = {
   studyArea: defineLine('Study area', RED, 1.2, [8, 2.5, 2, 2.5]),
   'wetland_boundary/polygon': defineArea('Delineated wetland', GREEN, '#9fd6a8'),

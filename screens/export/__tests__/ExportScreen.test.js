@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 import { addFinishedProject } from '../../../dev/testing/finishedProject.js';
-import { addDatasheet, addPhoto, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
+import { addDatasheet, addPhoto, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 
 const app = setUpScreenTest();
@@ -47,6 +47,16 @@ it('shares a selected sheet as one PDF', async () => {
     name: 'SP-2 Corps sheet - Cedar Run Solar.pdf',
     mimeType: 'application/pdf',
   });
+});
+
+it("exports one sheet from the form's menu", async () => {
+  await app.seed(async (store) => addDatasheet(store, await addSamplePoint(store, await addProject(store))));
+  await app.signIn();
+
+  for (const name of [/Cedar Run Solar/, /SP-1/, 'More actions', 'Export', 'Export PDF']) await pressControl(name);
+
+  await waitForSharedFiles(1);
+  expect(app.phone.sharedFiles[0].name).toBe('SP-1 Corps sheet - Cedar Run Solar.pdf');
 });
 
 it('opens a draft from the list of unfinished work', async () => {
