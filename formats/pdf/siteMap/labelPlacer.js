@@ -1,4 +1,4 @@
-/** Greedy label placement over a grid of occupied cells, so that a label's cost does not depend on how many there are. */
+/** Greedy label placement. A grid of occupied cells keeps one label's cost independent of the label count. */
 import { clamp, sortBy } from 'es-toolkit';
 
 const CELL_SIZE = 2;

@@ -59,8 +59,8 @@ function listMappedResources(shapes, points) {
 /**
  * @param {import('../../../files/exportData.js').ExportData} exportData
  * @param {() => Promise<void>} [yieldToUi]
- * @returns {Promise<object>} `shapes` (acreage rows with their geometry), `points`, `studyAreaParts`, the `resources` that get
- *   a figure, and the `bounds` of all these, which is null when there is nothing to draw
+ * @returns {Promise<object>} `shapes` (acreage rows with their geometry), `points`, `studyAreaParts`, the `resources`
+ *   that get a figure, and the `bounds` of all these, which is null when there is nothing to draw
  */
 export async function createSite(exportData, yieldToUi) {
   const { project, studyArea, isStudyAreaMissing, loadedAt } = exportData;
