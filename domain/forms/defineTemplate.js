@@ -8,7 +8,8 @@ import { findFieldOwner, validateFields } from './fields.js';
  *
  * @param {object} definition - the template's keys (docs/forms.md), with these two in place of `validateAnswers` and
  *   `listWarnings`
- * @param {function(object): object[]} [definition.findErrors] - errors that no single field's definition expresses
+ * @param {function(object, object): object[]} [definition.findErrors] - takes the answers and their results, and finds
+ *   the errors that no single field's definition expresses
  * @param {function(object, object): object[]} [definition.findWarnings] - takes the answers and the review context
  * @returns {object} the template
  */
@@ -20,7 +21,9 @@ export function defineTemplate({ findErrors = () => [], findWarnings = () => [],
 
   return {
     ...template,
-    validateAnswers: (answers) => sortMessages([...validateFields(template.sections, answers), ...findErrors(answers)]),
+    // A caller that already has the results of `answers` passes them, which saves calculating them again.
+    validateAnswers: (answers, results = template.calculateResults(answers)) =>
+      sortMessages([...validateFields(template.sections, answers), ...findErrors(answers, results)]),
     listWarnings: (answers, context = {}) =>
       sortMessages(omitExplainedWarnings(findWarnings(answers, context), answers)),
   };

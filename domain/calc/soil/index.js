@@ -2,6 +2,7 @@
  * Evaluates the hydric soil indicators of NRCS Field Indicators 9.3 for one profile. criteria/ states each indicator's
  * requirements, catalog.js says where it applies, and docs/hydric-soils.md explains how a profile is read.
  */
+import { memoize } from 'es-toolkit';
 import { describeArea, describeLocation, isInArea, readLocation } from './areas.js';
 import { SOIL_INDICATORS } from './catalog.js';
 import { COMBINABLE_CODES, findCombinations } from './combinations.js';
@@ -41,12 +42,12 @@ function checkApproval({ approvedIn, testedIn }, location) {
 }
 
 // While depth zero is uncertain, a result stands only if every possible datum gives it.
-function checkCriteria(code, profile, [firstDatum, ...otherDatums]) {
-  const finding = CRITERIA[code]({ ...profile, datum: firstDatum });
+function checkCriteria(code, [firstProfile, ...otherProfiles]) {
+  const finding = CRITERIA[code](firstProfile);
   if (finding.outcome === 'unknown') return finding;
 
-  const differingDatum = otherDatums.find((datum) => CRITERIA[code]({ ...profile, datum }).outcome !== finding.outcome);
-  return differingDatum ? createUnknown(differingDatum.request) : finding;
+  const differingProfile = otherProfiles.find((profile) => CRITERIA[code](profile).outcome !== finding.outcome);
+  return differingProfile ? createUnknown(differingProfile.datum.request) : finding;
 }
 
 function createResult(code, status, { text, request, question }) {
@@ -84,6 +85,7 @@ export function evaluateSoilIndicators(input, { additionalCodes = [] } = {}) {
   const location = readLocation(input);
   const { profile, error } = buildProfile(input);
   const listDatums = profile && createDatumLookup(profile.layers, location.lrrs);
+  const getProfileAtDatum = memoize((datum) => ({ ...profile, datum }));
   const combinableProfiles = new Map();
 
   const results = SOIL_INDICATORS.map((indicator) => {
@@ -92,10 +94,10 @@ export function evaluateSoilIndicators(input, { additionalCodes = [] } = {}) {
     if (approval.outcome === 'fail') return createResult(code, 'not_applicable', approval);
     if (error) return createResult(code, 'undetermined', createUnknown(error));
 
-    const datums = listDatums(code);
-    const finding = requireAll([checkCriteria(code, profile, datums), approval]);
+    const profiles = listDatums(code).map(getProfileAtDatum);
+    const finding = requireAll([checkCriteria(code, profiles), approval]);
     if (finding.outcome !== 'pass' && approval.outcome === 'pass' && COMBINABLE_CODES.includes(code)) {
-      combinableProfiles.set(code, { ...profile, datum: datums[0] });
+      combinableProfiles.set(code, profiles[0]);
     }
     return createResult(code, OUTCOME_STATUSES[finding.outcome], finding);
   });

@@ -70,8 +70,8 @@ function listWorksheets(answers) {
   ];
 }
 
-function findErrors(answers) {
-  const hasNoIndicator = calculateResults(answers).indicatorCount === 0;
+function findErrors(answers, { indicatorCount }) {
+  const hasNoIndicator = indicatorCount === 0;
   return listMessages({ [INDICATORS_NOTICE.id]: hasNoIndicator && 'Check at least one indicator.' });
 }
 

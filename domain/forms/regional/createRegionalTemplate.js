@@ -53,10 +53,7 @@ export function createRegionalTemplate(regionalSheet) {
     calculateResults,
     listResultTiles: listRegionalTiles,
     listWorksheets: (answers) => listRegionalWorksheets(sheet, answers, calculateResults(answers)),
-    findErrors: (answers) => [
-      ...validateSoilAnswers(answers),
-      ...listUndecidedVerdicts(calculateResults(answers).verdicts),
-    ],
+    findErrors: (answers, { verdicts }) => [...validateSoilAnswers(answers), ...listUndecidedVerdicts(verdicts)],
     findWarnings: (answers, context) => listRegionalWarnings(sheet, answers, calculateResults(answers), context),
   });
 }

@@ -1,6 +1,6 @@
 import { EVIDENCE } from '../../calc/determination.js';
-import { isIndicatorMet } from '../../calc/soil/index.js';
-import { evaluateSoilBoxes, readSoilLayers } from '../soil/index.js';
+import { readSoilLayers } from '../soil/index.js';
+import { listSupportedSoilBoxes } from '../soil/soilBoxes.js';
 import { formatBoxCodes, listCountedBoxes } from './indicatorBoxes.js';
 
 /**
@@ -22,9 +22,7 @@ export function assessSoil(soilBoxes, answers) {
     return { evidence: EVIDENCE.unanswered, reason: 'Describe the soil profile.' };
   }
 
-  const supportedBoxes = evaluateSoilBoxes(answers, soilBoxes).filter(
-    (box) => !box.isProblematic && isIndicatorMet(box),
-  );
+  const supportedBoxes = listSupportedSoilBoxes(answers, soilBoxes).filter((box) => !box.isProblematic);
   return supportedBoxes.length > 0
     ? { evidence: EVIDENCE.unanswered, reason: `Check what the profile supports (${formatBoxCodes(supportedBoxes)}).` }
     : { evidence: EVIDENCE.absent, reason: 'No hydric soil indicator is checked.' };

@@ -12,6 +12,15 @@ const INDICATORS_BY_CODE = keyBy(SOIL_INDICATORS, (indicator) => indicator.code)
 
 const rejectBox = (reason) => ({ status: 'not_applicable', reason });
 
+function createBoxContext(answers, boxes) {
+  const location = readLocation(answers);
+  return {
+    location,
+    resultsByCode: keyBy(evaluateSoilAnswers(answers, boxes), (result) => result.code),
+    problematicCodes: listProblematicCodes(boxes, location),
+  };
+}
+
 function evaluateBox(box, { location, resultsByCode, problematicCodes }) {
   if (box.appliesTo && isInArea(location, box.appliesTo) === false) {
     return rejectBox(`This box is for ${describeArea(box.appliesTo)}.`);
@@ -36,16 +45,21 @@ function evaluateBox(box, { location, resultsByCode, problematicCodes }) {
  *   is null for a box that Field Indicators 9.3 does not define.
  */
 export function evaluateSoilBoxes(answers, boxes) {
-  const location = readLocation(answers);
-  const context = {
-    location,
-    resultsByCode: keyBy(evaluateSoilAnswers(answers, boxes), (result) => result.code),
-    problematicCodes: listProblematicCodes(boxes, location),
-  };
+  const context = createBoxContext(answers, boxes);
   return boxes.map((box) => {
     const { criteria, observationKeys } = INDICATORS_BY_CODE[box.code] ?? {};
     return { ...box, ...evaluateBox(box, context), criteria, observationKeys, isChecked: answers[box.id] === true };
   });
+}
+
+/**
+ * @param {object} answers
+ * @param {object[]} boxes
+ * @returns {object[]} the boxes whose indicator the profile meets
+ */
+export function listSupportedSoilBoxes(answers, boxes) {
+  const context = createBoxContext(answers, boxes);
+  return boxes.filter((box) => isIndicatorMet(evaluateBox(box, context)));
 }
 
 /**

@@ -33,7 +33,8 @@ function finalizeFeature(feature, changes) {
 
 function finalizeDatasheet(datasheet) {
   checkAnswersSize(datasheet.answers);
-  return { ...datasheet, ...getStatusFields(datasheet), ...calculateDerivedFields('datasheet', datasheet) };
+  const { results } = calculateDerivedFields('datasheet', datasheet);
+  return { ...datasheet, ...getStatusFields(datasheet, results), results };
 }
 
 function checkJsonLength(value, maxLength, fieldName) {
@@ -49,16 +50,16 @@ function checkAnswersSize(answers) {
   checkJsonLength(answers, MAX_ANSWERS_LENGTH, 'answers');
 }
 
-function getStatusFields({ status, templateVersion, answers }) {
+function getStatusFields({ status, templateVersion, answers }, results) {
   if (status === 'draft') return { completedAt: null };
-  if (status === 'complete') checkCompletion(templateVersion, answers);
+  if (status === 'complete') checkCompletion(templateVersion, answers, results);
   return { status: 'synced_locked' };
 }
 
-function checkCompletion(templateVersion, answers) {
+function checkCompletion(templateVersion, answers, results) {
   const template = getTemplate(templateVersion);
   if (!template) throw new ApiError('invalid_sheet', `templateVersion: the server does not know ${templateVersion}`);
 
-  const [error] = template.validateAnswers(answers);
+  const [error] = template.validateAnswers(answers, results);
   if (error) throw new ApiError('invalid_sheet', `answers.${error.fieldId}: ${error.message}`);
 }

@@ -40,8 +40,7 @@ function calculateResults(answers) {
   return { outcome: describeWetlandOutcome(isWetland), isWetland, verdicts, vegetation, isVegetationSufficient };
 }
 
-function findErrors(answers) {
-  const { verdicts, vegetation, isVegetationSufficient } = calculateResults(answers);
+function findErrors(answers, { verdicts, vegetation, isVegetationSufficient }) {
   const requiredFactors = isVegetationSufficient ? ['vegetation'] : ['vegetation', 'soil', 'hydrology'];
   return [
     ...validateSoilAnswers(answers),

@@ -80,10 +80,7 @@ function createTemplate(region) {
     calculateResults,
     listResultTiles: listRegionalTiles,
     listWorksheets,
-    findErrors: (answers) => [
-      ...validateSoilAnswers(answers),
-      ...listUndecidedVerdicts(calculateResults(answers).verdicts),
-    ],
+    findErrors: (answers, { verdicts }) => [...validateSoilAnswers(answers), ...listUndecidedVerdicts(verdicts)],
     findWarnings: (answers, context) => [
       ...listUnexplainedConditionWarnings(answers),
       ...listPlantRowWarnings(plantTable, answers, calculateResults(answers).vegetation, context),
