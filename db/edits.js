@@ -33,6 +33,8 @@ async function writeEdit(sql, context, edit, maxBaseVersion = Infinity) {
   const baseVersion = Math.min(maxBaseVersion, sentItems[0]?.baseVersion ?? serverCopy?.version ?? 0);
   const newItem = buildItem(context, { ...edit, baseVersion });
   const item = openItem ? mergeItems(openItem, newItem) : newItem;
+  // The server gives all the fields of a new record one time. A time for each would nearly double a sheet's push.
+  if (!serverCopy && sentItems.length === 0) item.fieldUpdatedAt = {};
   const localCopy = applyItems(serverCopy, [...sentItems, item], context.user);
 
   if (openItem) await saveMergedItem(sql, item);

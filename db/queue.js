@@ -46,18 +46,22 @@ export function listItemHeaders(sql) {
 
 /**
  * @param {object} sql
- * @param {string[]} entityOrder - every entity, in the order in which to send them
- * @param {number} maxItemCount
+ * @param {object} options
+ * @param {string[]} options.entityOrder - every entity, in the order in which to send them
+ * @param {string[]} options.deferredRecordIds - records whose unsent items are left out
+ * @param {number} options.maxItemCount
  * @returns {Promise<object[]>} the headers of the sent items, and of the unsent items that do not wait for one
  */
-export function listSendableHeaders(sql, entityOrder, maxItemCount) {
+export function listSendableHeaders(sql, { entityOrder, deferredRecordIds, maxItemCount }) {
   return sql.getAll(
     `WITH ranks (rank, entity) AS (SELECT key, value FROM json_each(?))
      SELECT ${HEADER_COLUMNS} FROM queue_items JOIN ranks USING (entity)
      WHERE state = 'sent'
-        OR state = 'unsent' AND entity_id NOT IN (SELECT entity_id FROM queue_items WHERE state = 'sent')
+        OR state = 'unsent'
+       AND entity_id NOT IN (SELECT entity_id FROM queue_items WHERE state = 'sent')
+       AND entity_id NOT IN ${JSON_LIST}
      ORDER BY rank, sequence LIMIT ?`,
-    [JSON.stringify(entityOrder), maxItemCount],
+    [JSON.stringify(entityOrder), JSON.stringify(deferredRecordIds), maxItemCount],
   );
 }
 

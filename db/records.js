@@ -86,15 +86,30 @@ export async function removeRecords(sql, ids) {
   return rows.map(({ entity, id }) => ({ entity, id }));
 }
 
+async function selectCopies(sql, column, ids) {
+  const rows = await sql.getAll(
+    `SELECT id, ${column} AS json FROM records WHERE id IN ${JSON_LIST} AND ${column} IS NOT NULL`,
+    [JSON.stringify(ids)],
+  );
+  return new Map(rows.map((row) => [row.id, JSON.parse(row.json)]));
+}
+
 /**
  * @param {object} sql
  * @param {string[]} ids
  * @returns {Promise<Map<string, object>>} the server copies by id; a record that never synced has none
  */
-export async function getServerCopies(sql, ids) {
-  const rows = await sql.getAll(
-    `SELECT id, server_copy FROM records WHERE id IN ${JSON_LIST} AND server_copy IS NOT NULL`,
-    [JSON.stringify(ids)],
-  );
-  return new Map(rows.map((row) => [row.id, JSON.parse(row.server_copy)]));
+export function getServerCopies(sql, ids) {
+  return selectCopies(sql, 'server_copy', ids);
+}
+
+/** Like getServerCopies, for the local copies; a record without queue items has none. */
+export function getLocalCopies(sql, ids) {
+  return selectCopies(sql, 'local_copy', ids);
+}
+
+/** Returns the ids of the records that the record `parentId` owns, deleted ones included. */
+export async function listChildIds(sql, parentId) {
+  const rows = await sql.getAll('SELECT id FROM records WHERE parent_id = ?', [parentId]);
+  return rows.map((row) => row.id);
 }

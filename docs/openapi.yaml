@@ -440,6 +440,7 @@ components:
             - parent_not_found # 422
             - record_too_large # 422
             - item_failed # 422
+            - item_withdrawn # 422
             - unknown_email # 422
             - email_taken # 422
             - lead_not_removable # 422
@@ -485,7 +486,12 @@ components:
         entity: { $ref: '#/components/schemas/Entity' }
         entityId: { type: string, format: uuid }
         projectId: { type: string, format: uuid }
-        op: { type: string, enum: [upsert, delete], description: '`delete` applies `changes` and sets `deleted`' }
+        op:
+          type: string
+          enum: [upsert, delete, withdraw]
+          description: >-
+            `delete` applies `changes` and sets `deleted`. `withdraw` gets a result for an item whose request timed out,
+            without its `changes`: its first result if it has one, otherwise `item_withdrawn`.
         baseVersion: { type: integer, minimum: 0, description: The version that was edited; 0 for a new record }
         updatedAt: { type: string, format: date-time }
         changes:

@@ -24,6 +24,7 @@ export const ERROR_CATALOG = {
   parent_not_found: [422, 'The parent record does not exist on the server.'],
   record_too_large: [422, 'The record is too large.'],
   item_failed: [422, 'The server could not process this record.'],
+  item_withdrawn: [422, 'The item was withdrawn. Send it again under a new id.'],
   unknown_email: [422, 'No account uses this email address.'],
   email_taken: [422, 'An account already uses this email address.'],
   lead_not_removable: [422, 'The project lead cannot be removed.'],

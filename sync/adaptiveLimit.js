@@ -32,7 +32,7 @@ export function createAdaptiveLimit({ initialSize, maxSize, timeoutMs }) {
       } catch (error) {
         if (error.kind !== 'timeout') throw error;
 
-        size = Math.ceil(requestSize / 2);
+        size = Math.min(size, Math.ceil(requestSize / 2));
         timeoutCount += 1;
         if (timeoutCount % MAX_CONSECUTIVE_TIMEOUTS === 0) throw error;
         return null;

@@ -67,11 +67,11 @@ export async function createSyncEngine(dependencies) {
       reportProjectSynced,
       reportServerTime,
     };
-    await pushQueue(context);
+    const deferredRecordIds = await pushQueue(context);
     await pullProjects(context);
     await uploadFiles(context);
     await scheduleUploadRetry(signal);
-    return database.read(getFinishedResult);
+    return database.read((sql) => getFinishedResult(sql, deferredRecordIds));
   }
 
   async function runSync() {

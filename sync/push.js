@@ -3,22 +3,15 @@ import { MAX_PUSH_ITEM_COUNT } from '@sedgeline/domain/records/limits.js';
 import { chunk, keyBy, pick, sumBy, without } from 'es-toolkit';
 import { getPullCursors, savePullCursor } from '../db/pullCursors.js';
 import { countPendingItems, getItems, listSendableHeaders, markItemsSent, MEMBER_ENTITY } from '../db/queue.js';
+import { listChildIds } from '../db/records.js';
 import { ApiError } from './ApiError.js';
 import { ACCEPTED_STATUS, savePushResults } from './pushResults.js';
 
 const REFUSED_STATUS = 422;
+// A smaller item compresses to a few seconds of any working link, so its timeout is not due to its size.
+const MIN_LARGE_ITEM_BYTES = 64 * 1024;
 const SEND_ORDER = ['project', MEMBER_ENTITY, ...without(ENTITY_NAMES, 'project')];
-const WIRE_FIELDS = [
-  'id',
-  'entity',
-  'entityId',
-  'projectId',
-  'op',
-  'baseVersion',
-  'updatedAt',
-  'changes',
-  'fieldUpdatedAt',
-];
+const HEADER_FIELDS = ['id', 'entity', 'entityId', 'projectId', 'op', 'baseVersion', 'updatedAt'];
 
 /** Project creation and member changes go out through their own calls, one at a time. */
 const hasOwnCall = (item) => item.entity === MEMBER_ENTITY || (item.entity === 'project' && item.baseVersion === 0);
@@ -38,8 +31,9 @@ function selectBatchIds(headers, maxByteCount) {
   return itemIds;
 }
 
-async function takeNextBatch(sql, maxByteCount) {
-  const itemIds = selectBatchIds(await listSendableHeaders(sql, SEND_ORDER, MAX_PUSH_ITEM_COUNT), maxByteCount);
+async function takeNextBatch(sql, maxByteCount, deferredRecordIds) {
+  const query = { entityOrder: SEND_ORDER, deferredRecordIds, maxItemCount: MAX_PUSH_ITEM_COUNT };
+  const itemIds = selectBatchIds(await listSendableHeaders(sql, query), maxByteCount);
   if (itemIds.length === 0) return null;
 
   await markItemsSent(sql, itemIds);
@@ -63,13 +57,19 @@ async function sendOwnCall(api, { id, entity, op, projectId, changes }) {
   return { results: [{ id, statusCode: ACCEPTED_STATUS, version: project.version, project }] };
 }
 
+/** An item of a deferred record goes as a withdrawal, which gets it a result without carrying its changes. */
+function toWireItem(item, deferredRecordIds) {
+  if (deferredRecordIds.includes(item.entityId)) return { ...pick(item, HEADER_FIELDS), op: 'withdraw' };
+  return pick(item, [...HEADER_FIELDS, 'changes', 'fieldUpdatedAt']);
+}
+
 /** When the server refuses a whole request, its halves are sent apart, so that one bad item never blocks another. */
-async function sendItems(context, items) {
+async function sendItems(context, items, deferredRecordIds) {
   const { api, deviceId, getNow } = context;
   try {
     if (hasOwnCall(items[0])) return await sendOwnCall(api, items[0]);
 
-    const wireItems = items.map((item) => pick(item, WIRE_FIELDS));
+    const wireItems = items.map((item) => toWireItem(item, deferredRecordIds));
     return await api.pushItems({ deviceId, sentAt: getNow().toISOString(), items: wireItems, includeProjects: true });
   } catch (error) {
     if (!error.isRefusal) throw error;
@@ -80,7 +80,7 @@ async function sendItems(context, items) {
 
   const results = [];
   for (const half of chunk(items, Math.ceil(items.length / 2))) {
-    results.push(...(await sendItems(context, half)).results);
+    results.push(...(await sendItems(context, half, deferredRecordIds)).results);
   }
   return { results };
 }
@@ -95,14 +95,14 @@ async function advancePullCursors(sql, projects) {
   }
 }
 
-async function saveReply({ database, user }, items, { results, projects = [] }) {
+async function saveReply(context, items, { results, projects = [] }) {
   const resultsById = keyBy(results, (result) => result.id);
   const answers = items.map((item) => ({ item, result: resultsById[item.id] }));
   if (answers.some(({ result }) => !result)) throw new ApiError('foreignReply');
 
   const changedAtByProject = Object.fromEntries(projects.map(({ id, nextCursor }) => [id, nextCursor.since]));
-  await database.write(async (sql) => {
-    await savePushResults(sql, user, answers, changedAtByProject);
+  await context.database.write(async (sql) => {
+    await savePushResults(sql, context, answers, changedAtByProject);
     await advancePullCursors(sql, projects);
   });
 }
@@ -110,23 +110,30 @@ async function saveReply({ database, user }, items, { results, projects = [] }) 
 /**
  * Sends the queue, parents before children. It resolves only when every sent item has its result.
  *
+ * When one item is too large for the link, its record and that record's children are deferred to the next sync.
+ *
  * @param {object} context - one sync run's context, from the sync engine
+ * @returns {Promise<string[]>} the ids of the deferred records
  */
 export async function pushQueue(context) {
   const { database, pushLimit, reportProgress } = context;
+  const deferredRecordIds = [];
   let completedCount = 0;
 
   for (;;) {
-    const batch = await database.write((sql) => takeNextBatch(sql, pushLimit.getSize()));
-    if (!batch) return;
+    const batch = await database.write((sql) => takeNextBatch(sql, pushLimit.getSize(), deferredRecordIds));
+    if (!batch) return deferredRecordIds;
 
     const { items, pendingCount } = batch;
     reportProgress({ phase: 'push', completedCount, totalCount: completedCount + pendingCount });
     const byteCount = sumBy(items, (item) => item.byteCount);
-    const reply = await pushLimit.measureRequest(byteCount, () => sendItems(context, items));
+    const reply = await pushLimit.measureRequest(byteCount, () => sendItems(context, items, deferredRecordIds));
     if (reply) {
       await saveReply(context, items, reply);
       completedCount += items.length;
+    } else if (items.length === 1 && byteCount >= MIN_LARGE_ITEM_BYTES) {
+      const [{ entityId }] = items;
+      deferredRecordIds.push(entityId, ...(await database.read((sql) => listChildIds(sql, entityId))));
     }
   }
 }

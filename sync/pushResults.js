@@ -2,34 +2,40 @@
 import { keyBy } from 'es-toolkit';
 import { listRecordItems, MEMBER_ENTITY, removeItems, saveItems } from '../db/queue.js';
 import { applyItems, mergeItems } from '../db/queueItem.js';
-import { getServerCopies } from '../db/records.js';
+import { getLocalCopies, getServerCopies } from '../db/records.js';
 import { saveServerCopies } from '../db/serverCopies.js';
 import { getRefusalMessage } from './refusalMessages.js';
 
 export const ACCEPTED_STATUS = 200;
 const CONFLICT_STATUS = 409;
 
+/** The server has not applied a withdrawn item, and never will under that id. */
+const isWithdrawn = (result) => result.error?.code === 'item_withdrawn';
+
 /** A 409 is not a refusal: the server merged the item, or keeps its values in a conflict. */
 const isRefused = (result) => result.statusCode !== ACCEPTED_STATUS && result.statusCode !== CONFLICT_STATUS;
 
 /** Returns the record's one item after `item` is answered, or undefined when nothing stays queued. */
-function getRemainingItem(item, result, laterItem) {
+function getRemainingItem({ item, result }, laterItem, createId) {
   if (isRefused(result)) {
-    const refusedItem = { ...item, state: 'refused', lastError: getRefusalMessage(result.error) };
-    return laterItem ? mergeItems(refusedItem, laterItem) : refusedItem;
+    const openItem = isWithdrawn(result)
+      ? { ...item, state: 'unsent', id: createId() }
+      : { ...item, state: 'refused', lastError: getRefusalMessage(result.error) };
+    return laterItem ? mergeItems(openItem, laterItem) : openItem;
   }
   // After a 409, or from an older baseVersion, the user has not seen a teammate's change: the later item stays stale.
   const isLaterItemCurrent = result.statusCode === ACCEPTED_STATUS && laterItem?.baseVersion === item.baseVersion;
   return isLaterItemCurrent ? { ...laterItem, baseVersion: result.version } : laterItem;
 }
 
-function getNextServerCopy(serverCopy, { item, result }, user, changedAtByProject) {
+function getNextServerCopy({ item, result }, { serverCopy, localCopy, laterItem }, user, changedAtByProject) {
   const currentVersion = serverCopy?.version ?? 0;
   if (result.record) return result.record.version >= currentVersion ? result.record : serverCopy;
   if (result.statusCode !== ACCEPTED_STATUS || result.version <= currentVersion) return serverCopy;
 
+  // Without a later item, the local copy is already the server copy with `item` applied and its results calculated.
   return {
-    ...applyItems(serverCopy, [item], user),
+    ...(laterItem ? applyItems(serverCopy, [item], user) : localCopy),
     version: result.version,
     updatedAt: result.updatedAt,
     updatedBy: user.id,
@@ -39,11 +45,11 @@ function getNextServerCopy(serverCopy, { item, result }, user, changedAtByProjec
 
 /**
  * @param {object} sql - a transaction
- * @param {object} user - the signed-in user
+ * @param {{user: object, createId: Function}} context
  * @param {Array<{item: object, result: object}>} answers - sent items of distinct records, each with its result
  * @param {object} changedAtByProject - the server's commit times, for the projects whose reply carries one
  */
-export async function savePushResults(sql, user, answers, changedAtByProject) {
+export async function savePushResults(sql, { user, createId }, answers, changedAtByProject) {
   const recordIds = answers.map(({ item }) => item.entityId);
   const sentItemIds = answers.map(({ item }) => item.id);
   // An item is missing when its project was discarded during the request.
@@ -52,17 +58,23 @@ export async function savePushResults(sql, user, answers, changedAtByProject) {
   const laterItems = await listRecordItems(sql, recordIds);
   const laterItemsByRecordId = keyBy(laterItems, (item) => item.entityId);
   const serverCopies = await getServerCopies(sql, recordIds);
+  const localCopies = await getLocalCopies(sql, recordIds);
   const remainingItems = [];
   const updates = [];
 
   for (const { item, result } of answers.filter((answer) => queuedItemIds.has(answer.item.id))) {
     const { entity, entityId: id } = item;
-    const remainingItem = getRemainingItem(item, result, laterItemsByRecordId[id]);
+    const laterItem = laterItemsByRecordId[id];
+    const remainingItem = getRemainingItem({ item, result }, laterItem, createId);
     if (remainingItem) remainingItems.push(remainingItem);
 
     if (entity !== MEMBER_ENTITY) {
-      const serverCopy = getNextServerCopy(serverCopies.get(id) ?? null, { item, result }, user, changedAtByProject);
-      updates.push({ entity, id, serverCopy });
+      const storedState = { serverCopy: serverCopies.get(id) ?? null, localCopy: localCopies.get(id), laterItem };
+      updates.push({
+        entity,
+        id,
+        serverCopy: getNextServerCopy({ item, result }, storedState, user, changedAtByProject),
+      });
     }
     if (result.project) updates.push({ entity: 'project', id: result.project.id, serverCopy: result.project });
     if (result.conflict) updates.push({ entity: 'conflict', id: result.conflict.id, serverCopy: result.conflict });

@@ -13,6 +13,8 @@ import {
 } from './support/items.js';
 import { setUpApi, STORE_TYPES } from './support/testApi.js';
 
+const buildWithdrawal = (item) => ({ ...item, op: 'withdraw', changes: undefined });
+
 describe.each(STORE_TYPES)('POST /sync/push on the %s store', (storeType) => {
   const api = setUpApi(storeType);
   let lead, member, projectId, point;
@@ -122,6 +124,24 @@ describe.each(STORE_TYPES)('POST /sync/push on the %s store', (storeType) => {
       const results = await lead.pushItems([point, point]);
 
       expect(results.map((result) => result.version)).toEqual([1, 1]);
+    });
+
+    it('answers the withdrawal of an applied item with its result', async () => {
+      const firstResult = await lead.pushItem(point);
+
+      expect(await lead.pushItem(buildWithdrawal(point))).toEqual(firstResult);
+    });
+
+    it('does not apply an item that arrives after its withdrawal', async () => {
+      await lead.pushItem(buildWithdrawal(point));
+
+      expect(await lead.pushItem(point)).toMatchObject({ statusCode: 422, error: { code: 'item_withdrawn' } });
+    });
+
+    it('gives an item and its withdrawal one result when they race', async () => {
+      const results = await Promise.all([point, buildWithdrawal(point)].map((item) => lead.pushItem(item)));
+
+      expect(results[1]).toEqual(results[0]);
     });
 
     it('repeats a refusal after its cause is gone', async () => {

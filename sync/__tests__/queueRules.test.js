@@ -89,6 +89,16 @@ describe('merging edits', () => {
     expect(fieldUpdatedAt).toEqual({ 'answers.landform': firstEdit.updatedAt });
   });
 
+  it('sends no field times with a record that the server does not have', async () => {
+    const { lead, project } = await startTeam();
+    const point = await addSamplePoint(lead.store, project);
+    await lead.store.updateRecord('samplePoint', point.id, { label: 'SP-2' });
+
+    await lead.startSync();
+
+    expect(listPushedItems(lead).map((item) => item.fieldUpdatedAt)).toEqual([{}]);
+  });
+
   it('sends a new record with baseVersion 0 and all its fields', async () => {
     const { lead, project } = await startTeam();
     await addSamplePoint(lead.store, project, { label: 'SP-2' });

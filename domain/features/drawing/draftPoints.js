@@ -1,4 +1,5 @@
 /** Creates the points of a draft, and decides whether a fix is far enough from the previous point. */
+import { mapValues, round } from 'es-toolkit';
 import { calculateDistanceM } from '../../calc/geometry.js';
 import { MAX_VERTEX_COUNT } from '../../records/limits.js';
 
@@ -7,6 +8,10 @@ const MIN_WALK_SPACING_M = 1;
 const WALK_SPACING_PER_ACCURACY = 1.5;
 const MIN_POINT_SPACING_M = 0.15;
 
+// Both are about a millimeter. Further digits are noise, and double the size of a long walk on a slow link.
+const DEGREE_DECIMALS = 8;
+const METER_DECIMALS = 3;
+
 /** Returns the point for a `[lon, lat]` that was chosen on the map, and so has no measured accuracy. */
 export function createMapPoint(position) {
   return { position, vertex: { method: 'tap', flagNumber: null } };
@@ -14,7 +19,11 @@ export function createMapPoint(position) {
 
 /** Returns the point for `fix`, recorded while walking. */
 export function createWalkPoint({ lon, lat, ...metadata }) {
-  return { position: [lon, lat], vertex: { ...metadata, method: 'walk', flagNumber: null } };
+  const position = [round(lon, DEGREE_DECIMALS), round(lat, DEGREE_DECIMALS)];
+  const roundedMetadata = mapValues(metadata, (value) =>
+    Number.isFinite(value) ? round(value, METER_DECIMALS) : value,
+  );
+  return { position, vertex: { ...roundedMetadata, method: 'walk', flagNumber: null } };
 }
 
 /** Returns the point for a flag numbered `flagNumber` at `fix`. */

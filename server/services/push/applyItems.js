@@ -31,6 +31,9 @@ export async function applyItems({ transaction, workingSet, logger }, items) {
 }
 
 function applyItem(item, workingSet, logger) {
+  // The refusal becomes the id's first result, so the item is not applied even if its request arrives after all.
+  if (item.op === 'withdraw') return { result: toRefusalResult(item.id, new ApiError('item_withdrawn')) };
+
   try {
     const storedEntry = authorizeItem(item, workingSet);
     const { entry, conflictEntry } = calculateItemEffect(item, storedEntry);

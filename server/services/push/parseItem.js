@@ -1,7 +1,7 @@
 import { flattenFields, getAnswerFieldId } from '@sedgeline/domain/records/changes.js';
 import { ENTITIES, ENTITY_NAMES } from '@sedgeline/domain/records/entities.js';
 import { idSchema } from '@sedgeline/domain/records/schemas.js';
-import { clamp, isEqual, isPlainObject, mapValues, pick } from 'es-toolkit';
+import { clamp, isPlainObject, mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { formatTime } from '../../clock.js';
 import { ApiError } from '../../errors.js';
@@ -22,7 +22,7 @@ const itemSchema = z.object({
   entity: z.enum(ENTITY_NAMES),
   entityId: idSchema,
   projectId: idSchema,
-  op: z.enum(['upsert', 'delete']),
+  op: z.enum(['upsert', 'delete', 'withdraw']),
   baseVersion: z.int().nonnegative(),
   updatedAt: phoneTimeSchema,
   changes: objectSchema.default({}),
@@ -49,7 +49,7 @@ export function parseItem(rawItem, { authorId, deviceId, sentAt, receivedAtMs })
     authorId,
     deviceId,
     changes,
-    wasNormalized: !isEqual(changes, flattenFields(rawChanges)),
+    rawChanges,
     receivedAt: formatTime(receivedAtMs),
     updatedAt: correctTime(item.updatedAt),
     fieldUpdatedAt: mapValues(parseFieldTimes(item.fieldUpdatedAt, changes), correctTime),

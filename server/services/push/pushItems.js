@@ -1,4 +1,5 @@
-import { compact, uniq, uniqBy } from 'es-toolkit';
+import { flattenFields } from '@sedgeline/domain/records/changes.js';
+import { compact, isEqual, uniq, uniqBy } from 'es-toolkit';
 import { keySchema } from '../../validation.js';
 import { toRefusalResult } from '../itemResults.js';
 import { isMember } from '../projectAccess.js';
@@ -72,6 +73,6 @@ function isAppliedAsSent(submissions, newResults) {
     if (!item || versionsById.get(item.id) !== item.baseVersion + 1) return false;
     const { status, completedAt } = item.changes;
     const changesStatus = item.baseVersion === 0 ? status === 'complete' : status !== undefined;
-    return !item.wasNormalized && !changesStatus && !completedAt;
+    return !changesStatus && !completedAt && isEqual(item.changes, flattenFields(item.rawChanges));
   });
 }

@@ -1,0 +1,106 @@
+import { range } from 'es-toolkit';
+import { addFeature, addPhoto } from '../../dev/testing/sampleRecords.js';
+import { dropReply, interceptRoute, PUSH, restoreNetwork, runInFlight } from './support/network.js';
+import { getAnswers, listRefusedItems, setAnswers, setUpServer, syncInOrder } from './support/team.js';
+import { setUpTimeouts } from './support/timeouts.js';
+
+const LONG_LINE = range(5000).map((index) => [-73.91 + index * 1e-5, 42.65 + (index % 2) * 1e-5]);
+
+const { startTeam } = setUpServer();
+const { timeOutRequest } = setUpTimeouts();
+
+const addLongLine = ({ lead, project }, name = 'Long line') =>
+  addFeature(lead.store, project, { name, kind: 'stream_centerline', geometryType: 'line', coordinates: LONG_LINE });
+const carriesLongLine = ({ body }) => body.items.some((item) => item.changes?.coordinates?.length === LONG_LINE.length);
+
+/** Starts a team whose lead's link passes every push but one that carries a long line, which goes to `handler`. */
+async function startTeamOnSlowLink(handler = timeOutRequest) {
+  const team = await startTeam();
+  const handlePush = (request, send) => (carriesLongLine(request) ? handler(request, send) : send());
+  interceptRoute(team.lead, PUSH, handlePush, Infinity);
+  return team;
+}
+
+async function listFeatureNames(phone, project) {
+  const features = await phone.store.listRecords('feature', { projectId: project.id });
+  return features.map((feature) => feature.name);
+}
+
+describe('an item that is too large for the link', () => {
+  it('does not hold up later items', async () => {
+    const { lead, consultant, project } = await startTeamOnSlowLink();
+    await addLongLine({ lead, project });
+    await addFeature(lead.store, project);
+
+    await syncInOrder(lead, consultant);
+
+    expect(await listFeatureNames(consultant, project)).toEqual(['Wetland A']);
+  });
+
+  it.each([1, 5])('does not hold up the pull, with %i such items queued', async (lineCount) => {
+    const { lead, consultant, project, sheet } = await startTeamOnSlowLink();
+    for (const index of range(lineCount)) await addLongLine({ lead, project }, `Line ${index}`);
+    await setAnswers(consultant, sheet, { slope: 2 });
+
+    await syncInOrder(consultant, lead, lead);
+
+    expect(await getAnswers(lead, sheet)).toEqual({ slope: 2 });
+  });
+
+  it('stays pending, and the result says why', async () => {
+    const { lead, project } = await startTeamOnSlowLink();
+    await addLongLine({ lead, project });
+
+    const result = await lead.startSync();
+
+    expect(result).toMatchObject({ outcome: 'incomplete', message: '1 change needs a better signal.' });
+    expect(await lead.store.getUnsyncedWork()).toMatchObject({
+      pendingItems: [{ label: 'Long line' }],
+      refusedItems: [],
+    });
+  });
+
+  it('keeps its photo waiting, not refused', async () => {
+    const { lead, project } = await startTeamOnSlowLink();
+    await addPhoto(lead, await addLongLine({ lead, project }));
+
+    await syncInOrder(lead, lead);
+
+    expect(await listRefusedItems(lead)).toEqual([]);
+  });
+
+  it('arrives on a better link, with an edit made during its request', async () => {
+    const { lead, consultant, project } = await startTeam();
+    const line = await addLongLine({ lead, project });
+    const renameLine = () => lead.store.updateRecord('feature', line.id, { name: 'Mill Creek' });
+    interceptRoute(lead, PUSH, runInFlight(renameLine, timeOutRequest));
+
+    await syncInOrder(lead, lead, consultant);
+
+    const expected = { name: 'Mill Creek', coordinates: LONG_LINE, version: 1 };
+    expect(await consultant.store.getRecord('feature', line.id)).toMatchObject(expected);
+  });
+
+  it('is not sent again when only its reply timed out', async () => {
+    const timeOutReply = (request, send) => send().then(() => timeOutRequest(request));
+    const { lead, project } = await startTeamOnSlowLink(timeOutReply);
+    await addLongLine({ lead, project });
+
+    await lead.startSync();
+
+    expect(await lead.store.countUnsynced()).toBe(0);
+  });
+
+  it('arrives once when the reply to its withdrawal is lost', async () => {
+    const { lead, consultant, project } = await startTeam();
+    const line = await addLongLine({ lead, project });
+    interceptRoute(lead, PUSH, dropReply, Infinity);
+    interceptRoute(lead, PUSH, timeOutRequest);
+    await lead.startSync();
+    restoreNetwork(lead);
+
+    await syncInOrder(lead, consultant);
+
+    expect(await consultant.store.getRecord('feature', line.id)).toMatchObject({ version: 1 });
+  });
+});
