@@ -32,6 +32,7 @@ export const MIGRATIONS = [
     changes TEXT NOT NULL,
     UNIQUE (entity_id, state)
   );
+  CREATE INDEX queue_items_by_entity ON queue_items (entity);
 
   CREATE TABLE uploads (
     record_id TEXT PRIMARY KEY REFERENCES records (id) ON DELETE CASCADE,

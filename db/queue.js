@@ -53,15 +53,22 @@ export function listItemHeaders(sql) {
  * @returns {Promise<object[]>} the headers of the sent items, and of the unsent items that do not wait for one
  */
 export function listSendableHeaders(sql, { entityOrder, deferredRecordIds, maxItemCount }) {
+  // The inner limit keeps the sort to the first items of each entity, however long the queue is.
   return sql.getAll(
-    `WITH ranks (rank, entity) AS (SELECT key, value FROM json_each(?))
-     SELECT ${HEADER_COLUMNS} FROM queue_items JOIN ranks USING (entity)
-     WHERE state = 'sent'
-        OR state = 'unsent'
-       AND entity_id NOT IN (SELECT entity_id FROM queue_items WHERE state = 'sent')
-       AND entity_id NOT IN ${JSON_LIST}
+    `WITH ranks (rank, ranked_entity) AS (SELECT key, value FROM json_each(?))
+     SELECT ${HEADER_COLUMNS} FROM ranks CROSS JOIN queue_items ON sequence IN (
+       SELECT sequence FROM queue_items AS item
+       WHERE entity = ranked_entity AND (
+         state = 'sent' OR (
+           state = 'unsent'
+           AND entity_id NOT IN ${JSON_LIST}
+           AND NOT EXISTS (SELECT 1 FROM queue_items WHERE entity_id = item.entity_id AND state = 'sent')
+         )
+       )
+       ORDER BY sequence LIMIT ?
+     )
      ORDER BY rank, sequence LIMIT ?`,
-    [JSON.stringify(entityOrder), JSON.stringify(deferredRecordIds), maxItemCount],
+    [JSON.stringify(entityOrder), JSON.stringify(deferredRecordIds), maxItemCount, maxItemCount],
   );
 }
 

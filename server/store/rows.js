@@ -21,7 +21,7 @@ export function matchAny(column, values) {
  */
 export function selectRows(table, rows) {
   const columnTypes = Object.entries(getTableColumns(table)).map(([key, column]) => `"${key}" ${column.getSQLType()}`);
-  return sql`select * from jsonb_to_recordset(${JSON.stringify(rows)}) as (${sql.raw(columnTypes.join(', '))})`;
+  return sql`select * from json_to_recordset(${JSON.stringify(rows)}) as (${sql.raw(columnTypes.join(', '))})`;
 }
 
 /**
