@@ -1,7 +1,6 @@
 import { calculateBearingDeg, calculateDistanceM } from '../calc/geometry.js';
 import { formatDistance } from '../calc/units.js';
-
-const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+import { formatBearing } from '../photos/photoLabels.js';
 
 /**
  * @param {number[]} start - `[lon, lat]`
@@ -10,7 +9,6 @@ const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
  */
 export function describeCourse(start, end) {
   const bearingDeg = calculateBearingDeg(start, end);
-  const compassPoint = COMPASS_POINTS[Math.round((bearingDeg / 360) * COMPASS_POINTS.length) % COMPASS_POINTS.length];
   const distance = formatDistance(calculateDistanceM(start, end));
-  return { bearingDeg, text: `${distance} · ${compassPoint} ${Math.round(bearingDeg) % 360}° true` };
+  return { bearingDeg, text: `${distance} · ${formatBearing(bearingDeg)} true` };
 }

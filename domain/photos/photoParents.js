@@ -10,6 +10,10 @@ function describeParent(record, name, typeLabel) {
   return { title, sortKey: getLabelSortKey(title), captionPresets: listCaptionPresets(record) };
 }
 
+const describeDatasheet = (sheet, point) => describeParent(sheet, point.label, FORM_TYPE_LABELS[sheet.formType]);
+const describePoint = (point) => describeParent(point, point.label, OBSERVATION_TYPE_LABELS[point.observationType]);
+const describeFeature = (feature) => describeParent(feature, feature.name, FEATURE_KIND_LABELS[feature.kind]);
+
 /**
  * @param {object} store - the record store
  * @param {string} parentId - of a data sheet, a feature or an observation point
@@ -18,28 +22,41 @@ function describeParent(record, name, typeLabel) {
 export async function readPhotoParent(store, parentId) {
   const datasheet = await store.getRecord('datasheet', parentId);
   const point = await store.getRecord('samplePoint', datasheet?.samplePointId ?? parentId);
-  if (datasheet) return describeParent(datasheet, point?.label, FORM_TYPE_LABELS[datasheet.formType]);
-  if (point) return describeParent(point, point.label, OBSERVATION_TYPE_LABELS[point.observationType]);
+  if (datasheet) return point && describeDatasheet(datasheet, point);
+  if (point) return describePoint(point);
 
   const feature = await store.getRecord('feature', parentId);
-  return feature && describeParent(feature, feature.name, FEATURE_KIND_LABELS[feature.kind]);
+  return feature && describeFeature(feature);
+}
+
+// Two list queries, where reading each parent by its id would take two for every sheet.
+async function readProjectParents(store, projectId) {
+  const parentsById = new Map();
+  for (const point of await store.listSamplePointSummaries(projectId)) {
+    parentsById.set(point.id, describePoint(point));
+    for (const datasheet of point.datasheets) parentsById.set(datasheet.id, describeDatasheet(datasheet, point));
+  }
+  for (const feature of await store.listRecords('feature', { projectId })) {
+    parentsById.set(feature.id, describeFeature(feature));
+  }
+  return parentsById;
 }
 
 /**
  * @param {object} store - the record store
  * @param {{projectId: string, parentId?: string}} filter
- * @returns {Promise<object[]>} the photos, each with its `parent` from readPhotoParent, by parent and then by time
+ * @returns {Promise<object[]>} the photos, each with a `parent` as from readPhotoParent, by parent and then by time
  */
 export async function listPhotosWithParents(store, filter) {
-  const parentsById = new Map();
-  const photos = [];
-  for (const photo of await store.listRecords('photo', filter)) {
-    const { parentId } = photo;
-    if (!parentsById.has(parentId)) parentsById.set(parentId, await readPhotoParent(store, parentId));
+  const { projectId, parentId } = filter;
+  const records = await store.listRecords('photo', filter);
+  const parentsById = parentId
+    ? new Map([[parentId, await readPhotoParent(store, parentId)]])
+    : await readProjectParents(store, projectId);
 
+  const photos = records
+    .map((photo) => ({ ...photo, parent: parentsById.get(photo.parentId) }))
     // During a pull, a photo can arrive a page before its parent.
-    const parent = parentsById.get(parentId);
-    if (parent) photos.push({ ...photo, parent });
-  }
+    .filter((photo) => photo.parent);
   return sortBy(photos, [(photo) => photo.parent.sortKey, 'parentId', 'takenAt']);
 }
