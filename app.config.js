@@ -9,6 +9,8 @@ const PERMISSION_TEXTS = {
   location: 'Sedgeline records the position of your sample points, boundary flags and photos.',
   bluetooth: 'Sedgeline connects to your GNSS receiver for more accurate positions.',
   camera: 'Sedgeline takes photos for your data sheets and mapped features.',
+  // Never shown. expo-location links Core Motion, and App Store Connect refuses such a binary without this text.
+  motion: 'Sedgeline does not read your motion or fitness activity.',
 };
 
 // The native template and some libraries' manifests add these. The app uses none of them.
@@ -34,10 +36,10 @@ function assertReleaseInputs(projectRoot, apiBaseUrl) {
   }
 }
 
-// A manifest mod runs only for Android, so an iOS release needs no key.
+// Without a key, Android crashes on opening a map. A manifest mod runs only for Android, so iOS needs no key.
 function withRequiredMapKey(config) {
   return withAndroidManifest(config, (manifestConfig) => {
-    if (!process.env.ANDROID_MAPS_API_KEY) throw new Error('APP_VARIANT=release needs ANDROID_MAPS_API_KEY');
+    if (!process.env.ANDROID_MAPS_API_KEY) throw new Error('An Android build needs ANDROID_MAPS_API_KEY');
     return manifestConfig;
   });
 }
@@ -46,8 +48,7 @@ function withRequiredMapKey(config) {
 export default function createAppConfig({ projectRoot }) {
   const apiBaseUrl = process.env.API_BASE_URL ?? 'http://127.0.0.1:3000';
   const appId = process.env.APP_ID ?? 'app.sedgeline';
-  const isRelease = process.env.APP_VARIANT === 'release';
-  if (isRelease) assertReleaseInputs(projectRoot, apiBaseUrl);
+  if (process.env.APP_VARIANT === 'release') assertReleaseInputs(projectRoot, apiBaseUrl);
 
   return {
     name: 'Sedgeline',
@@ -77,6 +78,8 @@ export default function createAppConfig({ projectRoot }) {
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
+      // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-splash-screen', { image: `${ICON_DIRECTORY}/mark.png`, imageWidth: 240, backgroundColor: BRAND_COLOR }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
@@ -85,13 +88,13 @@ export default function createAppConfig({ projectRoot }) {
           locationWhenInUsePermission: PERMISSION_TEXTS.location,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: PERMISSION_TEXTS.motion,
         },
       ],
-      ['expo-sensors', { motionPermission: false }],
+      ['expo-sensors', { motionPermission: PERMISSION_TEXTS.motion }],
       ['react-native-ble-plx', { bluetoothAlwaysPermission: PERMISSION_TEXTS.bluetooth }],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
-      ...(isRelease ? [withRequiredMapKey] : []),
+      withRequiredMapKey,
     ],
   };
 }

@@ -41,7 +41,17 @@ describe('the native projects', () => {
       // expo-dev-client finds Metro with this one, and strips it from release builds.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // App Store Connect requires this one of every app with expo-location. The app never asks for it.
+      'NSMotionUsageDescription',
     ]);
+  });
+
+  it('use the scene life cycle on iOS', () => {
+    expect(nativeFiles.ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
+  it('are not generated without a map key', async () => {
+    await expect(introspectConfig({ ANDROID_MAPS_API_KEY: '' })).rejects.toThrow('needs ANDROID_MAPS_API_KEY');
   });
 
   it('pass the map key to Android', () => {
