@@ -130,7 +130,7 @@ describe('taps', () => {
 });
 
 describe('overlays', () => {
-  it('passes holes separately on Android and within one ring on iOS', () => {
+  it('passes the inner rings of a polygon as holes', () => {
     const [outerRing, hole] = ['0,0 9,0 0,9 0,0', '1,1 2,1 1,2 1,1'];
 
     renderMap({ polygons: [{ id: 'a', rings: [outerRing, hole].map(parsePositions), color: '#D6246E2E' }] });
@@ -138,11 +138,19 @@ describe('overlays', () => {
     expect(getLastProps(Polygon)).toMatchObject({
       fillColor: '#D6246E2E',
       tappable: false,
-      ...Platform.select({
-        android: { coordinates: parseCoordinates(outerRing), holes: [parseCoordinates(hole)] },
-        ios: { coordinates: parseCoordinates(`${outerRing} ${hole} 0,0`) },
-      }),
+      coordinates: parseCoordinates(outerRing),
+      holes: [parseCoordinates(hole)],
     });
+  });
+
+  it('mounts the shapes again when the native map restarts', () => {
+    renderMap({ lines: [{ id: 'a', positions: parsePositions('0,0 1,2'), color: '#000000', width: 2 }] });
+    fireEvent(getNativeMap(), 'mapReady');
+    const firstLine = screen.UNSAFE_getByType(Polyline);
+
+    fireEvent(getNativeMap(), 'mapReady');
+
+    expect(screen.UNSAFE_getByType(Polyline) === firstLine).toBe(false);
   });
 
   it("dashes a line in the platform's units", () => {

@@ -48,7 +48,8 @@ export default function MapView(props) {
   const mapRef = useRef(null);
   const markerPressTimeRef = useRef(-Infinity);
   const [initialRegion] = useState(() => convertBoundsToRegion(cameraBounds));
-  const [isReady, setIsReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
 
   useEffect(() => {
     if (isReady) mapRef.current.animateToRegion(convertBoundsToRegion(cameraBounds), CAMERA_ANIMATION_MS);
@@ -65,7 +66,8 @@ export default function MapView(props) {
   }
 
   // iOS stacks overlays in the order of mounting, so all are remounted to stay above a tile set that is added later.
-  const overlaysKey = tileSets.map((tileSet) => tileSet.directoryUri).join();
+  // Android reports `onMapReady` again when a covered screen returns, and restores each shape with its first props.
+  const overlaysKey = [readyCount, ...tileSets.map((tileSet) => tileSet.directoryUri)].join();
 
   return (
     <NativeMapView
@@ -78,7 +80,7 @@ export default function MapView(props) {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyCount((count) => count + 1)}
       onPress={handlePress}
       onMarkerPress={handleMarkerPress}
       onRegionChangeComplete={(region) => onBoundsChange(convertRegionToBounds(region))}

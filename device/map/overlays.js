@@ -35,18 +35,19 @@ export function MapTiles({ tileSet, zIndex }) {
   );
 }
 
-function getRingProps([outerRing, ...holes]) {
-  if (Platform.OS === 'android') return { coordinates: outerRing, holes };
-
-  // iOS applies `holes` only if that prop is set before `coordinates`, and never clears it. One ring that visits each
-  // hole from the first vertex fills the same area.
-  return { coordinates: outerRing.concat(holes.flatMap((hole) => [...hole, outerRing[0]])) };
-}
-
 /** A fill without an outline. Outlines are lines, because Android cannot dash a polygon's stroke. */
 export const MapPolygon = memo(function MapPolygon({ rings, color }) {
-  const ringProps = getRingProps(rings.map((ring) => ring.map(convertPosition)));
-  return <Polygon {...ringProps} fillColor={color} strokeColor="transparent" strokeWidth={0} tappable={false} />;
+  const [outerRing, ...holes] = rings.map((ring) => ring.map(convertPosition));
+  return (
+    <Polygon
+      coordinates={outerRing}
+      holes={holes}
+      fillColor={color}
+      strokeColor="transparent"
+      strokeWidth={0}
+      tappable={false}
+    />
+  );
 });
 
 /** A solid or dashed line. */
