@@ -74,6 +74,14 @@ async function copyStream(stream, writer, onChunk) {
   }
 }
 
+// On Android, expo/fetch ends a body without an error if the connection drops before the first read.
+function assertCompleteBody(response, byteCount) {
+  const expectedByteCount = Number(response.headers.get('Content-Length'));
+  if (byteCount < expectedByteCount) {
+    throwUnreachable(new RangeError(`body has ${byteCount} bytes, expected ${expectedByteCount}`));
+  }
+}
+
 /**
  * Creates the three kinds of request. Each takes `{ path, query?, accessToken?, signal? }` and throws an ApiError.
  *
@@ -127,6 +135,7 @@ export function createHttpClient({ apiBaseUrl, fetch, uploadFile, fileSystem }, 
           throw createReplyError(response.status, parseJson(await response.text().catch(throwUnreachable)));
         }
         await copyStream(response.body, await fileSystem.openWriter(request.fileUri), restartTimer);
+        assertCompleteBody(response, await fileSystem.getByteCount(request.fileUri));
       });
     },
   };

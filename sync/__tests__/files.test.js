@@ -3,6 +3,7 @@ import { addPhoto, JPEG_BYTES } from '../../dev/testing/sampleRecords.js';
 import {
   dropReply,
   dropRequest,
+  endReplyEarly,
   interceptRoute,
   listRequests,
   PUSH,
@@ -249,6 +250,7 @@ describe('downloading', () => {
   it.each([
     ['a captive portal’s page', replyWithPortalPage(200)],
     ['a reply that is cut off', truncateReply],
+    ['a reply that is shorter than its Content-Length', endReplyEarly],
   ])('keeps no file from %s', async (description, handler) => {
     const { consultant, openPhoto, route } = await sharePhoto();
     interceptRoute(consultant, route, handler);

@@ -50,6 +50,12 @@ export async function truncateReply(request, send) {
   return new Response(body, response);
 }
 
+/** Ends the body early without an error, as expo/fetch can on Android. */
+export async function endReplyEarly(request, send) {
+  const response = await send();
+  return new Response((await response.arrayBuffer()).slice(0, 1), response);
+}
+
 export async function stallRequest({ signal }) {
   if (!signal.aborted) await once(signal, 'abort');
   throw signal.reason;
