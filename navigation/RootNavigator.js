@@ -12,6 +12,9 @@ import { STACK_SCREENS } from './stackScreens.js';
 
 const Stack = createStackNavigator();
 
+// With the default of 50 dp, iOS takes a pan that starts near the left edge of a map or photo for a swipe back.
+const BACK_SWIPE_EDGE_DP = 20;
+
 const SIGNED_OUT_SCREENS = { [ROUTES.signIn]: SignInScreen };
 
 // Each screen hosts its own sheets and dialogs, so they stay with it when another screen opens on top.
@@ -39,7 +42,12 @@ export default function RootNavigator() {
       {status === 'signedIn' && <LayerPrefetcher />}
       <Stack.Navigator
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false, cardStyle: styles.fill, animation: isMotionReduced ? 'none' : undefined }}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.fill,
+          gestureResponseDistance: BACK_SWIPE_EDGE_DP,
+          animation: isMotionReduced ? 'none' : undefined,
+        }}
       >
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
