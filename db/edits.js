@@ -25,6 +25,12 @@ function parseChange(entity, path, value) {
   return parseValue(shape[path], value, `${entity}.${path}`);
 }
 
+/** The user's own push also raises the version, so only a difference in the fields shows someone else's change. */
+function hasChangedSince(entity, record, baseRecord) {
+  if (record.version === baseRecord.version) return false;
+  return Object.keys(ENTITIES[entity].schema.shape).some((field) => !isEqual(record[field], baseRecord[field]));
+}
+
 async function writeEdit(sql, context, edit, maxBaseVersion = Infinity) {
   const { entity, entityId } = edit;
   const serverCopy = (await getServerCopies(sql, [entityId])).get(entityId) ?? null;
@@ -72,9 +78,11 @@ export async function createRecord(sql, context, entity, fields) {
  * @param {object} update.changeSet - values by field path; the entries of an `answers` object are merged
  * @param {number} [update.baseVersion] - the record's version when a long edit began, so that a teammate's change that
  *   was pulled since then is kept in a conflict
+ * @param {object} [update.baseRecord] - the record that the user was looking at; if the stored one has changed since,
+ *   its version is the `baseVersion`
  * @returns {Promise<object>} the changed record
  */
-export async function updateRecord(sql, context, { entity, entityId, changeSet, baseVersion = Infinity }) {
+export async function updateRecord(sql, context, { entity, entityId, changeSet, baseVersion = Infinity, baseRecord }) {
   const record = await getRecord(sql, entity, entityId);
   if (!record) throw new RecordError(`${entity} ${entityId} does not exist`, 'This record is no longer on this phone.');
   await assertProjectWritable(sql, record.projectId);
@@ -86,7 +94,8 @@ export async function updateRecord(sql, context, { entity, entityId, changeSet, 
   const { atomicFields = [] } = ENTITIES[entity];
   const changesAtomicField = atomicFields.some((field) => field in changedValues);
   const changes = changesAtomicField ? { ...pick(record, atomicFields), ...changedValues } : changedValues;
+  const seenVersion = baseRecord && hasChangedSince(entity, record, baseRecord) ? baseRecord.version : baseVersion;
   // A record that was unsynced when the edit began has become version 1 since, unless it is still unsynced.
-  const maxBaseVersion = Math.max(baseVersion, 1);
+  const maxBaseVersion = Math.max(seenVersion, 1);
   return writeEdit(sql, context, { entity, entityId, projectId: record.projectId, changes }, maxBaseVersion);
 }

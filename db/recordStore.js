@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { sum } from 'es-toolkit';
 import { acceptMerges, getConflictReview, listOpenConflicts, resolveConflict } from './conflicts.js';
 import { createRecord, updateRecord } from './edits.js';
-import { getLocalValue, setLocalValue } from './localValues.js';
+import { getLocalValue, listLocalKeys, setLocalValue } from './localValues.js';
 import { listMembers, queueMemberChange } from './members.js';
 import {
   discardReadOnlyProject,
@@ -13,7 +13,7 @@ import {
 } from './projects.js';
 import { requeueRefusedItems } from './queue.js';
 import { getRecord, listRecords, listSamplePointSummaries } from './recordQueries.js';
-import { countUnsyncedByProject, discardRefusedItem, getUnsyncedWork } from './unsyncedWork.js';
+import { countUnsyncedByProject, discardRefusedItem, getRefusedItem, getUnsyncedWork } from './unsyncedWork.js';
 import { listUploads, resetFailedUploads } from './uploads.js';
 
 /** Runs `task` with a store whose calls join the transaction `sql`, one at a time even under `Promise.all`. */
@@ -38,8 +38,8 @@ export function createRecordStore(database, context) {
   const { user, createId, recordFiles } = context;
   const { read, write } = database;
 
-  const writeChanges = (entity, entityId, changeSet, { baseVersion } = {}) =>
-    write((sql) => updateRecord(sql, context, { entity, entityId, changeSet, baseVersion }));
+  const writeChanges = (entity, entityId, changeSet, { baseVersion, baseRecord } = {}) =>
+    write((sql) => updateRecord(sql, context, { entity, entityId, changeSet, baseVersion, baseRecord }));
   const writeMemberChange = (change) => write((sql) => queueMemberChange(sql, context, change));
   // Files go after the commit, so that a rollback never leaves a record without its file.
   const writeRemoval = async (task) => recordFiles.removeFiles(await write(task));
@@ -70,6 +70,7 @@ export function createRecordStore(database, context) {
       const counts = await read(countUnsyncedByProject);
       return projectId ? (counts[projectId] ?? 0) : sum(Object.values(counts));
     },
+    getRefusedItem: (recordId) => read((sql) => getRefusedItem(sql, recordId)),
     retryRefusedItems: (itemIds) => write((sql) => requeueRefusedItems(sql, itemIds, createId)),
     discardRefusedItem: (itemId) => writeRemoval((sql) => discardRefusedItem(sql, user, itemId)),
 
@@ -82,6 +83,7 @@ export function createRecordStore(database, context) {
     listUploads: () => read(listUploads),
     resetFailedUploads: () => write(resetFailedUploads),
 
+    listLocalKeys: (prefix) => read((sql) => listLocalKeys(sql, prefix)),
     getLocalValue: (key) => read((sql) => getLocalValue(sql, key)),
     setLocalValue: (key, value) => write((sql) => setLocalValue(sql, key, value)),
   };

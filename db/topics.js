@@ -14,6 +14,7 @@ export const TOPICS = {
   queue: 'queue',
   uploads: 'uploads',
   readOnlyProjects: 'readOnlyProjects',
+  localValues: 'localValues',
 };
 
 /** The topics of a query that may show any record. */

@@ -1,6 +1,6 @@
 /** The work that exists only on this phone: queue items and files that are not uploaded. */
 import { countBy, partition, pick } from 'es-toolkit';
-import { getItems, listItemHeaders, MEMBER_ENTITY, removeItems } from './queue.js';
+import { getItems, listItemHeaders, listRecordItems, MEMBER_ENTITY, removeItems } from './queue.js';
 import { describeRecords } from './recordLabels.js';
 import { getServerCopies } from './records.js';
 import { saveServerCopies } from './serverCopies.js';
@@ -58,6 +58,12 @@ export async function getUnsyncedWork(sql) {
     refusedItems: refusedItems.map((item) => describeItem(item, descriptions)),
     uploads: uploads.map((upload) => ({ ...upload, ...pick(descriptions.get(upload.id), LABEL_FIELDS) })),
   };
+}
+
+/** Returns the refused item of the record `recordId`, or null. */
+export async function getRefusedItem(sql, recordId) {
+  const items = await listRecordItems(sql, [recordId]);
+  return items.find((item) => item.state === 'refused') ?? null;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { listDrafts } from '@sedgeline/domain/features/drawing/draftStorage.js';
 import { ALL_RECORD_TOPICS, TOPICS, UNSYNCED_TOPICS } from '../db/topics.js';
 import { shareRefusedItems } from '../sync/shareRefusedItems.js';
 import { useServices } from './useServices.js';
@@ -11,6 +12,28 @@ export function useUnsyncedWork() {
     topics: [...UNSYNCED_TOPICS, ...ALL_RECORD_TOPICS],
     read: (store) => store.getUnsyncedWork(),
   });
+}
+
+/** @returns {object} a query of the drawings that are not saved (see `listDrafts`) */
+export function useUnsavedDrawings() {
+  return useStoreQuery({
+    key: ['unsavedDrawings'],
+    topics: [TOPICS.localValues, TOPICS.list('project')],
+    read: listDrafts,
+  });
+}
+
+/**
+ * @param {string} recordId
+ * @returns {object|null} the record's queue item that the server did not accept; null while loading
+ */
+export function useRefusedItem(recordId) {
+  const { data = null } = useStoreQuery({
+    key: ['refusedItem', recordId],
+    topics: [TOPICS.queue],
+    read: (store) => store.getRefusedItem(recordId),
+  });
+  return data;
 }
 
 /** @returns {{retryItems: Function, exportItems: Function, discardItem: Function}} actions on `refusedItems` */

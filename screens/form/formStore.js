@@ -37,19 +37,23 @@ export function selectSection({ template, sectionId }) {
   return template.sections.find((section) => section.id === sectionId) ?? template.sections[0];
 }
 
-function createStorageActions(set, get, recordStore) {
+function createStorageActions(set, get, { recordStore, initialRecord }) {
   // Reads and writes take turns, so that a read never delivers a record older than the last write.
   const mutex = new Mutex();
+  // The sheet on which the unsaved changes were made. A row is written whole, so a change that lands on top of a pull
+  // that the user has not seen must reach the server as stale, and keep the teammate's values in a conflict.
+  let baseRecord = initialRecord;
 
   async function writeAndRead() {
     const { datasheet, unsavedChanges: sentChanges } = get();
     const storedRecord =
       Object.keys(sentChanges).length > 0
-        ? await recordStore.updateRecord('datasheet', datasheet.id, sentChanges)
+        ? await recordStore.updateRecord('datasheet', datasheet.id, sentChanges, { baseRecord })
         : await recordStore.getRecord('datasheet', datasheet.id);
     if (!storedRecord) return;
 
     const unsavedChanges = omitBy(get().unsavedChanges, (value, path) => value === sentChanges[path]);
+    baseRecord = Object.keys(unsavedChanges).length > 0 ? applyChanges(baseRecord, sentChanges) : storedRecord;
     set({
       storedRecord,
       unsavedChanges,
@@ -132,7 +136,7 @@ export function createFormStore({ datasheet, recordStore }) {
     showsErrors: false,
     showsWarnings: false,
     showsResultDetails: false,
-    ...createStorageActions(set, get, recordStore),
+    ...createStorageActions(set, get, { recordStore, initialRecord: datasheet }),
     ...createViewActions(set, get),
   }));
 }

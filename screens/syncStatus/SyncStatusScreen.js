@@ -4,9 +4,10 @@ import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
 import Screen from '../../components/ui/Screen.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
 import { useOpenConflicts } from '../../hooks/useConflicts.js';
-import { useReadOnlyProjects, useUnsyncedWork } from '../../hooks/useUnsyncedWork.js';
+import { useReadOnlyProjects, useUnsavedDrawings, useUnsyncedWork } from '../../hooks/useUnsyncedWork.js';
 import AcceptMergesButton from './AcceptMergesButton.js';
 import ConflictRow from './ConflictRow.js';
+import DrawingRow from './DrawingRow.js';
 import PendingRow from './PendingRow.js';
 import ReadOnlyProjectCard from './ReadOnlyProjectCard.js';
 import RefusedItemCard from './RefusedItemCard.js';
@@ -23,6 +24,7 @@ const ROW_RENDERERS = {
   retryAll: (items) => <RetryAllButton items={items} />,
   // The keys reset a card's open dialog when FlashList reuses the card for another entry.
   refusedItem: (item) => <RefusedItemCard key={item.id} item={item} />,
+  drawing: (drawing) => <DrawingRow drawing={drawing} />,
   pendingItem: (item) => <PendingRow item={item} />,
   upload: (upload) => <UploadRow upload={upload} />,
 };
@@ -32,7 +34,8 @@ export default function SyncStatusScreen() {
   const workQuery = useUnsyncedWork();
   const conflictsQuery = useOpenConflicts();
   const projectsQuery = useReadOnlyProjects();
-  const unloadedQuery = [workQuery, conflictsQuery, projectsQuery].find((query) => !query.data);
+  const drawingsQuery = useUnsavedDrawings();
+  const unloadedQuery = [workQuery, conflictsQuery, projectsQuery, drawingsQuery].find((query) => !query.data);
 
   return (
     <Screen title="Sync status" isRoot actions={<OfflineBadge />}>
@@ -44,10 +47,13 @@ export default function SyncStatusScreen() {
             ...workQuery.data,
             reviews: conflictsQuery.data,
             readOnlyProjects: projectsQuery.data,
+            drawings: drawingsQuery.data,
           })}
           renderItem={({ item }) => ROW_RENDERERS[item.type](item.value)}
           getItemType={(item) => item.type}
-          ListHeaderComponent={<SyncSummary conflictCount={conflictsQuery.data.length} />}
+          ListHeaderComponent={
+            <SyncSummary conflictCount={conflictsQuery.data.length} drawingCount={drawingsQuery.data.length} />
+          }
         />
       )}
     </Screen>

@@ -1,4 +1,5 @@
 import { formatCount, formatTimestamp } from '@sedgeline/domain/text.js';
+import { useMutation } from '@tanstack/react-query';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText.js';
@@ -14,9 +15,10 @@ import MissingLayersBanner from './MissingLayersBanner.js';
 const PHASE_LABELS = { push: 'Sending records', pull: 'Receiving projects', upload: 'Uploading files' };
 const OUTCOME_TONES = { synced: 'success', incomplete: 'warning', failed: 'error', canceled: 'neutral' };
 
-function getHeadline(unsyncedCount, conflictCount) {
+function getHeadline({ unsyncedCount, conflictCount, drawingCount }) {
   if (unsyncedCount > 0) return `${formatCount(unsyncedCount, 'record')} only on this phone`;
   if (conflictCount > 0) return `${formatCount(conflictCount, 'conflict')} to review`;
+  if (drawingCount > 0) return `${formatCount(drawingCount, 'drawing')} to save`;
   return 'All your work is on the server';
 }
 
@@ -38,9 +40,10 @@ function SyncProgress({ progress }) {
 }
 
 /** What is unsynced, how the last sync ended or how the current one is going, and the button that starts one. */
-export default function SyncSummary({ conflictCount }) {
+export default function SyncSummary({ conflictCount, drawingCount }) {
   const { isSyncing, progress, lastResult, clockErrorMs, startSync, cancelSync } = useSync();
   const { retryUploads } = useFileTransfers();
+  const retrying = useMutation({ mutationFn: retryUploads });
   const unsyncedCount = useUnsyncedCount();
   const needsRetry = ['failed', 'incomplete'].includes(lastResult?.outcome);
 
@@ -50,7 +53,7 @@ export default function SyncSummary({ conflictCount }) {
       <Card>
         <View>
           <AppText role="heading" variant="heading">
-            {getHeadline(unsyncedCount, conflictCount)}
+            {getHeadline({ unsyncedCount, conflictCount, drawingCount })}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {lastResult ? `Last attempt ${formatTimestamp(lastResult.finishedAt)}` : 'Not synced yet'}
@@ -60,7 +63,7 @@ export default function SyncSummary({ conflictCount }) {
           icon="sync"
           label={needsRetry ? 'Retry' : 'Sync now'}
           isBusy={isSyncing}
-          onPress={() => (needsRetry ? retryUploads() : startSync())}
+          onPress={() => (needsRetry ? retrying.mutate() : startSync())}
         />
         {!isSyncing && lastResult && <Banner tone={OUTCOME_TONES[lastResult.outcome]} message={lastResult.message} />}
         {isSyncing && <SyncProgress progress={progress} />}

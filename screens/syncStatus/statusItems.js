@@ -9,10 +9,10 @@ function createSection(title, type, values, actionItem) {
 }
 
 /**
- * @param {object} status - the lists `reviews`, `readOnlyProjects`, `refusedItems`, `pendingItems` and `uploads`
+ * @param {object} status - one list for each section
  * @returns {Array<{id: string, type: string, value: *}>} the rows of Sync status; what needs the user comes first
  */
-export function listStatusItems({ reviews, readOnlyProjects, refusedItems, pendingItems, uploads }) {
+export function listStatusItems({ reviews, readOnlyProjects, refusedItems, drawings, pendingItems, uploads }) {
   const mergeCount = reviews.filter((review) => review.isReady && review.fields.length === 0).length;
   const acceptMergesItem = mergeCount > 0 && { type: 'acceptMerges', value: mergeCount };
   const retryAllItem = refusedItems.length > 1 && { type: 'retryAll', value: refusedItems };
@@ -21,6 +21,7 @@ export function listStatusItems({ reviews, readOnlyProjects, refusedItems, pendi
     ...createSection('Conflicts', 'conflict', reviews, acceptMergesItem),
     ...createSection('No longer a member', 'readOnlyProject', readOnlyProjects),
     ...createSection('Not accepted', 'refusedItem', refusedItems, retryAllItem),
+    ...createSection('Unsaved drawings', 'drawing', drawings),
     ...createSection('Pending', 'pendingItem', pendingItems),
     ...createSection('Files to upload', 'upload', uploads),
   ];

@@ -6,6 +6,7 @@ import { startTestClient } from '../../../sync/__tests__/support/startTestClient
 import { getEndAddress, insertPoint, movePoint, undoEdit } from '../drawing/draftEdits.js';
 import { createMapPoint, createWalkPoint } from '../drawing/draftPoints.js';
 import { createDraftSession, readDrafts } from '../drawing/draftSession.js';
+import { listDrafts } from '../drawing/draftStorage.js';
 
 const MOVED_POSITION = [-76.5005, 42.4395];
 
@@ -143,6 +144,26 @@ describe('editing a saved feature', () => {
     expect(await listFeatures()).toMatchObject([
       { name: 'Wetland B', coordinates: expect.arrayContaining([MOVED_POSITION]) },
     ]);
+  });
+
+  it('restores a feature that was deleted during the edit', async () => {
+    const feature = await addFeature(phone.store, project);
+    const session = await openSession({ featureId: feature.id });
+    await session.updateDraft(moveFirstPoint);
+    await phone.store.deleteRecord('feature', feature.id);
+
+    await session.saveFeature();
+
+    expect(await listFeatures()).toMatchObject([{ coordinates: expect.arrayContaining([MOVED_POSITION]) }]);
+  });
+
+  it('is still listed as unsaved after its feature is deleted', async () => {
+    const feature = await addFeature(phone.store, project);
+    await (await openSession({ featureId: feature.id })).updateDraft(moveFirstPoint);
+
+    await phone.store.deleteRecord('feature', feature.id);
+
+    expect(await listDrafts(phone.store)).toMatchObject([{ name: 'Wetland A', target: { featureId: feature.id } }]);
   });
 
   it("keeps both shapes when another phone's shape arrived during the edit", async () => {

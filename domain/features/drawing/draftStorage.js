@@ -2,9 +2,11 @@
  * Keeps a draft in the record store's local values, so that it survives the app being killed. Points are stored in
  * pages and only changed pages are written: otherwise each step of a long walk would rewrite megabytes.
  */
-import { chunk, Mutex, range, sum } from 'es-toolkit';
+import { chunk, Mutex, range, sum, uniqBy } from 'es-toolkit';
 
 const PAGE_POINT_COUNT = 100;
+const KEY_PREFIX = 'featureDraft:';
+const NEW_FEATURE_ID = 'new';
 
 const getPageKey = (key, pageIndex) => `${key}:page:${pageIndex}`;
 const getBaseKey = (key) => `${key}:base`;
@@ -12,7 +14,34 @@ const listPages = (draft) => (draft ? chunk(draft.rings.flat(), PAGE_POINT_COUNT
 
 /** Returns the key of the draft that edits `featureId`, or without one the key of the new feature of `projectId`. */
 export function getDraftKey({ projectId, featureId }) {
-  return `featureDraft:${projectId}:${featureId ?? 'new'}`;
+  return `${KEY_PREFIX}${projectId}:${featureId ?? NEW_FEATURE_ID}`;
+}
+
+function parseTarget(key) {
+  const [projectId, featureId] = key.slice(KEY_PREFIX.length).split(':');
+  return featureId === NEW_FEATURE_ID ? { projectId } : { projectId, featureId };
+}
+
+/**
+ * The draft of a project that is deleted or has left the phone is not listed, and returns with that project.
+ *
+ * @param {object} store - the record store
+ * @returns {Promise<Array<{id: string, target: object, name: string, pointCount: number, projectName: string}>>}
+ */
+export async function listDrafts(store) {
+  const keys = await store.listLocalKeys(KEY_PREFIX);
+  const drafts = [];
+
+  for (const target of uniqBy(keys.map(parseTarget), getDraftKey)) {
+    const id = getDraftKey(target);
+    const header = await store.getLocalValue(id);
+    const project = await store.getRecord('project', target.projectId);
+    if (!header || !project || project.deleted) continue;
+
+    const pointCount = sum(header.ringLengths);
+    drafts.push({ id, target, name: header.fields.name, pointCount, projectName: project.name });
+  }
+  return drafts;
 }
 
 /** Returns the draft that the record store `store` holds under `key`, or null. */

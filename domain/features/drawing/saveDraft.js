@@ -3,7 +3,8 @@ import { ENTITIES } from '../../records/entities.js';
 import { convertDraftToFeature, serializeShape } from './draft.js';
 
 /**
- * Creates the feature of `draft`, or writes only the shape of the feature that it edits.
+ * Creates the feature of `draft`, or writes only the shape of the feature that it edits. A feature that was deleted
+ * during the edit is restored, because the saved shape would otherwise be hidden with it.
  *
  * @param {object} store - the record store
  * @param {object} draft - with a valid geometry
@@ -18,5 +19,6 @@ export async function saveDraft(store, draft, { projectId, featureId }) {
   const currentFeature = await store.getRecord('feature', featureId);
   const hasConcurrentEdit = serializeShape(currentFeature) !== draft.base.shapeJson;
   const options = hasConcurrentEdit ? { baseVersion: draft.base.version } : {};
-  return store.updateRecord('feature', featureId, pick(fields, ENTITIES.feature.atomicFields), options);
+  const changes = { ...pick(fields, ENTITIES.feature.atomicFields), deleted: false };
+  return store.updateRecord('feature', featureId, changes, options);
 }
