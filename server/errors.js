@@ -10,7 +10,7 @@ export const ERROR_CATALOG = {
   project_id_taken: [403, "id belongs to another user's project."],
   wrong_project: [403, 'The record belongs to another project.'],
   sheet_locked: [403, 'This sheet is locked. Ask the project lead to reopen it.'],
-  point_has_locked_sheet: [403, 'Only the project lead can delete a sample point that has a locked sheet.'],
+  point_has_locked_sheet: [403, 'Only the project lead can move or delete a sample point that has a locked sheet.'],
   route_not_found: [404, 'No route matches this method and path.'],
   record_not_found: [404, 'id names no record on the server.'],
   file_not_found: [404, 'The file has not been uploaded yet.'],

@@ -4,6 +4,7 @@ import {
   featureSchema,
   mapLayerSchema,
   photoSchema,
+  POSITION_FIELDS,
   projectSchema,
   samplePointSchema,
 } from './schemas.js';
@@ -19,7 +20,7 @@ import {
  */
 export const ENTITIES = {
   project: { schema: projectSchema },
-  samplePoint: { schema: samplePointSchema },
+  samplePoint: { schema: samplePointSchema, atomicFields: POSITION_FIELDS },
   datasheet: { schema: datasheetSchema, parentField: 'samplePointId', keepsConflicts: true },
   feature: {
     schema: featureSchema,

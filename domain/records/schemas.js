@@ -49,6 +49,12 @@ const fixMetadata = {
   receiverModel: defineOptional(defineText(80)),
 };
 
+/** A sample point's position, and all that describes it. */
+export const POSITION_FIELDS = [
+  ...['lat', 'lon', 'capturedAt', 'fixSource', 'fixQuality', 'averagedFixCount', 'overrideReason'],
+  ...Object.keys(fixMetadata),
+];
+
 export const resourceNameSchema = defineText(80).min(1, 'Enter a name.');
 
 export const projectSchema = z.object({

@@ -1,4 +1,5 @@
 import { ENTITIES } from '@sedgeline/domain/records/entities.js';
+import { isEqual } from 'es-toolkit';
 import { ApiError } from '../../errors.js';
 import { requireLead, requireMember } from '../projectAccess.js';
 
@@ -15,6 +16,14 @@ export const REFERENCE_FIELDS = {
  */
 export function isLocked(record) {
   return record.status === 'synced_locked';
+}
+
+/**
+ * @param {object} item - of a sample point
+ * @returns {boolean} whether it writes a coordinate of a point that has synced before
+ */
+export function isPositionEdit({ baseVersion, changes }) {
+  return baseVersion > 0 && ('lat' in changes || 'lon' in changes);
 }
 
 /**
@@ -40,7 +49,9 @@ export function authorizeItem(item, workingSet) {
   const entry = item.entityId === project.id ? projectEntry : workingSet.getChildEntry(item.entityId);
   if (!entry) return undefined;
   checkTarget(item, entry, { field: 'entityId', entities: [item.entity] });
-  checkLocks(item, entry.record, { isLead: project.ownerId === item.authorId, workingSet });
+  const isLead = project.ownerId === item.authorId;
+  if (item.entity === 'datasheet') checkSheetLock(item, entry.record, isLead);
+  if (item.entity === 'samplePoint' && !isLead) checkPointLock(item, entry.record, workingSet);
   return entry;
 }
 
@@ -67,13 +78,21 @@ function checkTarget(item, { entity, record }, { field, entities }) {
   }
 }
 
-function checkLocks({ entity, changes, baseVersion }, record, { isLead, workingSet }) {
+function checkSheetLock({ changes, baseVersion }, datasheet, isLead) {
   // A stale edit was made without knowledge of the lock, so it is kept in a conflict and not refused.
-  const editsLockedSheet = isLocked(record) && baseVersion === record.version;
-  if (editsLockedSheet && !(isLead && 'status' in changes)) throw new ApiError('sheet_locked');
+  const editsLockedSheet = isLocked(datasheet) && baseVersion === datasheet.version;
+  const isReopening = isLead && 'status' in changes;
+  // A sheet that was completed and deleted in one item is locked while hidden, where the lead cannot reopen it.
+  const isRestoring = datasheet.deleted && isEqual(changes, { deleted: false });
+  if (editsLockedSheet && !isReopening && !isRestoring) throw new ApiError('sheet_locked');
+}
 
-  const deletesPoint = entity === 'samplePoint' && changes.deleted && !record.deleted;
-  if (deletesPoint && !isLead && workingSet.listDatasheets(record.id).some(isLocked)) {
+/** A locked sheet prints its point's position, and is hidden with its point. */
+function checkPointLock(item, samplePoint, workingSet) {
+  const isDeleting = item.changes.deleted && !samplePoint.deleted;
+  const { lat, lon } = { ...samplePoint, ...item.changes };
+  const isMoving = isPositionEdit(item) && (lat !== samplePoint.lat || lon !== samplePoint.lon);
+  if ((isDeleting || isMoving) && workingSet.listDatasheets(samplePoint.id).some(isLocked)) {
     throw new ApiError('point_has_locked_sheet');
   }
 }

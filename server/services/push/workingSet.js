@@ -1,7 +1,7 @@
 import { ENTITY_NAMES } from '@sedgeline/domain/records/entities.js';
 import { compact, groupBy, uniq } from 'es-toolkit';
 import { saveProjectChanges } from '../entries.js';
-import { REFERENCE_FIELDS } from './itemAccess.js';
+import { isPositionEdit, REFERENCE_FIELDS } from './itemAccess.js';
 
 const CHILD_ENTITIES = ENTITY_NAMES.filter((entity) => entity !== 'project');
 
@@ -25,11 +25,11 @@ export class WorkingSet {
     const referenceFields = Object.keys(REFERENCE_FIELDS);
     const listIds = (item) => [item.entityId, ...referenceFields.map((field) => item.changes[field])];
     const ids = uniq(compact(items.flatMap(listIds)));
-    const deletedPointIds = items
-      .filter((item) => item.entity === 'samplePoint' && item.changes.deleted)
+    const pointIds = items
+      .filter((item) => item.entity === 'samplePoint' && (item.changes.deleted || isPositionEdit(item)))
       .map((item) => item.entityId);
 
-    const entries = await transaction.listPointDatasheets(deletedPointIds);
+    const entries = await transaction.listPointDatasheets(pointIds);
     // Every table is searched, because an id that two entities shared would break the pull order.
     for (const entity of CHILD_ENTITIES) entries.push(...(await transaction.listEntries(entity, ids)));
     for (const entry of entries) this.#childEntries.set(entry.record.id, entry);
@@ -45,7 +45,7 @@ export class WorkingSet {
     return this.#childEntries.get(id);
   }
 
-  /** @returns {object[]} the datasheet records of a sample point that an item deletes */
+  /** @returns {object[]} the datasheet records of a sample point that an item deletes or moves */
   listDatasheets(samplePointId) {
     return [...this.#childEntries.values()]
       .filter(({ entity, record }) => entity === 'datasheet' && record.samplePointId === samplePointId)
