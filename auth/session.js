@@ -19,7 +19,7 @@ const VERIFICATION_INTERVAL_MS = hoursToMilliseconds(1);
  * @param {() => void} dependencies.onRevoked - called when the server no longer accepts the session
  */
 export function createSession({ http, secureStore, getNow, onRevoked }) {
-  // { user, accessToken, refreshToken, verifiedAt }, where verifiedAt is the phone's time in milliseconds.
+  // The reply to a sign-in, and `verifiedAt`, which is the phone's time in milliseconds.
   let credentials = null;
   let pendingRefresh = null;
 
@@ -85,6 +85,7 @@ export function createSession({ http, secureStore, getNow, onRevoked }) {
     sendAuthorized,
     refreshTokens,
     getUser: () => credentials?.user ?? null,
+    getRestoredBackupTime: () => credentials.restoredBackupTime ?? null,
     isPastOfflineWindow: () => getTimeSinceVerificationMs() > OFFLINE_WINDOW_MS,
 
     async loadCredentials() {

@@ -6,6 +6,7 @@ import { getProjectAccess } from './projects.js';
 import { RecordError } from './RecordError.js';
 import { describeRecords } from './recordLabels.js';
 import { listUnresolvedConflictIds } from './recordQueries.js';
+import { removeRecords } from './records.js';
 
 function buildReview(conflictId, descriptions) {
   const { record: conflict, label, projectName, isHidden } = descriptions.get(conflictId);
@@ -95,7 +96,10 @@ export async function resolveConflict(sql, context, conflictId, picks = {}) {
     const changeSet = { ...pickedChanges, ...(await getReopeningChanges(sql, context.user, review)) };
     await updateRecord(sql, context, { entity, entityId, changeSet });
   }
-  await updateRecord(sql, context, { entity: 'conflict', entityId: conflictId, changeSet: { resolved: true } });
+
+  // The server has lost a conflict of version 0 (see sync/serverRestore.js), and would refuse an edit of it.
+  if (review.conflict.version === 0) await removeRecords(sql, [conflictId]);
+  else await updateRecord(sql, context, { entity: 'conflict', entityId: conflictId, changeSet: { resolved: true } });
 }
 
 /** Resolves every open conflict that has nothing to decide, and returns their number. */

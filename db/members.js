@@ -19,6 +19,15 @@ function getMemberState(item) {
   return item.op === 'delete' ? 'pendingRemoval' : 'pendingAddition';
 }
 
+const getMemberEntityId = (projectId, email) => `${projectId}/${email}`;
+
+/** Returns an unsent item that adds `email` to the project `projectId`, or removes it when `deleted` is true. */
+export function buildMemberItem(context, { projectId, email, deleted }) {
+  const entityId = getMemberEntityId(projectId, email);
+  const changes = { email, deleted };
+  return buildItem(context, { entity: MEMBER_ENTITY, entityId, projectId, baseVersion: 0, changes });
+}
+
 /**
  * Queues the addition or removal of a member, in place of any unsent or refused change for the same address.
  *
@@ -35,8 +44,7 @@ export async function queueMemberChange(sql, context, { projectId, emailText, de
     throw new RecordError(`email belongs to ownerId ${project.ownerId}`, 'The project lead can’t be removed.');
   }
 
-  const entityId = `${projectId}/${email}`;
-  const items = await listRecordItems(sql, [entityId]);
+  const items = await listRecordItems(sql, [getMemberEntityId(projectId, email)]);
   const openItemIds = items.filter((item) => item.state !== 'sent').map((item) => item.id);
   await removeItems(sql, openItemIds);
 
@@ -44,8 +52,7 @@ export async function queueMemberChange(sql, context, { projectId, emailText, de
   const hasSentItem = items.some((item) => item.state === 'sent');
   if (matchesServer && !hasSentItem) return;
 
-  const edit = { entity: MEMBER_ENTITY, entityId, projectId, baseVersion: 0, changes: { email, deleted } };
-  await saveItems(sql, [buildItem(context, edit)]);
+  await saveItems(sql, [buildMemberItem(context, { projectId, email, deleted })]);
 }
 
 /**

@@ -134,3 +134,18 @@ export async function listUnresolvedConflictIds(sql) {
   const rows = await sql.getAll(`SELECT id FROM records WHERE entity = 'conflict' AND NOT summary ->> 'resolved'`);
   return rows.map((row) => row.id);
 }
+
+/**
+ * @param {object} sql
+ * @param {string} time - on the server's clock
+ * @returns {Promise<Array<{entity: string, record: object}>>} the server copies whose `changedAt` is `time` or later,
+ *   or is unknown because no pull has followed their push
+ */
+export async function listServerCopiesChangedSince(sql, time) {
+  const rows = await sql.getAll(
+    `SELECT entity, server_copy AS json FROM records
+     WHERE server_copy IS NOT NULL AND (server_copy ->> 'changedAt' < ?) IS NOT TRUE`,
+    [time],
+  );
+  return rows.map(parseEntry);
+}

@@ -24,6 +24,7 @@ const FAST_HASH_COST = { N: 16, r: 1, p: 1 };
  * @param {number} [options.port] - any free port by default
  * @param {string} [options.databaseUrl] - a PostgreSQL database; in-memory tables when absent
  * @param {string} [options.uploadDirectory] - keeps files between runs; a temporary directory when absent
+ * @param {string} [options.restoredBackupTime] - see server/app.js
  * @param {{now: () => number}} [options.clock]
  * @param {import('pino').Logger} [options.logger] - logs only server faults by default
  * @returns {Promise<object>} `{ apiBaseUrl, port, store, context, switches, createUser, close }`; `context` is what
@@ -34,6 +35,7 @@ export async function startDevServer({
   port = 0,
   databaseUrl,
   uploadDirectory,
+  restoredBackupTime,
   clock = systemClock,
   logger = createLogger({ level: 'error', destination: process.stderr }),
 } = {}) {
@@ -48,7 +50,7 @@ export async function startDevServer({
   // The browser preview runs on another origin.
   app.use(cors({ exposedHeaders: ['Retry-After'] }));
   app.use(createSwitchRouter(switches));
-  app.use(createApp(context));
+  app.use(createApp({ ...context, restoredBackupTime }));
 
   const httpServer = app.listen(port, host);
   await once(httpServer, 'listening');

@@ -370,6 +370,10 @@ components:
               accessToken: { type: string, description: Valid for 1 hour }
               refreshToken: { type: string, description: Valid for 90 days }
               user: { $ref: '#/components/schemas/User' }
+              restoredBackupTime:
+                type: string
+                format: date-time
+                description: Present once the server has been restored from a backup. A phone that sees a new value resends what synced since that time.
     Project:
       description: The project as it is now.
       content:

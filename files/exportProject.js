@@ -2,6 +2,7 @@ import { getExportFormat } from '../formats/export/contents.js';
 import { buildExportFileName, writeExport } from '../formats/export/writeExport.js';
 import { createYieldToUi } from '../formats/yielding.js';
 import { loadExportData } from './exportData.js';
+import { getExportDirectoryUri } from './recordFiles.js';
 
 async function writeStream(fileSystem, fileUri, writeContent) {
   const writer = await fileSystem.openWriter(fileUri);
@@ -31,7 +32,7 @@ export async function exportProject(context, { contentIds, signal, onProgress, .
   const exportData = await loadExportData({ store, fileSystem, yieldToUi }, scope);
 
   const fileName = buildExportFileName(exportData, contentIds);
-  const directoryUri = `${fileSystem.cacheDirectory}exports`;
+  const directoryUri = getExportDirectoryUri(fileSystem);
   const partialUri = `${directoryUri}/${createId()}.partial`;
   const fileUri = `${directoryUri}/${encodeURIComponent(fileName)}`;
   const readPhotoFile = (photo) => fileSystem.readBytes(store.getFileUri('photo', photo.id));

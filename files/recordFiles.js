@@ -15,6 +15,14 @@ export function getThumbnailUri(fileSystem, photoId) {
 }
 
 /**
+ * @param {object} fileSystem
+ * @returns {string} the URI, without a trailing slash, of the directory for project data that goes to the share sheet
+ */
+export function getExportDirectoryUri(fileSystem) {
+  return `${fileSystem.cacheDirectory}exports`;
+}
+
+/**
  * Locates the files of one user's photos and map layers. A URI is derived from the record's id and never stored,
  * because the path of the iOS container changes between app versions.
  *

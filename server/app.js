@@ -30,6 +30,7 @@ const COMPRESSION_OPTIONS = {
  * @param {import('pino').Logger} options.logger
  * @param {object} [options.passwordHasher] - see services/passwordHasher.js
  * @param {string[]} [options.trustedProxies] - addresses or subnets of the proxies that terminate TLS
+ * @param {string} [options.restoredBackupTime] - ISO time of the backup from which the store was last restored
  * @returns {import('express').Express}
  */
 export function createApp({
@@ -39,8 +40,9 @@ export function createApp({
   logger,
   passwordHasher = createPasswordHasher(),
   trustedProxies = [],
+  restoredBackupTime,
 }) {
-  const context = { store, fileStorage, clock, logger, passwordHasher };
+  const context = { store, fileStorage, clock, logger, passwordHasher, restoredBackupTime };
   const app = express();
   app.set('trust proxy', trustedProxies);
   app.set('etag', false);

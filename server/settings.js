@@ -1,4 +1,5 @@
 import { BlockList, isIP } from 'node:net';
+import { timestampSchema } from '@sedgeline/domain/records/schemas.js';
 import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import { parseInput } from './validation.js';
@@ -27,6 +28,7 @@ const serverSchema = storageSchema.extend({
     .transform((list) => list.split(',').map((proxy) => proxy.trim()))
     .pipe(z.array(proxySchema))
     .default([]),
+  RESTORED_BACKUP_TIME: timestampSchema.optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 

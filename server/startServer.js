@@ -33,7 +33,14 @@ export async function startServer(settings, logger) {
 
   const store = await openPostgresStore({ databaseUrl: settings.DATABASE_URL, logger });
   const fileStorage = createFileStorage(settings.UPLOAD_DIRECTORY);
-  const app = createApp({ store, fileStorage, clock: systemClock, logger, trustedProxies: settings.TRUSTED_PROXIES });
+  const app = createApp({
+    store,
+    fileStorage,
+    clock: systemClock,
+    logger,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    restoredBackupTime: settings.RESTORED_BACKUP_TIME,
+  });
 
   httpServer.on('request', app);
   httpServer.setTimeout(INACTIVITY_TIMEOUT_MS);

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { createSession } from '../auth/session.js';
+import { getExportDirectoryUri } from '../files/recordFiles.js';
 import { ApiError } from './ApiError.js';
 import { createHttpClient } from './httpClient.js';
 import { openWorkspace } from './workspace.js';
@@ -51,6 +52,8 @@ export function createClient(services, options) {
   function setSignedOut(signedOutReason) {
     state.getState().workspace?.engine.cancelSync();
     state.setState({ status: 'signedOut', signedOutReason });
+    // Exports are outside the user's directory. After a failure, the next export or sign-out removes them.
+    services.fileSystem.remove(getExportDirectoryUri(services.fileSystem)).catch(noop);
   }
 
   function setSignedIn() {
@@ -58,10 +61,12 @@ export function createClient(services, options) {
       const user = session.getUser();
       if (!user || session.isPastOfflineWindow()) return;
 
+      const backupTime = session.getRestoredBackupTime();
       const previousWorkspace = state.getState().workspace;
       const isSameUser = previousWorkspace?.userId === user.id;
       const dependencies = { ...services, ...settings, http, session, isAvailable };
       const workspace = isSameUser ? previousWorkspace : await openWorkspace(dependencies, user);
+      if (backupTime) await workspace.requeueWorkSinceBackup(backupTime);
       state.setState({ status: 'signedIn', user, workspace, signedOutReason: null });
       if (!isSameUser) await previousWorkspace?.close();
     });

@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { getExportDirectoryUri } from '../files/recordFiles.js';
 
 /**
  * Opens the share sheet with a JSON file that holds each item's changes, the reason for its refusal and its whole record.
@@ -14,7 +15,7 @@ export async function shareRefusedItems({ fileSystem, shareFile }, store, items)
     entries.push({ projectName, label, entity, reason: lastError, changes, record });
   }
 
-  const fileUri = `${fileSystem.cacheDirectory}not-accepted.json`;
+  const fileUri = `${getExportDirectoryUri(fileSystem)}/not-accepted.json`;
   await fileSystem.writeBytes(fileUri, strToU8(JSON.stringify(entries, null, 2)));
   await shareFile(fileUri, { mimeType: 'application/json', title: 'Changes that were not accepted' });
 }

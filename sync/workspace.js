@@ -4,6 +4,7 @@ import { createRecordFiles } from '../files/recordFiles.js';
 import { createApi } from './api.js';
 import { createFileLoader } from './downloads.js';
 import { createSyncEngine } from './engine.js';
+import { requeueWorkSinceBackup } from './serverRestore.js';
 
 /**
  * The server never flags a conflict between edits with the same device id. The id is therefore per user, and in the
@@ -42,6 +43,11 @@ export async function openWorkspace(dependencies, user) {
     store: createRecordStore(database, { user, createId, getNow, recordFiles }),
     ensureLocalFile: createFileLoader({ api, fileSystem, recordFiles }),
     subscribeToChanges: database.subscribe,
+
+    requeueWorkSinceBackup(backupTime) {
+      const context = { user, createId, getNow, fileSystem, recordFiles };
+      return database.write((sql) => requeueWorkSinceBackup(sql, context, backupTime));
+    },
     async close() {
       await engine.cancelSync();
       await database.close();

@@ -1,5 +1,6 @@
 import { addPhoto } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
+import { getExportDirectoryUri } from '../../files/recordFiles.js';
 import { interceptRoute, listRequests, PUSH, REFRESH, replyWithError } from '../../sync/__tests__/support/network.js';
 import { getAnswers, setAnswers, setUpServer } from '../../sync/__tests__/support/team.js';
 
@@ -19,6 +20,17 @@ describe('signing out', () => {
     await phone.restartApp();
 
     expect(phone.session.status).toBe('signedOut');
+  });
+
+  it('removes the exports from the cache', async () => {
+    const phone = await startPhone(TEST_LOGINS.lead);
+    const { fileSystem } = phone.services;
+    const exportUri = `${getExportDirectoryUri(fileSystem)}/report.zip`;
+    await fileSystem.writeBytes(exportUri, new Uint8Array(1));
+
+    await phone.client.signOut();
+
+    expect(await fileSystem.exists(exportUri)).toBe(false);
   });
 
   it('asks the server to revoke the session', async () => {

@@ -5,17 +5,19 @@ import pg from 'pg';
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
 /**
- * Creates an empty database on the PostgreSQL server at TEST_DATABASE_URL.
+ * Creates a database on the PostgreSQL server at TEST_DATABASE_URL.
  *
- * @returns {Promise<{databaseUrl: string, dropDatabase: () => Promise<void>}>}
+ * @param {string} [templateName] - a database to copy, which has no open connection; the new one is empty by default
+ * @returns {Promise<{databaseName: string, databaseUrl: string, dropDatabase: () => Promise<void>}>}
  */
-export async function createTestDatabase() {
+export async function createTestDatabase(templateName = 'template0') {
   const databaseName = `sedgeline_test_${randomBytes(8).toString('hex')}`;
-  await queryDatabase(TEST_DATABASE_URL, `create database ${databaseName} template template0 encoding 'UTF8'`);
+  await queryDatabase(TEST_DATABASE_URL, `create database ${databaseName} template ${templateName} encoding 'UTF8'`);
 
   const url = new URL(TEST_DATABASE_URL);
   url.pathname = databaseName;
   return {
+    databaseName,
     databaseUrl: url.href,
     dropDatabase: () => queryDatabase(TEST_DATABASE_URL, `drop database if exists ${databaseName} with (force)`),
   };

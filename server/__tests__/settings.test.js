@@ -17,6 +17,7 @@ describe('readServerSettings', () => {
     ['PORT', '70000'],
     ['TRUSTED_PROXIES', 'true'],
     ['TLS_KEY_FILE', 'key.pem'],
+    ['RESTORED_BACKUP_TIME', 'yesterday'],
     ['LOG_LEVEL', 'loud'],
   ])('names %s when it is %j', (name, value) => {
     expect(() => readSettings({ [name]: value })).toThrow(name);

@@ -29,7 +29,7 @@ export async function logIn(context, attempt) {
     // The account may have been reset or disabled while its password was being verified.
     const user = await transaction.lockUser(verifiedUser.id);
     if (user.isDisabled || user.passwordHash !== verifiedUser.passwordHash) throw new ApiError('invalid_credentials');
-    return issueTokens(transaction, clock, { user, sessionId: randomUUID(), generation: 1 });
+    return issueTokens(transaction, context, { user, sessionId: randomUUID(), generation: 1 });
   });
 }
 
@@ -38,15 +38,16 @@ export async function logIn(context, attempt) {
  * @param {string} refreshToken
  * @returns {Promise<{accessToken: string, refreshToken: string, user: object}>}
  */
-export async function refreshSession({ store, clock }, refreshToken) {
-  const { userId } = await requireToken(store, clock, 'refresh', refreshToken);
+export async function refreshSession(context, refreshToken) {
+  const { store } = context;
+  const { userId } = await requireToken(store, context, 'refresh', refreshToken);
 
   return store.runTransaction(async (transaction) => {
     // Every revocation holds the user's lock, so a token that is valid now cannot leave a successor behind one.
     await transaction.lockUser(userId);
-    const { user, sessionId, generation } = await requireToken(transaction, clock, 'refresh', refreshToken);
+    const { user, sessionId, generation } = await requireToken(transaction, context, 'refresh', refreshToken);
     await transaction.deleteEarlierTokens(sessionId, generation);
-    return issueTokens(transaction, clock, { user, sessionId, generation: generation + 1 });
+    return issueTokens(transaction, context, { user, sessionId, generation: generation + 1 });
   });
 }
 
@@ -56,8 +57,8 @@ export async function refreshSession({ store, clock }, refreshToken) {
  * @returns {Promise<{user: object, sessionId: string}>}
  * @throws {ApiError} `invalid_token`
  */
-export function verifyAccessToken({ store, clock }, accessToken) {
-  return requireToken(store, clock, 'access', accessToken);
+export function verifyAccessToken(context, accessToken) {
+  return requireToken(context.store, context, 'access', accessToken);
 }
 
 /**
@@ -66,9 +67,10 @@ export function verifyAccessToken({ store, clock }, accessToken) {
  * @param {object} context
  * @param {string|undefined} secret - either token of the session
  */
-export async function logOut({ store }, secret) {
+export async function logOut(context, secret) {
+  const { store } = context;
   if (!secret) throw new ApiError('invalid_token');
-  const token = await store.findToken(hashToken(secret));
+  const token = await store.findToken(hashToken(context, secret));
   if (!token) return;
 
   await store.runTransaction(async (transaction) => {
@@ -111,18 +113,19 @@ async function verifyCredentials(context, { email, password, address }) {
   return user;
 }
 
-async function requireToken(store, clock, kind, secret) {
-  const token = secret ? await store.findToken(hashToken(secret)) : null;
-  const isValid = token?.kind === kind && Date.parse(token.expiresAt) > clock.now();
+async function requireToken(store, context, kind, secret) {
+  const token = secret ? await store.findToken(hashToken(context, secret)) : null;
+  const isValid = token?.kind === kind && Date.parse(token.expiresAt) > context.clock.now();
   if (!isValid) throw new ApiError('invalid_token');
   return token;
 }
 
-async function issueTokens(transaction, clock, { user, sessionId, generation }) {
+async function issueTokens(transaction, context, { user, sessionId, generation }) {
   async function issueToken(kind) {
     const secret = randomBytes(TOKEN_BYTES).toString('base64url');
-    const expiresAt = formatTime(clock.now() + TOKEN_LIFETIMES_MS[kind]);
-    await transaction.insertToken({ hash: hashToken(secret), kind, userId: user.id, sessionId, generation, expiresAt });
+    const expiresAt = formatTime(context.clock.now() + TOKEN_LIFETIMES_MS[kind]);
+    const hash = hashToken(context, secret);
+    await transaction.insertToken({ hash, kind, userId: user.id, sessionId, generation, expiresAt });
     return secret;
   }
 
@@ -130,9 +133,14 @@ async function issueTokens(transaction, clock, { user, sessionId, generation }) 
     accessToken: await issueToken('access'),
     refreshToken: await issueToken('refresh'),
     user: pick(user, ['id', 'email', 'displayName', 'createdAt']),
+    restoredBackupTime: context.restoredBackupTime,
   };
 }
 
-function hashToken(secret) {
-  return createHash('sha256').update(secret).digest('base64url');
+/**
+ * A new `restoredBackupTime` invalidates every token. Tokens that were revoked after the backup therefore stay revoked,
+ * and each phone learns of the restore at its sign-in, before it can sync.
+ */
+function hashToken({ restoredBackupTime = '' }, secret) {
+  return createHash('sha256').update(secret).update(restoredBackupTime).digest('base64url');
 }
