@@ -20,6 +20,13 @@ const COMPRESSION_OPTIONS = {
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },
 };
 
+// Helmet's other headers protect HTML pages. The API serves none, and they would outweigh the body of most replies.
+const SECURITY_HEADERS = [
+  helmet.contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: ["'none'"] } }),
+  helmet.strictTransportSecurity(),
+  helmet.xContentTypeOptions(),
+];
+
 /**
  * Creates the API. It holds every rule and no state.
  *
@@ -46,9 +53,10 @@ export function createApp({
   const app = express();
   app.set('trust proxy', trustedProxies);
   app.set('etag', false);
+  app.disable('x-powered-by');
 
   app.use(createRequestLogger(logger));
-  app.use(helmet());
+  app.use(SECURITY_HEADERS);
   app.use(forbidCaching);
   app.use(compression(COMPRESSION_OPTIONS));
 
