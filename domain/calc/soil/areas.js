@@ -1,9 +1,10 @@
 /**
  * Land resource regions (LRR, a letter) and major land resource areas (MLRA, a number with an optional letter).
  *
- * @typedef {{lrr?: string[], mlra?: string[], excludedMlra?: string[]}} Area - a point is inside when its LRR or its
- *   MLRA is listed (or neither list exists) and its MLRA is not excluded
- * @typedef {{lrrs: string[], mlra: string|null}} Location - `lrrs` holds every LRR that the point may be in
+ * @typedef {{lrr?: string[], mlra?: string[], excludedMlra?: string[], stateByMlra?: Object<string, string>}} Area - a
+ *   point is inside when its LRR or its MLRA is listed (or neither list exists) and its MLRA is not excluded.
+ *   `stateByMlra` limits a listed MLRA to one state.
+ * @typedef {{lrrs: string[], mlra: ?string, state: ?string}} Location - `lrrs` holds every LRR that the point may be in
  */
 
 export const ALL_LRRS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
@@ -48,6 +49,7 @@ const MAX_LISTED_LRR_COUNT = 16;
 const LRR_PATTERN = /^(?:LRR)?([A-Z])\d?$/;
 // "144A", "MLRA 144a", "072"
 const MLRA_PATTERN = /^(?:MLRA)?0*(\d{1,3}[A-Z]?)$/;
+const STATE_PATTERN = /^([A-Z]{2})$/;
 
 function readCode(answer, pattern) {
   if (typeof answer !== 'string' && typeof answer !== 'number') return null;
@@ -66,18 +68,21 @@ const includesMlra = (whole, part) => whole === part || whole === part.replace(/
 export function readLocation({ lrr, mlra, state }) {
   const mlraCode = readCode(mlra, MLRA_PATTERN);
   const lrrCode = readCode(lrr, LRR_PATTERN) ?? getMlraLrr(mlraCode);
-  if (lrrCode) return { lrrs: [lrrCode], mlra: mlraCode };
-  return { lrrs: state ? (OUTLYING_STATE_LRRS.get(state) ?? CONTIGUOUS_STATE_LRRS) : ALL_LRRS, mlra: mlraCode };
+  const stateCode = readCode(state, STATE_PATTERN);
+  const stateLrrs = stateCode ? (OUTLYING_STATE_LRRS.get(stateCode) ?? CONTIGUOUS_STATE_LRRS) : ALL_LRRS;
+  return { lrrs: lrrCode ? [lrrCode] : stateLrrs, mlra: mlraCode, state: stateCode };
 }
 
 /**
  * @param {Location} location
  * @param {Area} area
- * @returns {boolean|null} null when a missing LRR or MLRA would decide; a missing MLRA is not taken to be excluded
+ * @returns {boolean|null} null when a missing LRR, MLRA or state would decide; a missing MLRA is not excluded
  */
-export function isInArea({ lrrs, mlra }, area) {
+export function isInArea({ lrrs, mlra, state }, area) {
   const isListedIn = (mlras) => mlra !== null && mlras?.some((listedMlra) => includesMlra(listedMlra, mlra));
   if (isListedIn(area.excludedMlra)) return false;
+  const requiredState = area.stateByMlra?.[mlra];
+  if (requiredState) return state === null ? null : state === requiredState;
   if ((!area.lrr && !area.mlra) || isListedIn(area.mlra)) return true;
 
   const listedLrrCount = area.lrr ? lrrs.filter((lrr) => area.lrr.includes(lrr)).length : 0;
@@ -105,8 +110,9 @@ function describeLrrs(lrrs) {
  * @param {Area} area
  * @returns {string} such as "LRR P, T, U and MLRA 122"
  */
-export function describeArea({ lrr, mlra, excludedMlra }) {
+export function describeArea({ lrr, mlra, excludedMlra, stateByMlra = {} }) {
+  const mlraLabels = mlra?.map((code) => (stateByMlra[code] ? `${code} (${stateByMlra[code]} only)` : code));
   const included =
-    [lrr && describeLrrs(lrr), mlra && `MLRA ${mlra.join(', ')}`].filter(Boolean).join(' and ') || 'all LRRs';
+    [lrr && describeLrrs(lrr), mlra && `MLRA ${mlraLabels.join(', ')}`].filter(Boolean).join(' and ') || 'all LRRs';
   return excludedMlra ? `${included} (not MLRA ${excludedMlra.join(', ')})` : included;
 }

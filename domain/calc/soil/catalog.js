@@ -26,7 +26,7 @@ export const SOIL_INDICATORS = [
     code: 'A2',
     name: 'Histic Epipedon',
     criteria:
-      'An organic horizon 8 to 24 in (20 to 60 cm) thick at or near the surface, with aquic conditions or artificial drainage, over mineral soil of chroma ≤ 2.',
+      'An organic horizon 8 to 24 in (20 to 60 cm) thick at or near the surface, resting on mineral soil of chroma ≤ 2. The soil is aquic or artificially drained.',
     approvedIn: EVERYWHERE,
     observationKeys: ['hasAquicConditions'],
   },
@@ -182,7 +182,7 @@ export const SOIL_INDICATORS = [
     code: 'S6',
     name: 'Stripped Matrix',
     criteria:
-      'Sand starting within 6 in (15 cm) in which rounded, stripped zones make up 10% or more, in a faint pattern of two or more colors with diffuse edges.',
+      'Sand starting within 6 in (15 cm) in which rounded, stripped zones make up 10% or more. At least two colors grade into each other with only faint contrast.',
     approvedIn: { lrr: listLrrsExcept('VWXY') },
     observationKeys: ['strippedMatrixDepth'],
   },
@@ -302,7 +302,7 @@ export const SOIL_INDICATORS = [
     code: 'F16',
     name: 'High Plains Depressions',
     criteria:
-      'In a closed depression that ponds, mineral soil of chroma ≤ 1 down to 13.5 in (35 cm). A 4 in (10 cm) layer starting within 10 in (25 cm) of the mineral surface has 1% nodules or concretions, or any with a distinct or prominent halo.',
+      'In a closed depression that ponds, mineral soil of chroma ≤ 1 down to 13.5 in (35 cm). A 4 in (10 cm) layer starting within 10 in (25 cm) of the mineral surface holds nodules or concretions: 1%, or any amount if their halo is distinct or prominent.',
     approvedIn: { mlra: ['72', '73'] },
     testedIn: { lrr: [...'H'] },
     observationKeys: ['isPondedDepression', 'noduleLayerDepth'],
@@ -317,7 +317,7 @@ export const SOIL_INDICATORS = [
     code: 'F18',
     name: 'Reduced Vertic',
     criteria:
-      'In a Vertisol or Vertic intergrade, 60% of a layer reacts to alpha-alpha-dipyridyl: 4 in (10 cm) starting within 12 in (30 cm), or 2 in (5 cm) starting within 6 in (15 cm). The reaction lasts 7 continuous and 28 total days in a normal or drier season and month.',
+      'In a Vertisol or Vertic intergrade, 60% of a layer reacts to alpha-alpha-dipyridyl: 4 in (10 cm) starting within 12 in (30 cm), or 2 in (5 cm) starting within 6 in (15 cm). It reacts on 28 days, 7 of them in a row, when the season and month are no wetter than normal.',
     approvedIn: { mlra: ['150'] },
     testedIn: EVERYWHERE,
     observationKeys: ['isVertic', 'dipyridylTopDepth', 'dipyridylBottomDepth', 'hasProlongedReduction'],
@@ -344,7 +344,7 @@ export const SOIL_INDICATORS = [
     code: 'F21',
     name: 'Red Parent Material',
     criteria:
-      '4 in (10 cm) formed in red parent material, starting within 10 in (25 cm), of hue 7.5YR or redder with value and chroma above 2 and at most 4. Depletions and distinct or prominent concentrations total 10%. A depletion is one value higher and one chroma lower than the matrix, or has value ≥ 4 and chroma ≤ 2.',
+      '4 in (10 cm) formed in red parent material, starting within 10 in (25 cm), of hue 7.5YR or redder with value and chroma above 2 and at most 4. Depletions and distinct or prominent concentrations total 10%. A depletion has value ≥ 4 and chroma ≤ 2, or is both lighter and grayer than the matrix by at least one unit.',
     approvedIn: { mlra: ['127', '145', '147', '148'] },
     testedIn: EVERYWHERE,
     observationKeys: ['isRedParentMaterial'],
@@ -353,8 +353,8 @@ export const SOIL_INDICATORS = [
     code: 'F22',
     name: 'Very Shallow Dark Surface',
     criteria:
-      'In a depression or flood plain that often ponds or floods, soil of chroma ≤ 2 over bedrock within 10 in (25 cm). It has value ≤ 2.5 and chroma ≤ 1 for 6 in (15 cm) starting within 4 in (10 cm), or for more than half its depth where bedrock is within 6 in (15 cm). In MLRA 152A it is approved only in west Florida.',
-    approvedIn: { mlra: ['138', '152A', '154'] },
+      'In an often inundated depression or flood plain, soil of chroma ≤ 2 over bedrock within 10 in (25 cm). It has value ≤ 2.5 and chroma ≤ 1 for 6 in (15 cm) starting within 4 in (10 cm), or for more than half its depth where bedrock is within 6 in (15 cm). In MLRA 152A it is approved only in west Florida.',
+    approvedIn: { mlra: ['138', '152A', '154'], stateByMlra: { '152A': 'FL' } },
     testedIn: EVERYWHERE,
     observationKeys: ['bedrockDepth', 'isFrequentlyInundated'],
   },

@@ -1,6 +1,6 @@
 /**
- * Layers that meet everything but the thickness of different indicators may be added together. The sum must reach the
- * greatest of their minimum thicknesses (Field Indicators 9.3, page 7).
+ * Indicators that each fail only on thickness are met together when their layers total the greatest of their minimum
+ * thicknesses (Field Indicators 9.3, page 7).
  */
 import { combinations, sumBy, uniq } from 'es-toolkit';
 import {

@@ -25,6 +25,11 @@ const CRITERIA = {
 
 const OUTCOME_STATUSES = { pass: 'met', fail: 'not_met', unknown: 'undetermined' };
 
+function describeMissingLocation({ lrrs, mlra }, { stateByMlra }) {
+  if (stateByMlra?.[mlra]) return 'state';
+  return lrrs.length > 1 ? 'LRR' : 'MLRA';
+}
+
 function checkApproval({ approvedIn, testedIn }, location) {
   const isApproved = isInArea(location, approvedIn);
   if (isApproved) {
@@ -33,7 +38,8 @@ function checkApproval({ approvedIn, testedIn }, location) {
   }
 
   const approval = `Approved in ${describeArea(approvedIn)}.`;
-  if (isApproved === null) return createUnknown(`Enter the ${location.lrrs.length > 1 ? 'LRR' : 'MLRA'}. ${approval}`);
+  if (isApproved === null)
+    return createUnknown(`Enter the ${describeMissingLocation(location, approvedIn)}. ${approval}`);
 
   const isTested = testedIn && isInArea(location, testedIn);
   return createFailure(
@@ -71,7 +77,7 @@ function applyCombination(result, combinations) {
  * @param {object} input
  * @param {string|null} input.lrr - land resource region, such as "R"
  * @param {string|null} [input.mlra] - major land resource area, such as "144A"
- * @param {string} [input.state] - two-letter code; narrows the regions when `lrr` is missing
+ * @param {string} [input.state] - two-letter code; narrows the regions when `lrr` is missing, and limits F22
  * @param {'in'|'cm'} [input.depthUnit] - of every depth in `layers` and `observations`; inches by default
  * @param {object[]} input.layers - `{ topDepth, bottomDepth, horizon, matrixColors: [{ color, percent }],
  *   redoxFeatures: [{ color, percent, abundanceClass, type, location }], textureClass }` and any LAYER_OBSERVATIONS

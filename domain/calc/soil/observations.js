@@ -63,7 +63,7 @@ export const SITE_OBSERVATIONS = {
   dipyridylBottomDepth: defineDepth('Bottom of the dipyridyl reaction', 'Down to what depth does the soil react?'),
   hasProlongedReduction: defineYesNo(
     'Reduced for 7 continuous and 28 total days',
-    'Did it react for 7 continuous and 28 total days, in a normal or drier season and month?',
+    'Did it react on 28 days, 7 of them in a row, in a season and month no wetter than normal?',
   ),
   isNearEstuary: defineYesNo(
     'Near an estuary',
@@ -73,7 +73,7 @@ export const SITE_OBSERVATIONS = {
   bedrockDepth: defineDepth('Bedrock', 'At what depth is bedrock, if you reached it?'),
   isFrequentlyInundated: defineYesNo(
     'Frequently ponded or flooded',
-    'Is the point in a depression or flood plain that often ponds or floods?',
+    'Is the point in a depression or on a flood plain, and often under water?',
   ),
 };
 

@@ -39,7 +39,7 @@ const CONCENTRATIONS_OR_DEPLETIONS = {
   matches: (feature) =>
     CONCENTRATIONS.matches(feature) || (feature.type === 'depletion' && DEPLETED.matches(feature.color)),
 };
-// In red soil a depletion may also be just one value higher and one chroma lower than the matrix.
+// In red soil a depletion also qualifies relative to the matrix: value + 1 or more, and chroma - 1 or less.
 const RED_SOIL_FEATURES = {
   label: CONCENTRATIONS_OR_DEPLETIONS.label,
   matches(feature, matrixColor) {
@@ -51,6 +51,7 @@ const RED_SOIL_FEATURES = {
 const IRON_MANGANESE_LAYER = {
   label: 'Dark masses in a chroma ≤ 2 matrix',
   texture: LOAMY,
+  allowsHighChromaAbove: true,
   checkMaterial: (layer) =>
     requireAll([checkMatrixPercent(layer, CHROMA_2_OR_LESS, 40), checkFeatures(layer, DARK_MASSES, 2)]),
 };

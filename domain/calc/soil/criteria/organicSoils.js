@@ -8,7 +8,7 @@ import { checkMatrix, checkTexture } from '../matrixChecks.js';
 import { NEUTRAL_HUE } from '../munsell.js';
 import { checkObservedDepth, checkSite } from '../observationChecks.js';
 import { formatLimit, getDepthLimit, getLimit, listLayersBetween } from '../profile.js';
-import { MINERAL, MUCK, MUCKY_MINERAL, ORGANIC, hasTexture } from '../textures.js';
+import { MINERAL, MUCK, MUCKY_MINERAL, ORGANIC, SANDY_OR_LOAMY, hasTexture } from '../textures.js';
 
 const REDDER_THAN_10YR = defineRedderHueRule('7.5YR');
 // The manual is silent on hue N, which is accepted.
@@ -43,20 +43,30 @@ function checkObservedFeature(profile, key, startsWithin) {
   return requireAll([finding, checkChromaAbove(profile, profile.observations[key])]);
 }
 
-// Classification is the user's. The profile only rules it out: a Histosol is organic in 16 of its upper 32 in, or is
-// thinner and rests on rock.
+// Classification is the user's, and the profile only rules it out. A Histosol is organic in 16 of its upper 32 in, or
+// is thinner and rests on rock or fragmental material with at most 4 in of mineral soil.
 function checkHistosol(profile) {
-  const depthLimit = getDepthLimit(profile, 32);
-  const organicLayers = listLayersBetween(profile, -Infinity, depthLimit).filter((layer) => hasTexture(layer, ORGANIC));
-  const thickness = roundAmount(sumBy(organicLayers, (layer) => Math.min(layer.bottom, depthLimit) - layer.top));
-  const text = `${thickness} ${profile.unit} of the upper ${formatLimit(profile, 32)} is organic.`;
-
   const lastLayer = profile.layers.filter((layer) => !layer.undescribed).at(-1);
   if (!lastLayer) return checkSite(profile, 'isHistosol');
 
-  const isOnRock = lastLayer === profile.layers.at(-1) || lastLayer.isFragmental;
-  const mayBeThinHistosol = thickness > 0 && (isOnRock || profile.observations.isHistosol === true);
-  if (thickness < getLimit(profile, 16) && hasTexture(lastLayer, MINERAL) && !mayBeThinHistosol) {
+  const depthLimit = getDepthLimit(profile, 32);
+  const upperLayers = listLayersBetween(profile, -Infinity, depthLimit);
+  const sumThickness = (layers) =>
+    roundAmount(sumBy(layers, (layer) => Math.min(layer.bottom, depthLimit) - layer.top));
+  const organicLayers = upperLayers.filter((layer) => hasTexture(layer, ORGANIC));
+  const thickness = sumThickness(organicLayers);
+  const mineralThickness = sumThickness(
+    upperLayers.filter((layer) => hasTexture(layer, SANDY_OR_LOAMY) && !layer.isFragmental),
+  );
+
+  // Unless the user says so, organic soil or rock is not assumed below a pit that ends in mineral soil.
+  const mayContinue = !hasTexture(lastLayer, MINERAL) || (thickness > 0 && profile.observations.isHistosol === true);
+  const isOnRock = thickness > 0 && (lastLayer === profile.layers.at(-1) || lastLayer.isFragmental);
+  const possibleThickness = mayContinue ? roundAmount(sumThickness(upperLayers) - mineralThickness) : thickness;
+  const mayBeThinHistosol = (mayContinue || isOnRock) && mineralThickness <= getLimit(profile, 4);
+
+  const text = `${thickness} ${profile.unit} of the upper ${formatLimit(profile, 32)} is organic.`;
+  if (possibleThickness < getLimit(profile, 16) && !mayBeThinHistosol) {
     return createFailure(`${text} Needs ${formatLimit(profile, 16)}, or organic soil on rock.`);
   }
   return requireAll([
