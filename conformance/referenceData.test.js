@@ -93,6 +93,23 @@ describe('the whole plant list', () => {
     expect(rows.map((row) => row.scientific_name)).toEqual(['Rumex britannica']);
   });
 
+  it('asks for confirmation of every doubtful synonym, except for four species that only changed genus', () => {
+    const certainNames = new Set(
+      source.taxa.flatMap((taxon) => taxon.synonyms.filter((synonym) => !synonym.isAmbiguous).map(({ name }) => name)),
+    );
+
+    const rows = synonymRows.filter(
+      (row) => row.requires_confirmation === 'true' && certainNames.has(row.alternate_name),
+    );
+
+    expect(rows.map((row) => row.alternate_name)).toEqual([
+      'Gerardia paupercula',
+      'Hicoria ovalis',
+      'Mariscus californicus',
+      'Poa refracta',
+    ]);
+  });
+
   it('links every synonym to each candidate, except for two names that PLANTS misprints', () => {
     expect(listIncompleteSynonyms(synonymRows, source.taxa)).toEqual([
       'Melanthium racemosum',

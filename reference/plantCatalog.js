@@ -18,7 +18,7 @@ const MAX_QUERY_LENGTH = 100;
  * @property {'rated'|'notRatedInRegion'|'unlisted'|'unknown'} listing - `unknown` when the build lacks the region's list
  * @property {string} listEdition - such as "2022"
  * @property {?string} matchedSynonym - the other name that the query matched
- * @property {boolean} requiresConfirmation - `matchedSynonym` can also mean another plant
+ * @property {boolean} requiresConfirmation - `matchedSynonym` may mean another plant
  * @property {boolean} isApproximate - found only after correcting the query
  */
 
@@ -38,7 +38,7 @@ function createResult(plantList, { plant, name, isApproximate = false }, region)
     listing: getListing(plantList, plant, region),
     listEdition: plantList.edition,
     matchedSynonym: name?.label ?? null,
-    requiresConfirmation: name?.kind === NAME_KINDS.ambiguous,
+    requiresConfirmation: [NAME_KINDS.ambiguous, NAME_KINDS.relative].includes(name?.kind),
     isApproximate,
   };
 }
@@ -50,6 +50,14 @@ function findByScientificName({ wordIndex, getPlant }, scientificName) {
   const text = joinWords(words);
   const plantIndex = findByRarestPrefix(wordIndex, words).find((index) => getPlant(index).names[0].text === text);
   return plantIndex === undefined ? null : getPlant(plantIndex);
+}
+
+/** Lists the listed plants that have the name of `unlistedPlant` among their other names. */
+function findListedRelatives({ wordIndex, getPlant }, unlistedPlant) {
+  const [{ text }] = unlistedPlant.names;
+  return [...new Set(findByRarestPrefix(wordIndex, splitWords(unlistedPlant.scientificName)))]
+    .map((plantIndex) => getPlant(plantIndex))
+    .filter((plant) => plant.isListed && plant.names.some((name) => name.text === text));
 }
 
 /**
@@ -79,9 +87,13 @@ export function createPlantCatalog(asset) {
   function findPlant(scientificName, { region } = {}) {
     const plant = findByScientificName(plantList, scientificName);
     if (!plant) return null;
-    const labels = plant.names.map((name) => name.label).filter(Boolean);
+    const labels = plant.names
+      .filter((name) => name.label && name.kind !== NAME_KINDS.relative)
+      .map(({ label }) => label);
     const synonyms = labels.filter((label) => isBinomial(label)).sort();
-    return { ...createResult(plantList, { plant }, region), synonyms };
+    const relatives = plant.isListed ? [] : findListedRelatives(plantList, plant);
+    const listedRelatives = relatives.map((relative) => createResult(plantList, { plant: relative }, region));
+    return { ...createResult(plantList, { plant }, region), synonyms, listedRelatives };
   }
 
   function listRegionPlants(region) {

@@ -18,6 +18,7 @@ const KIND_PENALTIES = {
   [NAME_KINDS.common]: 2,
   [NAME_KINDS.synonym]: 24,
   [NAME_KINDS.ambiguous]: 28,
+  [NAME_KINDS.relative]: 60,
 };
 // A name typed in full outranks the plants for which it is only a synonym, whatever their bonuses.
 const WHOLE_SCIENTIFIC_NAME_SCORE = 400;

@@ -1,8 +1,11 @@
 // Shared by the search and by the tool that builds its index, so that both split a name into the same words.
 import { deburr } from 'es-toolkit';
 
-/** How a searchable name relates to its plant. An `ambiguous` synonym can also mean another plant. */
-export const NAME_KINDS = { scientific: 'n', common: 'c', synonym: 's', ambiguous: 'a' };
+/**
+ * How a searchable name relates to its plant. An `ambiguous` synonym may mean another plant. A `relative` is an
+ * unlisted species that some authors include in this one.
+ */
+export const NAME_KINDS = { scientific: 'n', common: 'c', synonym: 's', ambiguous: 'a', relative: 'r' };
 
 const RANK_AND_HYBRID_MARKERS = new Set(['x', 'sp', 'spp', 'ssp', 'subsp', 'var']);
 

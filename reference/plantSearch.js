@@ -3,6 +3,11 @@ import summary from '../assets/generated/plants/summary.json' with { type: 'json
 /** `{ edition, listedCount, isComplete }` of the bundled list. Reading it does not load the list. */
 export const PLANT_LIST_SUMMARY = summary;
 
+/** User-facing; null when the whole list is bundled. */
+export const PARTIAL_LIST_NOTICE = summary.isComplete
+  ? null
+  : 'This is part of the list. A plant that is missing here may still be rated.';
+
 async function loadCatalog() {
   const { plantCatalog } = await import('./bundledPlants.js');
   return plantCatalog;
@@ -23,7 +28,8 @@ export async function searchPlants(query, options) {
 /**
  * @param {string} scientificName - the plant's own name in any case or spacing, not a synonym
  * @param {{region?: string}} [options]
- * @returns {Promise<import('./plantCatalog.js').PlantResult|null>} with `synonyms`, its other species names
+ * @returns {Promise<import('./plantCatalog.js').PlantResult|null>} with `synonyms`, its other species names, and
+ *   `listedRelatives`, the listed plants that may include an unlisted one
  */
 export async function findPlant(scientificName, options) {
   const catalog = await loadCatalog();

@@ -1,3 +1,4 @@
+import { describeSubregionalRating, describeUnlistedPlant } from '@sedgeline/domain/forms/plants/ratingNotes.js';
 import { REGION_CODES, REGION_NAMES } from '@sedgeline/domain/regions.js';
 import { joinDetails } from '@sedgeline/domain/text.js';
 import { useQuery } from '@tanstack/react-query';
@@ -13,9 +14,9 @@ import { findPlant } from '../../reference/plantSearch.js';
 import { spacing } from '../../theme.js';
 import StatusBadge from './StatusBadge.js';
 
-function describeRating({ listing, indicatorStatus }, region) {
-  if (listing === 'unlisted')
-    return 'Not on the list under this name. It counts as UPL unless it is listed under another.';
+function describeRating(plant, region) {
+  const { listing, indicatorStatus } = plant;
+  if (listing === 'unlisted') return describeUnlistedPlant(plant);
   if (listing === 'notRatedInRegion') return `Not rated in ${region}. Check its other ratings before you use UPL.`;
   if (listing === 'unknown') return `This version of the app has no ratings for ${region}.`;
 
@@ -25,12 +26,14 @@ function describeRating({ listing, indicatorStatus }, region) {
 
 function PlantDetails({ plant, region }) {
   const ratedRegions = uniq([region, ...REGION_CODES]).filter((code) => plant.ratings[code]);
+  const subregionalNote = describeSubregionalRating(plant.scientificName, region);
   const subtitle = joinDetails([plant.commonName, plant.symbol && `USDA symbol ${plant.symbol}`]);
 
   return (
     <>
       <AppText color="textSecondary">{subtitle}</AppText>
       <Banner tone={plant.listing === 'rated' ? 'neutral' : 'warning'} message={describeRating(plant, region)} />
+      {subregionalNote && <Banner tone="warning" message={subregionalNote} />}
       {ratedRegions.length > 0 && <SectionLabel>Ratings · {plant.listEdition} list</SectionLabel>}
       {ratedRegions.map((code) => (
         <View key={code} accessible style={styles.rating}>

@@ -1,7 +1,14 @@
 import { MAX_HYDROPHYTIC_INDEX } from '../../calc/vegetation.js';
 import { isAnswered } from '../answerTypes.js';
 import { formatPrevalenceIndex } from '../formatValues.js';
-import { findDuplicatePlants, isDominantPlant, isIdentifiedToSpecies, readPlants } from './plantRows.js';
+import {
+  findDuplicatePlants,
+  hasStatusOverride,
+  isDominantPlant,
+  isIdentifiedToSpecies,
+  readPlants,
+} from './plantRows.js';
+import { describeSubregionalRating, GREAT_LAKES_LRRS } from './ratingNotes.js';
 import { describeInvalidIndex } from './vegetationWorksheets.js';
 
 /** A failing index below this value passes when a reviewer rounds it to one decimal. */
@@ -51,12 +58,17 @@ export function listPlantRowWarnings(field, answers, vegetation, { listedPlants 
     fieldId: plant.fieldId,
     message: `${plant.species} is in one stratum twice. Its covers are added together.`,
   }));
+  const subregionWarnings = plants
+    .filter((plant) => GREAT_LAKES_LRRS.includes(answers.lrr) && !hasStatusOverride(plant))
+    .map(({ fieldId, species }) => ({ fieldId, message: describeSubregionalRating(species, field.region) }));
   const plotSizeWarnings = strata
     .filter((stratum) => plants.some((plant) => plant.stratum === stratum.id))
     .filter((stratum) => !isAnswered(answers[stratum.plotSizeFieldId]))
     .map((stratum) => ({ fieldId: stratum.plotSizeFieldId, message: `${stratum.label} plot size is blank.` }));
 
-  return [...rowWarnings, ...duplicateWarnings, ...plotSizeWarnings].filter(({ message }) => message);
+  return [...rowWarnings, ...duplicateWarnings, ...subregionWarnings, ...plotSizeWarnings].filter(
+    ({ message }) => message,
+  );
 }
 
 /** Takes the arguments of listPlantRowWarnings, and adds what a reviewer would question in the prevalence index. */

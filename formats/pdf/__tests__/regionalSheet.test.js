@@ -82,6 +82,11 @@ describe('the remarks', () => {
       'Acer rubrum is treated as OBL (listed as FAC). Var. drummondii.',
     ],
     [
+      'a status for a name that the app does not know',
+      changeRow('plant:1', { listedStatus: null, listEdition: null, statusRemark: 'From the printed list.' }),
+      'Acer rubrum is treated as FAC (assigned by the delineator). From the printed list.',
+    ],
+    [
       'an adapted plant',
       changeRow('plant:3', { hasAdaptations: true }),
       'Quercus rubra has morphological adaptations.',

@@ -31,7 +31,9 @@ export function describeSoilObservations(sheet, field) {
 }
 
 function describeStatusOverride(row) {
-  const listedText = readText(row.listedStatus) ? `listed as ${readText(row.listedStatus)}` : 'not rated on the list';
+  const listedText = readText(row.listedStatus)
+    ? `listed as ${readText(row.listedStatus)}`
+    : 'assigned by the delineator';
   const status = readText(row.indicatorStatus) || 'unrated';
   return `${readText(row.species)} is treated as ${status} (${listedText}). ${readText(row.statusRemark)}`;
 }

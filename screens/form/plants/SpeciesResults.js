@@ -9,7 +9,7 @@ import QueryPlaceholder from '../../../components/ui/QueryPlaceholder.js';
 import SectionLabel from '../../../components/ui/SectionLabel.js';
 import Touchable from '../../../components/ui/Touchable.js';
 import { useColors } from '../../../hooks/useColors.js';
-import { searchPlants } from '../../../reference/plantSearch.js';
+import { PARTIAL_LIST_NOTICE, searchPlants } from '../../../reference/plantSearch.js';
 import { spacing } from '../../../theme.js';
 import PlantName from './PlantName.js';
 import { useSavedStatuses } from './useSavedStatuses.js';
@@ -22,8 +22,8 @@ const TYPED_NAME_DESCRIPTIONS = {
 
 function describeMatch({ matchedSynonym, requiresConfirmation, isApproximate }) {
   if (requiresConfirmation)
-    return `${matchedSynonym} can also mean another plant. Choose this only if it is the one you saw.`;
-  if (matchedSynonym) return `Current name for ${matchedSynonym}`;
+    return `${matchedSynonym} may mean another plant. Choose this only if it is the one you saw.`;
+  if (matchedSynonym) return `Also called ${matchedSynonym}`;
   return isApproximate ? 'Similar spelling' : null;
 }
 
@@ -100,6 +100,11 @@ export default function SpeciesResults({ scope: { plantTable, recentNames, added
           />
         );
       })}
+      {isSearching && !isListedName && PARTIAL_LIST_NOTICE && (
+        <AppText variant="caption" color="textSecondary" style={styles.emptyText}>
+          {PARTIAL_LIST_NOTICE}
+        </AppText>
+      )}
       {!isListedName && (
         <ListRow
           icon="help-rhombus-outline"

@@ -1,6 +1,7 @@
 import { readText } from '@sedgeline/domain/forms/answerTypes.js';
 import { listStatusChoices } from '@sedgeline/domain/forms/plants/plantIdentities.js';
 import { hasStatusOverride } from '@sedgeline/domain/forms/plants/plantRows.js';
+import { describeSubregionalRating, describeUnlistedPlant } from '@sedgeline/domain/forms/plants/ratingNotes.js';
 import { View } from 'react-native';
 import RadioChips from '../../../components/ui/RadioChips.js';
 import RadioRow from '../../../components/ui/RadioRow.js';
@@ -12,13 +13,15 @@ import { useListedPlants } from './useListedPlants.js';
 
 const REMARK_LABEL = 'Reason for this status';
 
-function describeListing(row, statusChoices) {
-  if (row.listedStatus) return `The plant list rates it ${readText(row.listedStatus)}. Another status needs a reason.`;
-  if (statusChoices.length > 1)
+function describeListing(row, listedPlant, region) {
+  if (row.listedStatus) {
+    const note = describeSubregionalRating(row.species, region) ?? 'Another status needs a reason.';
+    return `The plant list rates it ${readText(row.listedStatus)}. ${note}`;
+  }
+  if (listedPlant?.listing === 'notRatedInRegion')
     return 'The plant list does not rate it in this region. Use the nearest region’s rating, or UPL.';
-  if (statusChoices.length === 1)
-    return 'It is not on the plant list. If it is not listed under a synonym either, it is UPL.';
-  return 'No rating was found for this name. Leave it without a status, or set one and give your reason.';
+  if (listedPlant?.listing === 'unlisted') return describeUnlistedPlant(listedPlant);
+  return 'Sedgeline has no rating for this name, though the national list may. Leave it without a status, or set one and give your reason.';
 }
 
 // A status that differs from the plant list's needs a remark.
@@ -37,7 +40,7 @@ function NationalStatusEditor({ field, row, onChange }) {
 
   return (
     <FieldStack>
-      <FieldLabel field={{ label: 'Indicator status', hint: describeListing(row, statusChoices) }} />
+      <FieldLabel field={{ label: 'Indicator status', hint: describeListing(row, listedPlant, field.region) }} />
       <View>
         {statusChoices.map((choice) => (
           <RadioRow

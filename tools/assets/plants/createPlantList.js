@@ -21,9 +21,13 @@ function createCommonName(commonName) {
   return { kind: NAME_KINDS.common, text: joinWords(words), aliases: joinWords(compounds) };
 }
 
+function getSynonymKind({ isAmbiguous, isRelative }) {
+  if (isRelative) return NAME_KINDS.relative;
+  return isAmbiguous ? NAME_KINDS.ambiguous : NAME_KINDS.synonym;
+}
+
 function createSynonymName(synonym, options) {
-  const kind = synonym.isAmbiguous ? NAME_KINDS.ambiguous : NAME_KINDS.synonym;
-  return { ...createScientificName(kind, synonym, options), label: synonym.name };
+  return { ...createScientificName(getSynonymKind(synonym), synonym, options), label: synonym.name };
 }
 
 function createPlant({ scientificName, commonNames, symbol, ratings, synonyms, isCommon }) {
@@ -64,7 +68,7 @@ function createWordIndex(plants) {
  * @property {string[]} commonNames - the first is displayed
  * @property {string} symbol - USDA PLANTS symbol; may be empty
  * @property {Object<string, string>} ratings - by region code; empty for an unlisted species
- * @property {Array<{name: string, symbol: string, isAmbiguous: boolean}>} synonyms
+ * @property {Array<{name: string, symbol: string, isAmbiguous: boolean, isRelative?: boolean}>} synonyms
  * @property {boolean} isCommon - in the project's table of commonly recorded species
  */
 

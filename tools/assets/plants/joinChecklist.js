@@ -1,7 +1,7 @@
 // The wetland list has no symbols or synonyms, and follows another taxonomy than USDA PLANTS. This module finds, for
 // each PLANTS name, the listed plants that it can mean; a species that leads to none is unlisted.
 import { sortBy, uniq, without } from 'es-toolkit';
-import { splitWords } from '../../../reference/plantNames.js';
+import { isBinomial, splitWords } from '../../../reference/plantNames.js';
 
 function groupToMap(items, getKey) {
   const groups = new Map();
@@ -99,14 +99,46 @@ function resolveName(homonyms, resolveTaxon, listedNames) {
   return { candidateNames, isAmbiguous: candidateNames.length > 1 || !isCertain };
 }
 
-function addSynonyms(taxaByName, { records, resolveTaxon, listedNames }) {
+/** Every taxonomy agrees on a species that keeps its epithet. Any other synonym is PLANTS' opinion, not the Corps'. */
+function isRenamedSpecies(record, candidateName) {
+  const getEpithetKey = (name) => getSpellingKey(name).split(' ').at(-1);
+  const taxonName = getTaxonName(record);
+  return isBinomial(taxonName) && getEpithetKey(taxonName) === getEpithetKey(candidateName);
+}
+
+function addSynonyms(taxaByName, { recordsByName, resolveTaxon, listedNames, mergedSpecies }) {
   const listedKeys = new Set([...listedNames].map(getNameKey));
-  for (const [name, homonyms] of groupToMap(records, (record) => record.name)) {
+  for (const [name, homonyms] of recordsByName) {
     if (listedKeys.has(getNameKey(name))) continue;
 
     const { candidateNames, isAmbiguous } = resolveName(homonyms, resolveTaxon, listedNames);
     for (const candidateName of without(candidateNames, name)) {
-      taxaByName.get(candidateName)?.synonyms.push({ name, symbol: homonyms[0].symbol, isAmbiguous });
+      const isConfirmed =
+        isRenamedSpecies(homonyms[0], candidateName) || mergedSpecies.get(name)?.includes(candidateName);
+      const synonym = { name, symbol: homonyms[0].symbol, isAmbiguous: isAmbiguous || !isConfirmed };
+      taxaByName.get(candidateName)?.synonyms.push(synonym);
+    }
+  }
+}
+
+/**
+ * A name such as "Juncus marginatus var. biflorus" shows that some authors unite two species. When only one of them is
+ * listed, the list may include the other in it, so the unlisted name also leads to the listed one.
+ */
+function addUnlistedRelatives(taxaByName, { recordsByName, resolveTaxon }) {
+  for (const record of [...recordsByName.values()].flat()) {
+    const speciesRecord = recordsByName.get(record.speciesName)?.[0];
+    if (record.name === record.speciesName || !speciesRecord) continue;
+
+    const resolutions = [resolveTaxon(record.accepted), resolveTaxon(speciesRecord.accepted)];
+    const unlisted = resolutions.find((resolution) => resolution.isUnlisted);
+    const listed = resolutions.find((resolution) => !resolution.isUnlisted);
+    if (!unlisted || !listed) continue;
+
+    for (const listedName of listed.names) {
+      taxaByName
+        .get(listedName)
+        .synonyms.push({ name: unlisted.names[0], symbol: '', isAmbiguous: true, isRelative: true });
     }
   }
 }
@@ -114,7 +146,7 @@ function addSynonyms(taxaByName, { records, resolveTaxon, listedNames }) {
 /**
  * @param {Array<{scientificName: string, commonName: string, ratings: object}>} listedPlants
  * @param {import('./readChecklist.js').ChecklistRecord[]} checklist
- * @param {Map<string, string[]>} mergedSpecies - for a species that only PLANTS separates, the listed names that include it
+ * @param {Map<string, string[]>} mergedSpecies - for each synonym in the project's table, the listed names that include it
  * @returns {import('./createPlantList.js').Taxon[]} the listed plants, then the unlisted species
  */
 export function joinChecklist(listedPlants, checklist, mergedSpecies) {
@@ -137,6 +169,8 @@ export function joinChecklist(listedPlants, checklist, mergedSpecies) {
   ];
   const taxaByName = new Map(taxa.map((taxon) => [taxon.scientificName, taxon]));
   const listedNames = new Set(listedPlants.map((plant) => plant.scientificName));
-  addSynonyms(taxaByName, { records, resolveTaxon, listedNames });
+  const recordsByName = groupToMap(records, (record) => record.name);
+  addSynonyms(taxaByName, { recordsByName, resolveTaxon, listedNames, mergedSpecies });
+  addUnlistedRelatives(taxaByName, { recordsByName, resolveTaxon });
   return [...taxaByName.values()];
 }

@@ -19,10 +19,15 @@ function addCommonTaxa(taxa, commonTaxa) {
   return taxa.map((taxon) => {
     const commonTaxon = commonTaxaByName.get(taxon.scientificName);
     if (!commonTaxon) return taxon;
+
+    const ambiguousNames = commonTaxon.synonyms.filter(({ isAmbiguous }) => isAmbiguous).map(({ name }) => name);
+    const agencySynonyms = taxon.synonyms.map((synonym) =>
+      ambiguousNames.includes(synonym.name) ? { ...synonym, isAmbiguous: true } : synonym,
+    );
     return {
       ...taxon,
       commonNames: [...taxon.commonNames, ...commonTaxon.commonNames],
-      synonyms: [...taxon.synonyms, ...commonTaxon.synonyms],
+      synonyms: [...agencySynonyms, ...commonTaxon.synonyms],
       isCommon: true,
     };
   });
