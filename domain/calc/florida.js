@@ -1,6 +1,6 @@
 /**
- * Florida's wetland tests (Chapter 62-340, F.A.C.). One stratum is tested, without its FAC plants, vines, aquatic
- * plants and species introduced after the rule took effect.
+ * Florida's wetland tests (Chapter 62-340, F.A.C.). One stratum is tested, without the plants of
+ * EXCLUDED_STATUSES.
  *
  * - Test A: OBL cover > Upland cover, with support.
  * - Test B: (OBL + FACW) / (OBL + FACW + Upland) ≥ 80%, with support.

@@ -30,15 +30,20 @@ export function calculateMassachusettsVegetation(plants, options) {
   const { dominants, dominantCount } = vegetation;
 
   const getKey = ({ stratum, species }) => `${stratum} ${species}`;
-  const indicatorPlants = plants.filter((plant) => plant.isWetlandIndicator ?? isDefaultIndicatorPlant(plant));
-  const indicatorKeys = new Set(indicatorPlants.map(getKey));
-  const hydrophyteCount = dominants.filter((dominant) => indicatorKeys.has(getKey(dominant))).length;
+  function countDominants(isCounted) {
+    const countedKeys = new Set(plants.filter(isCounted).map(getKey));
+    return dominants.filter((dominant) => countedKeys.has(getKey(dominant))).length;
+  }
+  const isIndicator = (plant) => plant.isWetlandIndicator ?? isDefaultIndicatorPlant(plant);
+  const hydrophyteCount = countDominants(isIndicator);
+  const possibleCount = countDominants((plant) => isIndicator(plant) || !plant.indicatorStatus);
 
   return {
     ...vegetation,
     hydrophyteCount,
     dominancePercent: dominantCount > 0 ? (100 * hydrophyteCount) / dominantCount : null,
     passesDominanceTest: dominantCount > 0 && 2 * hydrophyteCount >= dominantCount,
+    mayPassDominanceTest: dominantCount > 0 && 2 * possibleCount >= dominantCount,
   };
 }
 

@@ -1,8 +1,8 @@
 /**
  * The criteria of the 1989 Federal Manual that differ from the Corps supplements.
  *
- * - Vegetation: more than 50% of the dominants are OBL, FACW or FAC, or the prevalence index is below 3.0. That index
- *   comes from point-intercept frequencies, so cover cannot give it.
+ * - Vegetation: dominance over 50%, or a prevalence index under 3.0. Cover cannot give that index, which needs
+ *   point-intercept frequencies.
  * - Soil color just below the A horizon: chroma 2 or less with mottles, or 1 or less without.
  */
 import { calculateVegetation, MAX_HYDROPHYTIC_INDEX } from './vegetation.js';

@@ -40,11 +40,13 @@ function createEntry({ stratum, species, indicatorStatus, coverPercent, hasAdapt
 function runDominanceTest(dominants) {
   const dominantCount = dominants.length;
   const hydrophyteCount = countStatuses(dominants, HYDROPHYTE_STATUSES);
+  const unratedCount = countStatuses(dominants, [null]);
   return {
     dominantCount,
     hydrophyteCount,
     dominancePercent: dominantCount > 0 ? (100 * hydrophyteCount) / dominantCount : null,
     passesDominanceTest: 2 * hydrophyteCount > dominantCount,
+    mayPassDominanceTest: 2 * (hydrophyteCount + unratedCount) > dominantCount,
   };
 }
 
@@ -97,6 +99,7 @@ function runTestsWithAdaptations(dominants, entries) {
  * @param {{includedStrata?: string[], mergedStrata?: Object<string, string>}} [options] - see selectDominants
  * @returns {object} `dominancePercent` is null without dominants. `prevalenceIndex` is null when less than 80% of the
  *   cover is rated. `withAdaptations` repeats both tests with adapted FACU plants rated FAC, and is null without any.
+ *   `mayPassDominanceTest` takes every unrated dominant as a hydrophyte.
  */
 export function calculateVegetation(plants, options = {}) {
   const strata = groupByStratum(plants.map(createEntry).filter((entry) => entry.cover > 0));

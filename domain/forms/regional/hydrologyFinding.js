@@ -1,5 +1,6 @@
 import { EVIDENCE } from '../../calc/determination.js';
 import { hasWetlandHydrology } from '../../calc/hydrology.js';
+import { readNumber } from '../parseNumber.js';
 import { WATER_OBSERVATIONS } from './hydrologyObservations.js';
 import { listSupportedBoxes } from './hydrologySection.js';
 import { formatBoxCodes, listCountedBoxes } from './indicatorBoxes.js';
@@ -31,6 +32,14 @@ export function assessHydrology(sheet, answers, vegetation) {
   );
   if (hasWetlandHydrology(countByCategory([...countedBoxes, ...uncheckedBoxes]))) {
     const reason = `Check what your entries support (${formatBoxCodes(uncheckedBoxes)}).`;
+    return { counts, evidence: EVIDENCE.unanswered, reason };
+  }
+  const unmeasuredObservation = WATER_OBSERVATIONS.find(
+    ({ presentFieldId, depthFieldId }) =>
+      answers[presentFieldId] === true && readNumber(answers[depthFieldId]) === null,
+  );
+  if (unmeasuredObservation) {
+    const reason = `Enter the ${unmeasuredObservation.label.toLowerCase()} depth.`;
     return { counts, evidence: EVIDENCE.unanswered, reason };
   }
   return WATER_OBSERVATIONS.every(({ presentFieldId }) => typeof answers[presentFieldId] === 'boolean')

@@ -94,8 +94,7 @@ export const HYDROLOGY_INDICATORS = {
   },
   C2: {
     name: 'Dry-Season Water Table',
-    description:
-      'The water table is between 12 and 24 in deep, during the normal dry season or a drier-than-normal year.',
+    description: 'The water table is between 12 and 24 in deep, in the usual dry season or an unusually dry year.',
   },
   C3: {
     name: 'Oxidized Rhizospheres on Living Roots',

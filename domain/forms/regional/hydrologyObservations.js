@@ -21,6 +21,16 @@ function measureSurfaceMuck(answers) {
   return muckLayers[0]?.topDepth === 0 ? muckLayers.at(-1).bottomDepth : null;
 }
 
+function readRestrictiveDepth({ restrictiveLayerDepth, bedrockDepth }) {
+  const depths = [restrictiveLayerDepth, bedrockDepth].filter(Number.isFinite);
+  return depths.length > 0 ? Math.min(...depths) : null;
+}
+
+// C1 is measured from the actual surface and A4 often from below the organic layers, so a recorded depth decides.
+function hasShallowSulfideOdor({ hydrogenSulfideOdorDepth: depth, soilA4 }) {
+  return Number.isFinite(depth) ? isWithinDepth(depth, SHALLOW_WATER_DEPTH_IN) : soilA4 === true;
+}
+
 /**
  * Collects what the whole sheet says about hydrology. A depth is ignored unless its observation is Yes.
  *
@@ -35,9 +45,9 @@ export function readHydrologyObservations(answers, vegetation) {
     hasWaterTable,
     waterTableDepthIn: hasWaterTable ? readNumber(answers.waterTableDepth) : null,
     saturationDepthIn: answers.saturationPresent === true ? readNumber(answers.saturationDepth) : null,
-    restrictiveLayerDepthIn: readNumber(answers.restrictiveLayerDepth),
+    restrictiveLayerDepthIn: readRestrictiveDepth(answers),
     surfaceMuckThicknessIn: measureSurfaceMuck(answers),
-    hasSulfideOdor: answers.soilA4 === true || isWithinDepth(answers.hydrogenSulfideOdorDepth, SHALLOW_WATER_DEPTH_IN),
+    hasSulfideOdor: hasShallowSulfideOdor(answers),
     passesFacNeutralTest: vegetation.passesFacNeutralTest,
   };
 }

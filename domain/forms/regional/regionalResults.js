@@ -17,7 +17,23 @@ function calculatePlants({ plantTable }, answers) {
   const plants = readPlants(answers, strata)
     .filter((plant) => plant.stratum !== null)
     .map((plant) => (plantTable.offersAdaptations ? plant : { ...plant, hasAdaptations: false }));
-  return calculateVegetation(plants, readSparseStrataOptions(answers, strata));
+  // A merge that was chosen before a region change stays in the answers.
+  const { includedStrata, mergedStrata } = readSparseStrataOptions(answers, strata);
+  return calculateVegetation(plants, {
+    includedStrata,
+    mergedStrata: plantTable.canMergeSparseStrata ? mergedStrata : {},
+  });
+}
+
+// Alaska does not accept secondary hydrology indicators as support for a problematic soil indicator.
+function assessRegionalSoil(sheet, answers, hydrology) {
+  const soil = assessSoil(sheet.soilBoxes, answers);
+  const needsPrimaryIndicator = sheet.problematicSoilNeedsPrimaryHydrology && !isFactorAtypical(answers, 'hydrology');
+  const hasOnlySecondaryIndicators = hydrology.evidence === EVIDENCE.present && hydrology.counts.primaryCount === 0;
+  if (soil.evidence === EVIDENCE.conditional && needsPrimaryIndicator && hasOnlySecondaryIndicators) {
+    return { evidence: EVIDENCE.absent, reason: `The ${soil.basis} counts only with a primary hydrology indicator.` };
+  }
+  return soil;
 }
 
 function describeFinding(factor, { evidence, reason, basis }, condition) {
@@ -44,10 +60,11 @@ export function describeWetlandOutcome(isWetland) {
  */
 export function calculateRegionalResults(sheet, answers) {
   const vegetation = calculatePlants(sheet, answers);
+  const hydrology = assessHydrology(sheet, answers, vegetation);
   const findings = {
     vegetation: assessVegetation(sheet.vegetationIndicators, answers, vegetation),
-    soil: assessSoil(sheet.soilBoxes, answers),
-    hydrology: assessHydrology(sheet, answers, vegetation),
+    soil: assessRegionalSoil(sheet, answers, hydrology),
+    hydrology,
   };
   const { verdicts, isWetland } = determineWetland(
     mapValues(findings, ({ evidence }, factor) => ({
@@ -65,6 +82,6 @@ export function calculateRegionalResults(sheet, answers) {
       reason: describeFinding(factor, findings[factor], verdict.condition),
     })),
     vegetation,
-    hydrology: findings.hydrology.counts,
+    hydrology: hydrology.counts,
   };
 }

@@ -5,10 +5,11 @@ import { createSoilFields } from '../soil/index.js';
 import { createVerdictField } from '../verdictField.js';
 import { createIndicatorBoxes, createOtherBox } from './indicatorBoxes.js';
 
-// The sheets shorten the name of A1, and print three test indicators that the evaluator does not cover.
+// The sheets have their own names for A1 and F19, and print three test indicators that the evaluator does not cover.
 const SOIL_CATALOG = {
   ...keyBy(SOIL_INDICATORS, (indicator) => indicator.code),
   A1: { name: 'Histosol' },
+  F19: { name: 'Piedmont Floodplain Soils' },
   TA4: { name: 'Alaska Color Change' },
   TA5: { name: 'Alaska Alpine Swales' },
   TS7: { name: 'Barrier Islands Low Chroma Matrix' },

@@ -2,6 +2,9 @@ import { EVIDENCE } from '../../calc/determination.js';
 import { readText } from '../answerTypes.js';
 import { formatPercent, formatPrevalenceIndex } from '../formatValues.js';
 
+export const UNRATED_DOMINANTS_REASON =
+  'Cannot be determined: the dominants without a status decide the dominance test. Identify them, or set their status.';
+
 function defineJudgment(fieldId, label) {
   return {
     label,
@@ -63,6 +66,7 @@ export function assessVegetation(indicatorIds, answers, vegetation) {
     const evidence = indicator.isConditional ? EVIDENCE.conditional : EVIDENCE.present;
     return { evidence, basis, reason: `Hydrophytic (${basis}).` };
   }
+  if (vegetation.mayPassDominanceTest) return { evidence: EVIDENCE.unanswered, reason: UNRATED_DOMINANTS_REASON };
   if (vegetation.dominantCount > 0) return { evidence: EVIDENCE.absent, reason: describeFailure(vegetation) };
 
   const reason =

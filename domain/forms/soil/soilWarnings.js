@@ -3,6 +3,7 @@ import { isInArea, readLocation } from '../../calc/soil/areas.js';
 import { DEPLETED } from '../../calc/soil/colorRules.js';
 import { isIndicatorMet } from '../../calc/soil/index.js';
 import { readLayer } from '../../calc/soil/layers.js';
+import { SITE_OBSERVATIONS } from '../../calc/soil/observations.js';
 import { readNumber } from '../parseNumber.js';
 import { PROFILE_FIELD_ID, getBedrockAnswer, readSoilLayers } from './soilAnswers.js';
 import { evaluateSoilBoxes } from './soilBoxes.js';
@@ -47,6 +48,10 @@ function listLayerWarnings(layer, previousLayer) {
   return messages.filter(Boolean).map((message) => ({ fieldId: layer.id, message }));
 }
 
+function readRefusalDepth(answers) {
+  return readNumber(getBedrockAnswer(answers)) ?? readNumber(answers.restrictiveLayerDepth) ?? Infinity;
+}
+
 function findPitWarning(answers, layers, evaluatedBoxes) {
   if (layers.length === 0) return 'No soil profile is described. If no pit could be dug, say why in the remarks.';
 
@@ -56,9 +61,21 @@ function findPitWarning(answers, layers, evaluatedBoxes) {
   if (bedrockDepth !== null && bedrockDepth < pitDepth)
     return `The profile continues below the bedrock at ${bedrockDepth} in.`;
 
-  const refusalDepth = bedrockDepth ?? readNumber(answers.restrictiveLayerDepth) ?? Infinity;
+  const refusalDepth = readRefusalDepth(answers);
   if (pitDepth >= Math.min(USUAL_PIT_DEPTH_INCHES, refusalDepth) || evaluatedBoxes.some(isIndicatorMet)) return null;
   return `The pit ends at ${pitDepth} in with no indicator met. Dig to ${USUAL_PIT_DEPTH_INCHES} in, or record the restrictive layer.`;
+}
+
+// "No indicator" is not yet shown while the profile fits one that lacks only an answer or a deeper pit.
+function listUndecidedWarnings(answers, layers, evaluatedBoxes) {
+  if (evaluatedBoxes.some((box) => box.isChecked || (isIndicatorMet(box) && !box.isProblematic))) return [];
+
+  const canDigDeeper = layers.at(-1).bottom < readRefusalDepth(answers);
+  // A depth question, such as that of A4, is open on every profile until the user reports the feature.
+  const isDecidable = ({ question }) => (question ? SITE_OBSERVATIONS[question.key]?.type !== 'depth' : canDigDeeper);
+  return evaluatedBoxes
+    .filter((box) => box.status === 'undetermined' && !box.isProblematic && isDecidable(box))
+    .map(({ id, label, request }) => ({ fieldId: id, message: `${label} is not ruled out. ${request}` }));
 }
 
 function findBoxWarning(box, location) {
@@ -83,9 +100,15 @@ export function listSoilWarnings(answers, boxes = []) {
   const location = readLocation(answers);
   const evaluatedBoxes = evaluateSoilBoxes(answers, boxes);
 
-  return [
+  const profileWarnings = [
     { fieldId: PROFILE_FIELD_ID, message: findPitWarning(answers, layers, evaluatedBoxes) },
     ...layers.flatMap((layer, index) => listLayerWarnings(layer, layers[index - 1])),
-    ...evaluatedBoxes.map((box) => ({ fieldId: box.id, message: findBoxWarning(box, location) })),
   ].filter((warning) => warning.message);
+  const boxWarnings = evaluatedBoxes
+    .map((box) => ({ fieldId: box.id, message: findBoxWarning(box, location) }))
+    .filter((warning) => warning.message);
+
+  // An incomplete profile leaves many indicators undecided, and its own warnings name the cause.
+  if (profileWarnings.length > 0) return [...profileWarnings, ...boxWarnings];
+  return [...boxWarnings, ...listUndecidedWarnings(answers, layers, evaluatedBoxes)];
 }

@@ -83,6 +83,32 @@ describe('vegetation that fails both tests', () => {
   });
 });
 
+describe('vegetation with an unrated dominant', () => {
+  it('is undecided when that plant could pass the dominance test', () => {
+    expect(getVerdicts(createHerbs([null, 60], ['FACW', 40])).vegetation.value).toBeNull();
+  });
+
+  it('is No when the dominance test fails whatever its status', () => {
+    expect(getVerdicts(createHerbs([null, 60], ['FACU', 40])).vegetation.value).toBe(false);
+  });
+});
+
+describe('a sparse stratum that is merged into another', () => {
+  const plants = createPlantAnswers([
+    ['tree', 'Acer rubrum', '', 'FAC', 4],
+    ['sapling_shrub', 'Rosa multiflora', '', 'FACU', 10],
+  ]);
+
+  it.each([
+    ['AW', 2],
+    ['NCNE', 1],
+  ])('in %s gives %i dominants', (region, expectedCount) => {
+    const { vegetation } = getRegionalTemplate(region).calculateResults({ ...plants, treeSparseRule: 'sapling_shrub' });
+
+    expect(vegetation.dominantCount).toBe(expectedCount);
+  });
+});
+
 describe('five strata', () => {
   const plants = createPlantAnswers([
     ['sapling', 'Acer rubrum', '', 'FAC', 60],
@@ -113,6 +139,20 @@ describe('soil', () => {
   });
 });
 
+describe('a problematic soil indicator in Alaska', () => {
+  const secondaryIndicators = { secondaryD2: true, secondaryB10: true };
+
+  it.each([
+    ['counts with a primary hydrology indicator', { primaryB1: true }, true],
+    ['does not count with only secondary ones', secondaryIndicators, false],
+    ['counts when the hydrology is problematic', { ...secondaryIndicators, hydrologyProblematic: true }, true],
+  ])('%s', (name, hydrologyAnswers, expected) => {
+    const answers = { ...createHerbs(['OBL', 50]), problematicTA4: true, ...hydrologyAnswers };
+
+    expect(getVerdicts(answers, 'AK').soil.value).toBe(expected);
+  });
+});
+
 describe('hydrology', () => {
   it.each([
     ['one secondary indicator', { secondaryD2: true }, false],
@@ -122,6 +162,7 @@ describe('hydrology', () => {
     ['D2 and a D5 that the plants pass', { secondaryD2: true, secondaryD5: true, ...createHerbs(['OBL', 50]) }, true],
     ['D2 and a D5 that the plants fail', { secondaryD2: true, secondaryD5: true, ...createHerbs(['UPL', 50]) }, false],
     ['a shallow water table whose A2 is not checked', { waterTablePresent: true, waterTableDepth: 6 }, null],
+    ['a water table without a depth', { waterTablePresent: true }, null],
     ['D2 and a passed D5 that is not checked', { secondaryD2: true, ...createHerbs(['OBL', 50]) }, null],
     ['only a passed D5 that is not checked', createHerbs(['OBL', 50]), false],
     ["another region's box", { primaryB6: true }, false],

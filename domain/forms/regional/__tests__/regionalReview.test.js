@@ -75,6 +75,12 @@ describe('warnings', () => {
     ],
     ['an unrated species', changeRow('plant:3', { indicatorStatus: null }), 'plant:3', 'no indicator status'],
     ['a genus-only dominant', changeRow('plant:6', { identification: 'genus' }), 'plant:6', 'Identify dominants'],
+    [
+      'a subregional rating near the Great Lakes',
+      { lrr: 'K', ...changeRow('plant:1', { species: 'Populus tremuloides' }) },
+      'plant:1',
+      'Great Lakes subregion',
+    ],
     ['a repeated species', { 'plant:9': { ...WETLAND['plant:1'], sortIndex: 9 } }, 'plant:9', 'twice'],
     ['a blank plot size', { herbPlotSize: null }, 'herbPlotSize', 'plot size is blank'],
     [
@@ -105,6 +111,13 @@ describe('warnings', () => {
     ],
   ])('reports %s from the context', (name, context, fieldId, text) => {
     expect(template.listWarnings(WETLAND, context)).toEqual([matchMessage(fieldId, text)]);
+  });
+
+  it.each([
+    ['A3 over shallow bedrock', { waterTablePresent: false, bedrockDepth: 10 }, 'primaryA3'],
+    ['C1 unchecked when the odor of A4 is below 12 in', { soilA4: true, hydrogenSulfideOdorDepth: 15 }, 'primaryC1'],
+  ])('accepts %s', (name, changes, fieldId) => {
+    expect(template.listWarnings({ ...WETLAND, ...changes })).not.toContainEqual(expect.objectContaining({ fieldId }));
   });
 
   it('reports a failing index that would round to 3.0', () => {

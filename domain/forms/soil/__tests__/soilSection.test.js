@@ -86,6 +86,25 @@ describe('listSoilWarnings', () => {
     expect(listSoilWarnings(answers, BOXES)).toEqual([{ fieldId, message: expect.stringContaining(expected) }]);
   });
 
+  it('warns of an unchecked indicator that one answer would decide', () => {
+    const answers = buildAnswers([topsoil, buildLoam([5, 20], '10YR 6/1')]);
+
+    expect(listSoilWarnings(answers, BOXES)).toEqual([
+      {
+        fieldId: 'soilF3',
+        message: 'Depleted Matrix (F3) is not ruled out. 5–20 in is 10YR 6/1. Is it an A, E or calcic horizon?',
+      },
+    ]);
+  });
+
+  it('warns when a 20 in pit ends in black soil that could meet A12', () => {
+    const boxes = [{ id: 'soilA12', code: 'A12', label: 'Thick Dark Surface (A12)', appliesTo: null }];
+
+    expect(listSoilWarnings(buildAnswers([buildLoam([0, 20], '10YR 2/1')]), boxes)).toEqual([
+      { fieldId: 'soilA12', message: expect.stringContaining('Dig deeper') },
+    ]);
+  });
+
   it('accepts a shallow pit that ends at a restrictive layer', () => {
     expect(listSoilWarnings(buildAnswers([topsoil], { restrictiveLayerDepth: 5 }), BOXES)).toEqual([]);
   });

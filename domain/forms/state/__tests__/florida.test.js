@@ -130,3 +130,18 @@ describe('conclusion', () => {
     expect(calculateResults(answers).outcome.label).toBe('Surface water');
   });
 });
+
+it('warns of standing water when no hydrologic indicator is checked', () => {
+  const warnings = FLORIDA_TEMPLATE.listWarnings({ hasNoHydrologicIndicator: true, surfaceWaterDepth: 3 });
+
+  expect(warnings).toContainEqual({
+    fieldId: 'surfaceWaterDepth',
+    message: expect.stringContaining('Hydrologic data'),
+  });
+});
+
+it('leaves the hydrology finding out of the summary of a blank form', () => {
+  const [summary] = FLORIDA_TEMPLATE.listWorksheets({});
+
+  expect(summary.note).not.toContain('not recorded yet');
+});

@@ -19,6 +19,15 @@ describe('vegetation', () => {
     expect(verdicts).toEqual([true, false]);
   });
 
+  it('is undecided when an unrated dominant could make 50%', () => {
+    const answers = createPlantAnswers([
+      ['herb', 'Carex sp.', '', null, 40],
+      ['tree', 'Quercus velutina', '', 'UPL', 40],
+    ]);
+
+    expect(calculateResults(answers).verdicts.vegetation.value).toBeNull();
+  });
+
   it('counts a species once in each stratum where it is dominant', () => {
     const strata = ['tree', 'sapling_shrub', 'herb', 'woody_vine'];
     const answers = createPlantAnswers([

@@ -14,6 +14,10 @@ describe('vegetation', () => {
     expect(getVerdict('vegetation', createHerbs('OBL', 'FACU'))).toBe(false);
   });
 
+  it('is undecided when an unrated dominant could pass the dominance test', () => {
+    expect(getVerdict('vegetation', createHerbs('OBL', null))).toBeNull();
+  });
+
   it.each([
     [2.99, true],
     [3, false],

@@ -3,6 +3,7 @@ import { EXPLANATIONS_FIELD } from '../../explanations.js';
 import { createNoticeField, createOptions, listMessages } from '../../fieldBuilders.js';
 import { isFieldVisible, listCheckedItems } from '../../fields.js';
 import { createHeaderFields } from '../../headerFields.js';
+import { readNumber } from '../../parseNumber.js';
 import { listSoilWarnings, validateSoilAnswers } from '../../soil/index.js';
 import { listUndecidedVerdicts } from '../../verdictField.js';
 import { ALTERATIONS_FIELD, CONCLUSION_SECTION, isDecidedByJudgment, METHOD_FIELD } from './conclusion.js';
@@ -89,13 +90,15 @@ function findErrors(answers) {
 }
 
 function findWarnings(answers) {
+  const { tests, verdicts } = calculateResults(answers);
+  const hasUncountedWater = verdicts.hydrology.value === false && readNumber(answers.surfaceWaterDepth) > 0;
   const isJudgedAgainstTests =
-    isDecidedByJudgment(answers) &&
-    answers.isJudgedWetland === false &&
-    Object.values(calculateResults(answers).tests).includes(true);
+    isDecidedByJudgment(answers) && answers.isJudgedWetland === false && Object.values(tests).includes(true);
   return [
     ...(answers.canEvaluateSoil === false ? [] : listSoilWarnings(answers, SOIL_BOXES)),
     ...listMessages({
+      surfaceWaterDepth:
+        hasUncountedWater && 'Water stands above the surface, but Hydrologic data is not checked at the point.',
       isJudgedWetland: isJudgedAgainstTests && 'The point is judged not wetland, but it meets a test.',
     }),
   ];

@@ -16,6 +16,8 @@ export const TEST_DESCRIPTIONS = {
   D: 'Hydric soil and a hydrologic indicator',
 };
 
+const SUPPORT_NOTE = 'Support is hydric soil, a hydrologic indicator or another listed substrate.';
+
 const SURFACE_WATER_OUTCOME = { label: 'Surface water', tone: 'negative' };
 
 function assessFactors(answers, vegetation) {
@@ -91,7 +93,7 @@ export function listWorksheets(answers) {
       ['Decided by', findChosenOption(METHOD_FIELD, answers)?.label ?? NO_VALUE],
       ['Point status', outcome.label],
     ],
-    note: `Support is hydric soil, a hydrologic indicator or another listed substrate. ${verdicts.hydrology.reason}`,
+    note: verdicts.hydrology.value === null ? SUPPORT_NOTE : `${SUPPORT_NOTE} ${verdicts.hydrology.reason}`,
   };
   return [summary, createCoverWorksheet(vegetation)];
 }

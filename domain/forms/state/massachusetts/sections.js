@@ -34,7 +34,7 @@ export const VEGETATION_ALONE_FIELD = {
     {
       value: 'abrupt_boundary',
       label: 'Abrupt boundary',
-      description: 'All dominants are FACW or OBL, and the slope break is abrupt.',
+      description: 'The slope breaks abruptly, and every dominant is FACW or OBL.',
     },
     { value: 'buffer_zone', label: 'Buffer zone only', description: 'The work stays in the buffer zone.' },
     {

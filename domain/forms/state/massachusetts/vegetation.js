@@ -6,6 +6,7 @@ import { readSparseStrataOptions } from '../../plants/plantRows.js';
 import { createPlantTableField } from '../../plants/plantTableField.js';
 import { createDominanceWorksheet } from '../../plants/vegetationWorksheets.js';
 import { FOUR_STRATA } from '../../regional/strata.js';
+import { UNRATED_DOMINANTS_REASON } from '../../regional/vegetationFinding.js';
 import { readStatePlants } from '../findings.js';
 
 export const STRATA = FOUR_STRATA.map((stratum) =>
@@ -52,6 +53,7 @@ export function assessVegetation(vegetation) {
     const index = formatPrevalenceIndex(vegetation.prevalenceIndex);
     return { value: true, reason: `The prevalence index of ${index} is 3.0 or less.` };
   }
+  if (vegetation.mayPassDominanceTest) return { value: null, reason: UNRATED_DOMINANTS_REASON };
   return { value: false, reason: `${share}, which is under 50%.` };
 }
 

@@ -5,6 +5,7 @@ import { hasTexture, ORGANIC, SANDY } from '../../../calc/soil/textures.js';
 import { isAnswered } from '../../answerTypes.js';
 import { readValidNumber } from '../../fieldBuilders.js';
 import { formatPercent } from '../../formatValues.js';
+import { UNRATED_DOMINANTS_REASON } from '../../regional/vegetationFinding.js';
 import { readSoilLayers } from '../../soil/index.js';
 import { COLOR_DEPTH_FIELD, hasWaterEvidence, HYDRIC_SOIL_FIELDS } from './sections.js';
 
@@ -14,6 +15,7 @@ export function assessVegetation(vegetation) {
   if (vegetation.passesDominanceTest) return { value: true, reason: `${share}, which is more than 50%.` };
   if (vegetation.passesPrevalenceTest) return { value: true, reason: 'The prevalence index is below 3.0.' };
   if (vegetation.dominantCount === 0) return { value: null, reason: 'Add the dominant plants and their cover.' };
+  if (vegetation.mayPassDominanceTest) return { value: null, reason: UNRATED_DOMINANTS_REASON };
   return { value: false, reason: `${share}, which is not more than 50%.` };
 }
 
@@ -64,7 +66,7 @@ export function assessSoil(answers, vegetation) {
 
   if (vegetation.hasOnlyObligateDominants) return { value: true, reason: 'Assumed hydric: all dominants are OBL.' };
   if (vegetation.passesRapidTest && answers.hasAbruptBoundary === true) {
-    return { value: true, reason: 'Assumed hydric: all dominants are OBL or FACW, and the boundary is abrupt.' };
+    return { value: true, reason: 'Assumed hydric: an abrupt boundary, with only OBL and FACW dominants.' };
   }
   return { value: null, reason: 'Describe the soil profile.' };
 }
