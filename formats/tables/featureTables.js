@@ -12,11 +12,19 @@ const DEFAULT_WATERS_TYPE = 'DELINEATE';
 // The table is uploaded on its own, where an unclipped amount would pass for a clipped one.
 const MISSING_AMOUNT_TEXT = 'Study area missing';
 
+// A class and subclass, then a water regime letter and any modifiers: PFO1C, PUBHx, R4SBC.
+const COWARDIN_CODE_WITH_MODIFIERS = /^((?:P|[MERL]\d)(?:AB|EM|FO|ML|RB|RF|RS|SB|SS|UB|US)\d?)[A-Z]{1,3}$/i;
+
+// The upload sheet's codes end before the water regime. Any other text, such as a split class, is kept as typed.
+function removeCowardinModifiers(cowardinClass) {
+  return cowardinClass?.replace(COWARDIN_CODE_WITH_MODIFIERS, '$1');
+}
+
 // The names and order of the Corps' aquatic resources upload sheet.
 const AQUATIC_RESOURCE_COLUMNS = [
   defineTextColumn('Waters_Name', ({ feature }) => feature.name),
   defineTextColumn('State', ({ state }) => STATE_NAMES[state].toUpperCase()),
-  defineTextColumn('Cowardin_Code', ({ feature }) => feature.cowardinClass),
+  defineTextColumn('Cowardin_Code', ({ feature }) => removeCowardinModifiers(feature.cowardinClass)),
   defineTextColumn('HGM_Code', ({ feature }) => feature.hgmClass),
   defineTextColumn('Meas_Type', (resource) => resource.measurementType),
   defineNumberColumn('Amount', ACRE_DECIMALS, (resource) => resource.amount),

@@ -115,6 +115,18 @@ describe('Aquatic resources', () => {
     ]);
   });
 
+  it.each([
+    ['PFO1C', 'PFO1'],
+    ['PUBHx', 'PUB'],
+    ['R4SB3', 'R4SB3'],
+    ['PEM/PSS', 'PEM/PSS'],
+    ['POND', 'POND'],
+  ])('writes the Cowardin class %s as %s', (cowardinClass, expectedCode) => {
+    const features = [buildExportFeature({ cowardinClass })];
+
+    expect(listRows('Aquatic resources', { features })).toMatchObject([{ Cowardin_Code: expectedCode }]);
+  });
+
   it('measures only what is inside the study area', () => {
     const studyArea = buildPolygon(buildSquare([-170, -50], 200));
 
