@@ -30,7 +30,7 @@ export function listChangedKeys(entity, copy) {
 }
 
 /**
- * Lists what there is to decide: each field that both sides changed, or that a lock kept out, unless both copies have
+ * Lists what there is to decide: the fields edited on both sides or rejected by a lock, unless both copies have
  * the same value.
  *
  * @param {object} conflict

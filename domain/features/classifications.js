@@ -1,6 +1,6 @@
 /**
  * Codes of the Corps' aquatic resources table, as `{ code, label }`. Districts accept further Cowardin codes, and
- * waters types change with each definition of "waters of the United States", so both lists are only suggestions.
+ * waters types follow the federal jurisdiction rule in force, so both lists are only suggestions.
  */
 
 const defineCodes = (labelsByCode) => Object.entries(labelsByCode).map(([code, label]) => ({ code, label }));

@@ -41,8 +41,8 @@ export function getConcurrentStamps(entry, edit) {
 }
 
 /**
- * Merges an edit into a stored record. A field that no other device changed since `edit.baseVersion` is applied
- * whatever the clocks say; otherwise the later change wins.
+ * Merges an edit into a stored record. Times are compared only for a field that another device changed after
+ * `edit.baseVersion`, where the later change wins.
  *
  * @param {object} entry - not mutated
  * @param {object} edit

@@ -90,7 +90,7 @@ export const COWARDIN_GUIDE = {
       anchor: 'waters-types',
       title: 'Waters types',
       body: [
-        'These change with each definition of waters of the United States, so ask your district which it expects.',
+        'Every new federal rule on jurisdictional waters brings new codes, so ask your district which it expects.',
         renderCodes(WATERS_TYPES),
       ],
     },

@@ -53,8 +53,8 @@ export const OHWM_GUIDE = {
         renderTable(
           ['Test', 'Ask'],
           [
-            ['Relevance', 'Was it left by low, ordinary high or extreme flow?'],
-            ['Strength', 'Does it continue upstream, downstream and on both banks, at the height of other signs?'],
+            ['Relevance', 'Did an ordinary high flow make it, rather than a low flow or a rare flood?'],
+            ['Strength', 'Can you follow it along the reach and across the channel, level with other signs?'],
             ['Reliability', 'Will it still be there in another season?'],
           ],
         ),

@@ -84,8 +84,8 @@ const FLORIDA_SECTIONS = [
       `Florida has its own vegetative index (62-340.450), which is not included here. **Never use a national rating.**
       Look the plant up once, and Sedgeline remembers your choice on this phone. There is no FACU.`,
       renderColumns({ value: 'Status', description: 'Meaning' }, STATUS_LIST.options),
-      `Test one stratum: the top one, unless its cover without FAC plants is under ${MIN_STRATUM_COVER_PERCENT}%, or it
-      does not reflect the site's hydrology. Justify any other choice.`,
+      `Only the top stratum is normally tested. Choose another, and say why, when its plants other than FAC cover under
+      ${MIN_STRATUM_COVER_PERCENT}% or are a poor guide to how wet the site is.`,
       renderStrata(FLORIDA_STRATA),
     ],
   },
@@ -118,14 +118,14 @@ const NEW_JERSEY_SECTION = {
   title: 'New Jersey',
   keywords: '1989 federal manual routine onsite mottles',
   body: [
-    `New Jersey delineates by the 1989 Federal Manual. The regional supplements may not be used as the method, though
-    the NRCS field indicators may support a finding. All three criteria must be met.`,
+    `New Jersey delineates by the 1989 Federal Manual. A regional supplement is no substitute for it, but
+    you can cite NRCS field indicators as evidence. All three criteria must be met.`,
     `- **Vegetation:** more than 50% of the dominants are OBL, FACW or FAC, or a prevalence index from point-intercept
     frequencies is below 3.0.
     - **Soil:** just below the A horizon, chroma ≤ ${MAX_MOTTLED_CHROMA} with mottles or ≤ ${MAX_UNMOTTLED_CHROMA}
     without. A Histosol, a histic epipedon, sulfidic odor or gleying also counts. In sand, decide for yourself.
-    - The soil may be assumed hydric when all dominants are OBL, or all are OBL or FACW and the boundary is abrupt.
-    - **Hydrology:** inundation or saturation for a week or more in the growing season. It is presumed in a hydric soil
+    - No pit is needed under OBL dominants alone, or under OBL and FACW dominants inside an abrupt boundary.
+    - **Hydrology:** flooded, ponded or saturated for at least one week of the growing season. It is presumed in a hydric soil
     that was drained for farming.`,
     renderStrata(NEW_JERSEY_STRATA),
   ],

@@ -66,8 +66,8 @@ export const STREAM_GUIDE = {
           ['Metric', 'Weight'],
           METRIC_FIELDS.map((metric) => [metric.label, formatWeights(metric)]),
         ),
-        `A metric that is not applicable leaves both sums, so a dry stream is not marked down for being dry. A blank is
-        not a zero: there is no index until every metric is answered.`,
+        `A metric that is not applicable is omitted from both sums, so an ephemeral channel loses no points for it.
+        There is no index until every metric is answered.`,
       ],
     },
     ...METRIC_FIELDS.map(createMetricSection),
