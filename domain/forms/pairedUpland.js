@@ -1,5 +1,6 @@
-import { intersection } from 'es-toolkit';
+import { intersectionBy } from 'es-toolkit';
 import { calculateDistanceM } from '../calc/geometry.js';
+import { normalizeLabel } from '../labels.js';
 
 export const UNPAIRED_WETLAND_MESSAGE = 'This wetland point has no paired upland point yet.';
 
@@ -8,7 +9,9 @@ const MAX_PAIR_DISTANCE_M = 100;
 const MAX_PAIR_LATITUDE_DEG = 0.001;
 
 function isPair(first, second) {
-  if (intersection(first.resourceNames, second.resourceNames).length > 0) return true;
+  if (first.resourceNames.length > 0 && second.resourceNames.length > 0) {
+    return intersectionBy(first.resourceNames, second.resourceNames, normalizeLabel).length > 0;
+  }
   if (Math.abs(first.lat - second.lat) > MAX_PAIR_LATITUDE_DEG) return false;
   return calculateDistanceM([first.lon, first.lat], [second.lon, second.lat]) <= MAX_PAIR_DISTANCE_M;
 }
@@ -16,7 +19,8 @@ function isPair(first, second) {
 /**
  * @param {object} samplePoint
  * @param {object[]} samplePoints - the project's points, each with its `datasheets` summaries
- * @returns {boolean} whether another point is an upland, and is within 100 m or documents the same resource
+ * @returns {boolean} whether another point is an upland of the same resource, or within 100 m when either point names
+ *   no resource
  */
 export function hasPairedUpland(samplePoint, samplePoints) {
   return samplePoints
