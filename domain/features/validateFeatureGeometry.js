@@ -1,10 +1,11 @@
 /** The geometry rules that the phone applies at Save and the server applies to every pushed feature. */
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { polygon } from '@turf/helpers';
-import { maxBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 import { calculateAreaM2, findSelfIntersection, MIN_RING_VERTEX_COUNT } from '../calc/geometry.js';
 import { closeRing, isSamePosition, normalizeRing, wrapPosition } from '../calc/geometryPositions.js';
 import { buildSegmentTree, findIntersection } from '../calc/geometrySegments.js';
+import { MAX_VERTEX_COUNT } from '../records/limits.js';
 
 const MIN_LINE_VERTEX_COUNT = 2;
 const MIN_AREA_M2 = 0.1;
@@ -13,6 +14,7 @@ const MIN_WIDTH_DEG = 1e-7;
 
 const MESSAGES = {
   vertex_count_mismatch: 'The flag details do not match the points of this shape.',
+  too_many_vertices: 'This shape and its inclusions hold too many points to sync. Remove some, or an inclusion.',
   line_too_few_vertices: 'Add at least 2 points to make this line.',
   too_few_vertices: 'Add at least 3 points to close this boundary.',
   self_intersection: 'The boundary crosses itself. Move or delete a point near the mark.',
@@ -112,7 +114,9 @@ function hasMatchingVertices({ coordinates, vertices = [] }) {
  */
 export function validateFeatureGeometry(feature) {
   const { geometryType, coordinates, inclusions = [] } = feature;
-  if (![feature, ...inclusions].every(hasMatchingVertices)) return createProblem('vertex_count_mismatch');
+  const paths = [feature, ...inclusions];
+  if (!paths.every(hasMatchingVertices)) return createProblem('vertex_count_mismatch');
+  if (sumBy(paths, (path) => path.coordinates.length) > MAX_VERTEX_COUNT) return createProblem('too_many_vertices');
   if (geometryType === 'polygon') return validateRing(coordinates) ?? validateInclusions(coordinates, inclusions);
 
   if (inclusions.length > 0) return createProblem('inclusion_on_line');

@@ -9,7 +9,7 @@ export const MAX_ANSWER_COUNT = 2000;
 /** Characters in the JSON of one datasheet's answers. */
 export const MAX_ANSWERS_LENGTH = 1_000_000;
 
-/** Vertices in one ring or line. */
+/** Vertices in one feature, with its inclusions. */
 export const MAX_VERTEX_COUNT = 10_000;
 
 export const MAX_PUSH_ITEM_COUNT = 500;

@@ -1,4 +1,5 @@
 import { buildFeature, buildPath, buildSquare } from '../../../dev/testing/siteGeometry.js';
+import { MAX_VERTEX_COUNT } from '../../records/limits.js';
 import { validateFeatureGeometry } from '../validateFeatureGeometry.js';
 
 const buildWithInclusions = (...rings) => buildFeature({ inclusions: rings.map((coordinates) => ({ coordinates })) });
@@ -18,6 +19,12 @@ describe('a polygon', () => {
     ['a symmetric crossing', '0,0 20,20 20,0 0,20', 'self_intersection'],
   ])('is refused with %s', (_name, path, code) => {
     expect(validateFeatureGeometry(buildFeature({ coordinates: buildPath(path) }))).toMatchObject({ code });
+  });
+
+  it('is refused when its rings together have more vertices than one push can hold', () => {
+    const ring = new Array(MAX_VERTEX_COUNT).fill([0, 0]);
+
+    expect(validateFeatureGeometry(buildWithInclusions(ring))).toMatchObject({ code: 'too_many_vertices' });
   });
 
   it('is refused when its vertices do not match its coordinates', () => {
