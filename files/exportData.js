@@ -60,7 +60,8 @@ function numberPhotos(photos, points, features) {
   }));
 }
 
-function locatePhotos({ store, fileSystem, yieldToUi }, photos) {
+/** Resolves to `photos`, each with `isOnPhone`. */
+export function locatePhotos({ store, fileSystem, yieldToUi }, photos) {
   const isOnPhone = (photo) => fileSystem.exists(store.getFileUri('photo', photo.id));
   return mapWithYields(photos, async (photo) => ({ ...photo, isOnPhone: await isOnPhone(photo) }), yieldToUi);
 }

@@ -1,7 +1,9 @@
-import { getExportFormat } from '../formats/export/contents.js';
+import { noop } from 'es-toolkit';
+import { getExportFormat, needsPhotoFiles } from '../formats/export/contents.js';
 import { buildExportFileName, writeExport } from '../formats/export/writeExport.js';
 import { createYieldToUi } from '../formats/yielding.js';
-import { loadExportData } from './exportData.js';
+import { loadExportData, locatePhotos } from './exportData.js';
+import { downloadPhotos } from './photoDownloads.js';
 import { getExportDirectoryUri } from './recordFiles.js';
 
 async function writeStream(fileSystem, fileUri, writeContent) {
@@ -13,11 +15,24 @@ async function writeStream(fileSystem, fileUri, writeContent) {
   }
 }
 
+/** Resolves to `photos` with a current `isOnPhone`. One that cannot be downloaded, as offline, becomes a finding. */
+async function downloadMissingPhotos(context, photos, { signal, onProgress }) {
+  const missingPhotos = photos.filter((photo) => !photo.isOnPhone && photo.remoteKey);
+  if (missingPhotos.length === 0) return photos;
+
+  await downloadPhotos(missingPhotos, {
+    ensureLocalFile: context.ensureLocalFile,
+    signal,
+    onProgress: (count) => onProgress?.({ label: 'Downloading photos', fraction: count / missingPhotos.length }),
+  }).catch(noop);
+  return locatePhotos(context, photos);
+}
+
 /**
  * Writes an export to the cache directory, in place of the previous one. Only a complete file gets its final name, and
  * a failed or aborted export leaves no file.
  *
- * @param {{store: object, fileSystem: object, createId: Function, fontArchive: Uint8Array}} context
+ * @param {object} context - `{ store, fileSystem, createId, ensureLocalFile, fontArchive }`
  * @param {object} request
  * @param {string} request.projectId
  * @param {string[]|null} [request.datasheetIds] - without it, the whole project
@@ -30,6 +45,12 @@ export async function exportProject(context, { contentIds, signal, onProgress, .
   const { store, fileSystem, createId, fontArchive } = context;
   const yieldToUi = createYieldToUi(signal);
   const exportData = await loadExportData({ store, fileSystem, yieldToUi }, scope);
+  if (needsPhotoFiles(contentIds)) {
+    exportData.photos = await downloadMissingPhotos({ ...context, yieldToUi }, exportData.photos, {
+      signal,
+      onProgress,
+    });
+  }
 
   const fileName = buildExportFileName(exportData, contentIds);
   const directoryUri = getExportDirectoryUri(fileSystem);

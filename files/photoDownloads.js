@@ -18,13 +18,13 @@ export async function listMissingPhotos({ store, fileSystem }, photos) {
  * @param {object[]} photos
  * @param {object} options
  * @param {(entity: string, record: object) => Promise<string>} options.ensureLocalFile
- * @param {AbortSignal} options.signal - stops after the current photo
+ * @param {AbortSignal} [options.signal] - stops after the current photo
  * @param {(completedCount: number) => void} options.onProgress
  */
 export async function downloadPhotos(photos, { ensureLocalFile, signal, onProgress }) {
   let refusal = null;
   for (const [index, photo] of photos.entries()) {
-    if (signal.aborted) return;
+    if (signal?.aborted) return;
 
     onProgress(index);
     try {

@@ -22,8 +22,8 @@ export function setUpExportTest() {
 
   const fixture = {
     async runExport(request) {
-      const { services, store } = fixture.phone;
-      const context = { ...services, store, fontArchive: readFontArchive() };
+      const { services, store, ensureLocalFile } = fixture.phone;
+      const context = { ...services, store, ensureLocalFile, fontArchive: readFontArchive() };
       const result = await exportProject(context, {
         projectId: fixture.project.id,
         contentIds: PROJECT_CONTENT_IDS,

@@ -29,6 +29,7 @@ export async function submitSignIn({ email, password }) {
  * - `server` and `phone`: the current test's (see startTestServer.js and testPhone.js).
  * - `launch()`: starts the app on `phone`; a second call kills and restarts it.
  * - `signIn(login)`: launches, signs in (as the lead by default) and waits for the first sync to end.
+ * - `reconnect()`: starts a sync without leaving the open screen.
  * - `switchToNewPhone()`: makes a second phone the one that the next launch uses.
  * - `addTeammate(login)` and `seed(task)`: headless phones (see createTeam).
  *
@@ -48,6 +49,11 @@ export function setUpScreenTest() {
       await app.launch();
       await submitSignIn(login);
       await waitFor(() => screen.getAllByText(/^(Synced |No projects yet)/));
+    },
+
+    reconnect() {
+      app.phone.controls.network.setOnline(false);
+      app.phone.controls.network.setOnline(true);
     },
 
     switchToNewPhone() {

@@ -14,10 +14,11 @@ import { renderJpeg } from './renderJpeg.js';
  * is started on it a second time has been restarted.
  *
  * - `queueDocument(name, bytes)` sets the file that the next `pickDocument` returns.
+ * - `disk.isFull` makes SQLite writes fail, and `disk.connection` is the SQLite connection that was opened last.
  * - `sharedFiles` collects `{ name, bytes, mimeType }` for each `shareFile`.
  *
  * @param {string} apiBaseUrl
- * @returns {object} `{ services, controls, queueDocument, sharedFiles, removeStorage }`
+ * @returns {object} `{ services, controls, disk, queueDocument, sharedFiles, removeStorage }`
  */
 export function createTestPhone(apiBaseUrl) {
   const { services, controls } = createFakeServices({ apiBaseUrl, fetch: hostFetch, renderJpeg });
@@ -25,6 +26,18 @@ export function createTestPhone(apiBaseUrl) {
   const databaseDirectory = mkdtempSync(path.join(tmpdir(), 'sedgeline-phone-'));
   const documents = [];
   const sharedFiles = [];
+  const disk = { isFull: false, connection: null };
+
+  async function openDatabase(fileName) {
+    const database = await openNodeDatabase(path.join(databaseDirectory, fileName));
+    disk.connection = database;
+
+    async function runAsync(statement, params) {
+      if (disk.isFull) throw new Error('database or disk is full');
+      return database.runAsync(statement, params);
+    }
+    return { ...database, runAsync };
+  }
 
   async function writeCacheFile(name, bytes) {
     const uri = fileSystem.cacheDirectory + encodeURIComponent(name);
@@ -34,10 +47,11 @@ export function createTestPhone(apiBaseUrl) {
 
   return {
     controls,
+    disk,
     sharedFiles,
     services: {
       ...services,
-      openDatabase: (fileName) => openNodeDatabase(path.join(databaseDirectory, fileName)),
+      openDatabase,
       openDatabaseFile: async (uri) => openNodeDatabaseBytes(await fileSystem.readBytes(uri)),
       loadAssetFile: (filePath) => writeCacheFile(path.basename(filePath), readFileSync(filePath)),
       pickDocument: async () => documents.shift() ?? null,
@@ -58,7 +72,7 @@ export function createTestPhone(apiBaseUrl) {
  *
  * @param {string} apiBaseUrl
  * @param {{email: string, password: string}} login
- * @returns {Promise<object>} the test phone, with `{ store, user, syncNow, close }`
+ * @returns {Promise<object>} the test phone, with `{ store, ensureLocalFile, user, syncNow, close }`
  */
 export async function startHeadlessPhone(apiBaseUrl, login) {
   const phone = createTestPhone(apiBaseUrl);
@@ -78,7 +92,7 @@ export async function startHeadlessPhone(apiBaseUrl, login) {
   }
 
   await syncNow();
-  return { ...phone, store: workspace.store, user, syncNow, close };
+  return { ...phone, store: workspace.store, ensureLocalFile: workspace.ensureLocalFile, user, syncNow, close };
 }
 
 /**

@@ -125,6 +125,25 @@ describe('notes', () => {
     expect(await readNotes()).toMatch(/Photos not on this phone \(1\).*Photo 1: SP-1/s);
   });
 
+  describe('with a photo that is only on the server', () => {
+    beforeEach(async () => {
+      const { services, store, syncNow } = fixture.phone;
+      const photo = await fixture.addPhoto(fixture.datasheets[0]);
+      await syncNow();
+      await services.fileSystem.remove(store.getFileUri('photo', photo.id));
+    });
+
+    it('downloads it', async () => {
+      expect((await fixture.runExport({ contentIds: ['photoLog'] })).findings).toEqual([]);
+    });
+
+    it('names it when offline', async () => {
+      fixture.phone.controls.network.setOnline(false);
+
+      expect(await readNotes()).toMatch(/Photos not on this phone \(1\)/);
+    });
+  });
+
   it('names a photo whose file is damaged', async () => {
     await addPhoto(fixture.phone, fixture.features[0], strToU8('not a JPEG'));
 

@@ -12,6 +12,8 @@ export const EXPORT_CONTENTS = [
 export const PROJECT_CONTENT_IDS = ['sheets', 'photoLog', 'siteMap', 'tables', 'gis'];
 export const SELECTION_CONTENT_IDS = ['sheets'];
 
+const PHOTO_CONTENT_IDS = ['photoLog', 'photoFiles'];
+
 const PDF_FORMAT = { extension: 'pdf', mimeType: 'application/pdf', label: 'PDF' };
 const ZIP_FORMAT = { extension: 'zip', mimeType: 'application/zip', label: 'zip' };
 
@@ -21,4 +23,9 @@ const ZIP_FORMAT = { extension: 'zip', mimeType: 'application/zip', label: 'zip'
  */
 export function getExportFormat(contentIds) {
   return contentIds.length === 1 && contentIds[0] === 'sheets' ? PDF_FORMAT : ZIP_FORMAT;
+}
+
+/** Returns whether any of `contentIds` holds images from the photos' files. */
+export function needsPhotoFiles(contentIds) {
+  return contentIds.some((id) => PHOTO_CONTENT_IDS.includes(id));
 }

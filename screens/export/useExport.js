@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { loadFontArchive } from '../../files/pdfFonts.js';
-import { useRecordStore } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useWorkspace } from '../../hooks/useSession.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { useCancelableTask } from './useCancelableTask.js';
 
@@ -13,7 +13,7 @@ import { useCancelableTask } from './useCancelableTask.js';
  */
 export function useExport(request) {
   const services = useServices();
-  const store = useRecordStore();
+  const { store, ensureLocalFile } = useWorkspace();
   const showSnackbar = useSnackbar();
   const { mutate: shareExport } = useMutation({
     mutationFn: ({ fileUri, fileName, mimeType }) => services.shareFile(fileUri, { mimeType, title: fileName }),
@@ -22,7 +22,7 @@ export function useExport(request) {
   async function writeFile(taskOptions) {
     const { exportProject } = await import('../../files/exportProject.js');
     const fontArchive = await loadFontArchive(services);
-    return exportProject({ ...services, store, fontArchive }, { ...request, ...taskOptions });
+    return exportProject({ ...services, store, ensureLocalFile, fontArchive }, { ...request, ...taskOptions });
   }
 
   const task = useCancelableTask(writeFile, {
