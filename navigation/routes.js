@@ -25,6 +25,7 @@ export const ROUTES = {
 
   newSamplePoint: 'NewSamplePoint', // { projectId, sourceDatasheetId?, mode? }
   samplePoint: 'SamplePoint', // { samplePointId }
+  correctPosition: 'CorrectPosition', // { projectId, samplePointId }
   addDatasheet: 'AddDatasheet', // { samplePointId }
   form: 'Form', // { datasheetId, fieldId? }
   featureDrawing: 'FeatureDrawing', // { projectId, featureId? }

@@ -18,6 +18,7 @@ import PhotosScreen from '../screens/photos/list/PhotosScreen.js';
 import PhotoViewerScreen from '../screens/photos/viewer/PhotoViewerScreen.js';
 import ProjectEditorScreen from '../screens/projects/ProjectEditorScreen.js';
 import RecentlyDeletedScreen from '../screens/recentlyDeleted/RecentlyDeletedScreen.js';
+import CorrectPositionScreen from '../screens/samplePoint/CorrectPositionScreen.js';
 import SamplePointScreen from '../screens/samplePoint/SamplePointScreen.js';
 import IdentifyPlantScreen from '../screens/unknownPlants/IdentifyPlantScreen.js';
 import UnknownPlantsScreen from '../screens/unknownPlants/UnknownPlantsScreen.js';
@@ -36,6 +37,7 @@ export const STACK_SCREENS = {
   [ROUTES.addDatasheet]: AddDatasheetScreen,
   [ROUTES.camera]: CameraScreen,
   [ROUTES.conflictReview]: ConflictReviewScreen,
+  [ROUTES.correctPosition]: CorrectPositionScreen,
   [ROUTES.document]: DocumentScreen,
   [ROUTES.export]: ExportScreen,
   [ROUTES.form]: FormScreen,

@@ -58,6 +58,10 @@ test('a new point from a fix', async ({ openPhone, team }) => {
   await phone.pressControl('Duplicate point');
   await expect(phone.getControl('Average')).toBeEnabled();
   await phone.saveScreenshot('new-point-duplicate');
+
+  for (const name of ['Back', 'More actions', 'Point details', 'Correct position']) await phone.pressControl(name);
+  await expect(phone.getControl('Average')).toBeEnabled();
+  await phone.saveScreenshot('correct-position');
 });
 
 test('a new point from typed coordinates', async ({ openPhone, team }) => {

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import DiscardPrompt from '../../components/DiscardPrompt.js';
-import LocationBanner from '../../components/location/LocationBanner.js';
-import { useFixApproval } from '../../components/location/useFixApproval.js';
+import LocationSettingsButton from '../../components/location/LocationSettingsButton.js';
+import { usePositionCapture } from '../../components/location/usePositionCapture.js';
 import ResourcePicker from '../../components/ResourcePicker.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
@@ -12,16 +12,10 @@ import FormTextField from '../../components/ui/FormTextField.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
-import { buildTypedFix } from '../../location/fixes.js';
 import CopiedSections from './CopiedSections.js';
 import FormChoices from './FormChoices.js';
 import { createFormSchema, getDefaultValues } from './formValues.js';
-import LocationSettingsButton from './LocationSettingsButton.js';
-import MeasuredPositionCard from './MeasuredPositionCard.js';
-import TypedPositionCard from './TypedPositionCard.js';
 import { useCreateSamplePoint } from './useCreateSamplePoint.js';
-import { usePositionEntry } from './usePositionEntry.js';
-import { useStateCheck } from './useStateCheck.js';
 
 const TYPED_FIELDS = ['label', 'note', 'resourceNames'];
 
@@ -32,10 +26,11 @@ const TYPED_FIELDS = ['label', 'note', 'resourceNames'];
  */
 export default function NewSamplePointForm({ title, project, samplePoints, nextLabel, source }) {
   const showNotice = useSnackbar();
-  const position = usePositionEntry();
-  const coordinatesInputRef = useRef(null);
-  const { approveFix, approvalDialog } = useFixApproval(project);
-  const { confirmPosition, stateDialog } = useStateCheck(project, samplePoints);
+  const { capturePosition, positionFields, positionDialogs, coordinates, hasTypedPosition } = usePositionCapture({
+    project,
+    samplePoints,
+    sourcePoint: source?.samplePoint,
+  });
 
   const schema = useMemo(() => createFormSchema(samplePoints), [samplePoints]);
   const form = useForm({
@@ -44,16 +39,7 @@ export default function NewSamplePointForm({ title, project, samplePoints, nextL
     mode: 'onChange',
   });
   const { control, formState } = form;
-  const hasTypedText = TYPED_FIELDS.some((name) => formState.dirtyFields[name]) || position.text !== '';
-
-  function captureFix() {
-    if (!position.isTyping) return approveFix(position.coordinates);
-    if (position.coordinates) return buildTypedFix(position.coordinates);
-
-    position.showTextError();
-    coordinatesInputRef.current?.focus();
-    return null;
-  }
+  const hasTypedText = TYPED_FIELDS.some((name) => formState.dirtyFields[name]) || hasTypedPosition;
 
   async function collectEntries() {
     const { error } = schema.safeParse(form.getValues());
@@ -64,8 +50,7 @@ export default function NewSamplePointForm({ title, project, samplePoints, nextL
       return null;
     }
 
-    const capturedFix = await captureFix();
-    const fix = capturedFix && (await confirmPosition(capturedFix));
+    const fix = await capturePosition();
     return fix ? { fix, values: form.getValues() } : null;
   }
 
@@ -79,23 +64,14 @@ export default function NewSamplePointForm({ title, project, samplePoints, nextL
       footer={<Button icon="map-marker-plus" label="Create point" isBusy={isCreating} onPress={createPoint} />}
     >
       <ScrollContent>
-        <LocationBanner />
-        {position.isTyping ? (
-          <TypedPositionCard position={position} inputRef={coordinatesInputRef} />
-        ) : (
-          <MeasuredPositionCard
-            position={position}
-            accuracyTargetM={project.accuracyTargetM}
-            sourcePoint={source?.samplePoint}
-          />
-        )}
+        {positionFields}
         <Card>
           <FormTextField control={control} name="label" label="Label" autoCapitalize="characters" autoCorrect={false} />
         </Card>
         {source ? (
           <CopiedSections control={control} source={source} />
         ) : (
-          <FormChoices control={control} project={project} coordinates={position.coordinates} />
+          <FormChoices control={control} project={project} coordinates={coordinates} />
         )}
         <Card>
           <Controller
@@ -108,8 +84,7 @@ export default function NewSamplePointForm({ title, project, samplePoints, nextL
           <FieldError message={formState.errors.resourceNames && 'Choose fewer resources.'} />
         </Card>
       </ScrollContent>
-      {approvalDialog}
-      {stateDialog}
+      {positionDialogs}
       <DiscardPrompt isDirty={hasTypedText && !isCreated} />
     </Screen>
   );

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import { useCreateDatasheet } from '../../hooks/useCreateDatasheet.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
+import { useSubmission } from '../../hooks/useSubmission.js';
 import { suggestSite } from '../../location/suggestSite.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { resolveTemplate } from './formValues.js';
@@ -20,8 +19,6 @@ export function useCreateSamplePoint({ project, source, collectEntries }) {
   const navigation = useNavigation();
   const recordStore = useRecordStore();
   const createDatasheet = useCreateDatasheet();
-  // A second tap can arrive before the render that disables the button.
-  const isLockedRef = useRef(false);
 
   async function planSheet({ formType, chosenSite, sectionIds }, fix) {
     if (source) {
@@ -58,28 +55,12 @@ export function useCreateSamplePoint({ project, source, collectEntries }) {
     return { name: ROUTES.form, params: { datasheetId: datasheet.id } };
   }
 
-  const creation = useMutation({
-    async mutationFn() {
-      const entries = await collectEntries();
-      return entries && storePoint(entries);
-    },
-    onSettled(route) {
-      isLockedRef.current = Boolean(route);
-    },
-  });
-  const nextRoute = creation.data;
-  const isCreated = Boolean(nextRoute);
-
-  function createPoint() {
-    if (isLockedRef.current) return;
-    isLockedRef.current = true;
-    creation.mutate();
+  async function submitEntries() {
+    const entries = await collectEntries();
+    return entries && storePoint(entries);
   }
 
-  // Leaves in an effect, so that DiscardPrompt has already stopped guarding the screen.
-  useEffect(() => {
-    if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
-  }, [navigation, nextRoute]);
-
-  return { createPoint, isCreating: creation.isPending || isCreated, isCreated };
+  const openRecord = (route) => navigation.replace(route.name, route.params);
+  const { submit, isBusy, isSubmitted } = useSubmission(submitEntries, openRecord);
+  return { createPoint: () => submit(), isCreating: isBusy, isCreated: isSubmitted };
 }

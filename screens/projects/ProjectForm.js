@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { projectSchema } from '@sedgeline/domain/records/schemas.js';
-import { useMutation } from '@tanstack/react-query';
 import { pick } from 'es-toolkit';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import DiscardPrompt from '../../components/DiscardPrompt.js';
 import Button from '../../components/ui/Button.js';
@@ -12,6 +10,7 @@ import FormTextField from '../../components/ui/FormTextField.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
+import { useSubmission } from '../../hooks/useSubmission.js';
 import { ROUTES } from '../../navigation/routes.js';
 import AccuracyTargetField from './AccuracyTargetField.js';
 import StateAndRegionFields from './StateAndRegionFields.js';
@@ -29,25 +28,22 @@ export default function ProjectForm({ project }) {
     defaultValues: isNew ? EMPTY_PROJECT : pick(project, Object.keys(EMPTY_PROJECT)),
     resolver: zodResolver(formSchema),
   });
-  const { isDirty, dirtyFields, isSubmitting } = formState;
+  const { isDirty, dirtyFields } = formState;
 
-  const saving = useMutation({
+  function storeProject(fields) {
+    if (isNew) return store.createRecord('project', fields);
     // An edit writes only the changed fields, so that it cannot undo a change from another phone.
-    mutationFn: (fields) =>
-      isNew
-        ? store.createRecord('project', fields)
-        : store.updateRecord('project', project.id, pick(fields, Object.keys(dirtyFields))),
-  });
-  const saveProject = handleSubmit((fields) => saving.mutate(fields));
+    return store.updateRecord('project', project.id, pick(fields, Object.keys(dirtyFields)));
+  }
 
-  // Leaves in an effect, so that DiscardPrompt has already stopped guarding the screen.
-  useEffect(() => {
-    if (!saving.isSuccess) return;
-    if (isNew) navigation.replace(ROUTES.project, { projectId: saving.data.id });
+  function leaveEditor({ id }) {
+    if (isNew) navigation.replace(ROUTES.project, { projectId: id });
     else navigation.goBack();
-  }, [saving.isSuccess, saving.data, isNew, navigation]);
+  }
 
-  const isBusy = isSubmitting || saving.isPending || saving.isSuccess;
+  const { submit, isBusy, isSubmitted } = useSubmission(storeProject, leaveEditor);
+  const saveProject = handleSubmit(submit);
+
   return (
     <Screen
       title={isNew ? 'New project' : 'Edit project'}
@@ -63,7 +59,7 @@ export default function ProjectForm({ project }) {
           <AccuracyTargetField control={control} />
         </Card>
       </ScrollContent>
-      <DiscardPrompt isDirty={isDirty && !saving.isSuccess} />
+      <DiscardPrompt isDirty={isDirty && !isSubmitted} />
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { OBSERVATION_TYPE_LABELS } from '@sedgeline/domain/records/displayNames.js';
+import { MAX_TEXT_LENGTH } from '@sedgeline/domain/records/limits.js';
 import { useState } from 'react';
+import DiscardPrompt from '../../components/DiscardPrompt.js';
 import Card from '../../components/ui/Card.js';
 import FieldFrame from '../../components/ui/FieldFrame.js';
 import RadioChips from '../../components/ui/RadioChips.js';
@@ -9,16 +11,42 @@ import { useUpdateRecord } from '../../hooks/useUpdateRecord.js';
 
 const TYPE_OPTIONS = Object.entries(OBSERVATION_TYPE_LABELS).map(([value, label]) => ({ value, label }));
 
-/** An observation point's type and note. The note is stored as it is typed. */
-export default function ObservationCard({ samplePoint, isReadOnly }) {
+function NoteField({ samplePoint, isReadOnly }) {
   const update = useUpdateRecord('samplePoint', samplePoint.id);
-  // The stored note is trimmed and arrives after the keystroke, so the field shows the typed text once there is some.
+  // The stored note is trimmed and arrives after the keystroke, so the field shows the typed text while it has focus.
   const [typedNote, setTypedNote] = useState(null);
 
   function changeNote(note) {
     setTypedNote(note);
     update.mutate({ note });
   }
+
+  // Typed text that stayed would hide a teammate's later note, and the next keystroke would overwrite that.
+  function handleBlur() {
+    if (update.isError) changeNote(typedNote);
+    else if (update.isSuccess) setTypedNote(null);
+  }
+
+  return (
+    <>
+      <TextField
+        label="Note"
+        multiline
+        maxLength={MAX_TEXT_LENGTH}
+        readOnly={isReadOnly}
+        value={typedNote ?? samplePoint.note ?? ''}
+        onChangeText={changeNote}
+        onBlur={handleBlur}
+        error={update.error && getUserMessage(update.error)}
+      />
+      <DiscardPrompt isDirty={update.isError} />
+    </>
+  );
+}
+
+/** An observation point's type and note. The note is stored as it is typed. */
+export default function ObservationCard({ samplePoint, isReadOnly }) {
+  const update = useUpdateRecord('samplePoint', samplePoint.id);
 
   return (
     <Card>
@@ -31,14 +59,7 @@ export default function ObservationCard({ samplePoint, isReadOnly }) {
           disabled={isReadOnly}
         />
       </FieldFrame>
-      <TextField
-        label="Note"
-        multiline
-        readOnly={isReadOnly}
-        value={typedNote ?? samplePoint.note ?? ''}
-        onChangeText={changeNote}
-        error={update.error && getUserMessage(update.error)}
-      />
+      <NoteField samplePoint={samplePoint} isReadOnly={isReadOnly} />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo.js';
 import { useProjectAccess, useRecordStore } from '../../hooks/useRecords.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { ROUTES } from '../../navigation/routes.js';
+import { hasLockedSheet } from './correctPosition.js';
 
 /** Rename and Delete, in a sample point's header. */
 export default function PointActions({ samplePoint: { id, projectId, label }, datasheets }) {
@@ -18,7 +19,7 @@ export default function PointActions({ samplePoint: { id, projectId, label }, da
   const [isRenaming, setIsRenaming] = useState(false);
 
   function deletePoint() {
-    if (!isLead && datasheets.some(({ status }) => status === 'synced_locked')) {
+    if (!isLead && hasLockedSheet(datasheets)) {
       showSnackbar({ message: 'This point has a locked sheet. Only the project lead can delete it.' });
       return;
     }

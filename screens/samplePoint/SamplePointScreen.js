@@ -8,6 +8,7 @@ import ScrollContent from '../../components/ui/ScrollContent.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
 import { useProjectAccess, useRecord, useRecords } from '../../hooks/useRecords.js';
 import { useUpdateRecord } from '../../hooks/useUpdateRecord.js';
+import CorrectPositionButton from './CorrectPositionButton.js';
 import DatasheetList from './DatasheetList.js';
 import ObservationCard from './ObservationCard.js';
 import PointActions from './PointActions.js';
@@ -58,6 +59,7 @@ export default function SamplePointScreen({ route }) {
         </Card>
         <SectionLabel>Position</SectionLabel>
         <PositionCard samplePoint={samplePoint} />
+        {!isReadOnly && <CorrectPositionButton samplePoint={samplePoint} datasheets={datasheets} />}
       </ScrollContent>
     </Screen>
   );

@@ -9,25 +9,6 @@ const app = setUpScreenTest();
 
 const UPLAND = createUplandAnswers();
 
-/** @returns {{isFull: boolean}} a switch that makes the phone's SQLite writes fail */
-function addDiskSwitch() {
-  const disk = { isFull: false };
-  const { openDatabase } = app.phone.services;
-  app.phone.services.openDatabase = async (fileName) => {
-    const database = await openDatabase(fileName);
-    const runAsync = (...args) =>
-      disk.isFull ? Promise.reject(new Error('database or disk is full')) : database.runAsync(...args);
-    return { ...database, runAsync };
-  };
-  return disk;
-}
-
-/** A reconnect starts a sync while the sheet stays open. */
-function reconnectPhone() {
-  app.phone.controls.network.setOnline(false);
-  app.phone.controls.network.setOnline(true);
-}
-
 describe('storing entries', () => {
   it('keeps typed text when the app is killed while its field has focus', async () => {
     await openSheet(app);
@@ -40,13 +21,12 @@ describe('storing entries', () => {
   });
 
   it('shows a failed write, and stores the entry on Retry', async () => {
-    const disk = addDiskSwitch();
     await openSheet(app);
-    disk.isFull = true;
+    app.phone.disk.isFull = true;
     await enterText('Landform', 'Oxbow');
     await screen.findByText(/not saved yet.*out of storage/);
 
-    disk.isFull = false;
+    app.phone.disk.isFull = false;
     await pressControl('Retry');
     await waitFor(() => expect(screen.queryByText(/not saved yet/)).toBeNull());
     await app.launch();
@@ -56,9 +36,8 @@ describe('storing entries', () => {
   });
 
   it('asks before leaving with an entry that could not be stored', async () => {
-    const disk = addDiskSwitch();
     await openSheet(app);
-    disk.isFull = true;
+    app.phone.disk.isFull = true;
     await enterText('Landform', 'Oxbow');
     await screen.findByText(/not saved yet/);
 
@@ -74,7 +53,7 @@ describe('storing entries', () => {
     await teammate.syncNow();
     await enterText('Slope (%)', '2,');
 
-    reconnectPhone();
+    app.reconnect();
 
     await waitFor(() => expect(screen.getByLabelText('Landform')).toHaveDisplayValue('Terrace'));
     expect(screen.getByLabelText('Slope (%)')).toHaveDisplayValue('2,');
@@ -145,7 +124,7 @@ it('becomes read-only, with its entries, when the user is removed from the proje
   await enterText('Landform', 'Oxbow');
   await app.seed((store) => store.removeMember(projectId, TEST_LOGINS.consultant.email));
 
-  reconnectPhone();
+  app.reconnect();
 
   await screen.findByText('This project is read-only on this phone.');
   await waitFor(() => expect(screen.getByDisplayValue('Oxbow')).toHaveProp('readOnly', true));

@@ -9,7 +9,7 @@ export function usePlantRow(fieldId) {
 
   function updateRow(changes) {
     const { answers, setAnswers } = formStore.getState();
-    setAnswers({ [fieldId]: { ...answers[fieldId], ...changes } });
+    if (answers[fieldId]) setAnswers({ [fieldId]: { ...answers[fieldId], ...changes } });
   }
 
   return [useAnswer(fieldId), updateRow];

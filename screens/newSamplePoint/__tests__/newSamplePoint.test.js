@@ -38,8 +38,7 @@ async function openNewPointWithFix(addRecords) {
 /** Syncs the phone, and returns a teammate's records once the point with `label` has reached them. */
 async function readSyncedRecords(label = 'SP-1') {
   const { store, syncNow } = await app.addTeammate();
-  app.phone.controls.network.setOnline(false);
-  app.phone.controls.network.setOnline(true);
+  app.reconnect();
 
   return waitFor(async () => {
     await syncNow();

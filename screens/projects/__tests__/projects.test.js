@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
@@ -12,7 +12,25 @@ async function openProjectMenu(login) {
   await pressControl('Project menu');
 }
 
+async function enterNewProject(state) {
+  await app.signIn();
+  await pressControl('Create project');
+  await enterText('Project name', 'Mill Creek Bank');
+  await enterText('State', state);
+  await pressControl('Corps region');
+  await pressControl('Northcentral and Northeast', 'radio');
+}
+
 describe('Projects list', () => {
+  it('syncs when it is pulled down', async () => {
+    await app.signIn(TEST_LOGINS.consultant);
+    await app.seed((store) => addProject(store));
+
+    fireEvent(screen.getByText('No projects yet. Create one or ask your lead to add you.'), 'refresh');
+
+    expect(await screen.findByText('Cedar Run Solar')).toBeOnTheScreen();
+  });
+
   it("shows a project's client and site count", async () => {
     await app.seed(async (store) => addSamplePoint(store, await addProject(store)));
 
@@ -37,16 +55,23 @@ describe('Project editor', () => {
   });
 
   it("accepts a state's name for its code", async () => {
-    await app.signIn();
-    await pressControl('Create project');
+    await enterNewProject(' new york');
 
-    await enterText('Project name', 'Mill Creek Bank');
-    await enterText('State', ' new york');
-    await pressControl('Corps region');
-    await pressControl('Northcentral and Northeast', 'radio');
     await pressControl('Save project');
 
     expect(await screen.findByText('NCNE · NY')).toBeOnTheScreen();
+  });
+
+  it('makes one project from a double tap', async () => {
+    await enterNewProject('NY');
+    const saveButton = screen.getByRole('button', { name: 'Save project' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await screen.findByRole('button', { name: 'Project menu' });
+    await pressControl('Back');
+
+    expect(await screen.findByText('Projects · 1')).toBeOnTheScreen();
   });
 
   it('asks before it discards typed text', async () => {

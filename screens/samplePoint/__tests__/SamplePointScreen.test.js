@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createUplandAnswers } from '../../../dev/sampleAnswers.js';
+import { openSheet } from '../../../dev/testing/formTest.js';
 import { addDatasheet, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 
@@ -7,6 +9,11 @@ const app = setUpScreenTest();
 async function openFirstPoint() {
   await pressControl(/Cedar Run Solar/);
   await pressControl(/SP-1/);
+}
+
+async function replacePosition(buttonName = 'Replace position') {
+  await pressControl(buttonName);
+  await screen.findByRole('button', { name: 'Correct position' });
 }
 
 describe('an observation point', () => {
@@ -28,6 +35,47 @@ describe('an observation point', () => {
     await openFirstPoint();
 
     expect(await screen.findByDisplayValue('24 in. steel pipe')).toBeOnTheScreen();
+  });
+
+  it('shows a teammate’s later note once the user has left the field', async () => {
+    const teammate = await app.addTeammate();
+    const [{ id }] = await teammate.store.listRecords('samplePoint');
+    await enterText('Note', 'Steel pipe');
+    await waitFor(async () => {
+      app.reconnect();
+      await teammate.syncNow();
+      expect(await teammate.store.getRecord('samplePoint', id)).toMatchObject({ note: 'Steel pipe' });
+    });
+    fireEvent(screen.getByLabelText('Note'), 'blur');
+
+    await teammate.store.updateRecord('samplePoint', id, { note: 'Steel pipe, perched' });
+    await teammate.syncNow();
+    app.reconnect();
+
+    expect(await screen.findByDisplayValue('Steel pipe, perched')).toBeOnTheScreen();
+  });
+
+  it('takes typed coordinates in place of its fix and its override', async () => {
+    await pressControl('Correct position');
+    await pressControl('Type it in');
+    await enterText('Latitude and longitude', '42.7, -73.8');
+
+    await replacePosition();
+
+    expect(await screen.findByText(/42\.70*\D+73\.80*/)).toBeOnTheScreen();
+    expect(screen.queryByText('Dense canopy')).toBeNull();
+  });
+
+  it('needs a reason for a new fix that is worse than 30 m', async () => {
+    app.phone.controls.phoneLocation.setPosition({ accuracyM: 40 });
+    await pressControl('Correct position');
+    await screen.findByRole('button', { name: 'Average', disabled: false });
+
+    await pressControl('Replace position');
+    await enterText('Reason', 'Deep ravine');
+    await replacePosition('Override and save');
+
+    expect(await screen.findByText('Deep ravine')).toBeOnTheScreen();
   });
 
   it('takes a new resource', async () => {
@@ -65,4 +113,14 @@ it("shows a point's new label on its sheet", async () => {
 
   await screen.findByRole('button', { name: 'Mark complete' });
   expect(screen.getByRole('heading', { name: 'W-7' })).toBeOnTheScreen();
+});
+
+it('does not correct the position of a point that has a locked sheet', async () => {
+  await openSheet(app, { answers: createUplandAnswers(), status: 'complete' });
+  await pressControl('More actions');
+  await pressControl('Point details');
+
+  await pressControl('Correct position');
+
+  expect(await screen.findByText(/This point has a locked sheet/)).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import { calculateLengthM } from '@sedgeline/domain/calc/geometry.js';
 import { formatDistance } from '@sedgeline/domain/calc/units.js';
-import FixChip from '../../components/location/FixChip.js';
-import AppText from '../../components/ui/AppText.js';
-import Button from '../../components/ui/Button.js';
-import Card from '../../components/ui/Card.js';
-import EqualColumns from '../../components/ui/EqualColumns.js';
-import StatTile from '../../components/ui/StatTile.js';
+import FixChip from './FixChip.js';
+import AppText from '../ui/AppText.js';
+import Button from '../ui/Button.js';
+import Card from '../ui/Card.js';
+import EqualColumns from '../ui/EqualColumns.js';
+import StatTile from '../ui/StatTile.js';
 import { formatAccuracy, formatCoordinates } from '../../location/fixLabels.js';
 
 function describeDistance(coordinates, sourcePoint) {
@@ -21,7 +21,7 @@ function AverageProgress({ averagedFix: { averagedFixCount, accuracyM }, onCance
         <StatTile label="Accuracy" value={accuracyM === null ? 'Unknown' : formatAccuracy(accuracyM)} />
       </EqualColumns>
       <AppText variant="caption" color="textSecondary">
-        Stand still, and create the point when you have enough fixes.
+        Stand still until you have enough fixes.
       </AppText>
       <Button variant="outlined" label="Cancel averaging" onPress={onCancel} />
     </>

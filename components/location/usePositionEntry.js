@@ -4,7 +4,7 @@ import { parseCoordinates } from '../../location/parseCoordinates.js';
 import { useFixAverage } from './useFixAverage.js';
 
 /**
- * Holds the new point's position, which is the live fix, an average of fixes or typed coordinates.
+ * Holds a point's new position, which is the live fix, an average of fixes or typed coordinates.
  *
  * @returns {object} `coordinates` is the position as it stands, or null when there is none yet
  */

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
-import Button from '../../components/ui/Button.js';
-import Card from '../../components/ui/Card.js';
-import TextField from '../../components/ui/TextField.js';
+import Button from '../ui/Button.js';
+import Card from '../ui/Card.js';
+import TextField from '../ui/TextField.js';
 import { formatCoordinates } from '../../location/fixLabels.js';
 
 // The numeric keypads lack the comma, the space and the letters N and W.

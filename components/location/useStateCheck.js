@@ -1,8 +1,8 @@
 import { STATE_NAMES } from '@sedgeline/domain/states.js';
 import { compact, uniq } from 'es-toolkit';
-import { useDialogAnswer } from '../../components/location/useDialogAnswer.js';
-import Button from '../../components/ui/Button.js';
-import PromptDialog from '../../components/ui/PromptDialog.js';
+import { useDialogAnswer } from './useDialogAnswer.js';
+import Button from '../ui/Button.js';
+import PromptDialog from '../ui/PromptDialog.js';
 import { formatCoordinates } from '../../location/fixLabels.js';
 import { findLikelyPosition, isNearAnyState } from '../../location/suggestSite.js';
 
@@ -37,7 +37,7 @@ export function useStateCheck(project, samplePoints) {
       <PromptDialog
         title={title}
         message={`Check that ${formatCoordinates(fix)} is right, and that the point belongs in ${project.name}.`}
-        confirmLabel="Create it here"
+        confirmLabel="Use this position"
         onConfirm={() => answer(fix)}
         onCancel={() => answer(null)}
       />

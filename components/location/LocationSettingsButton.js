@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import IconButton from '../../components/ui/IconButton.js';
+import IconButton from '../ui/IconButton.js';
 import { ROUTES } from '../../navigation/routes.js';
 
-/** A header button, so that a receiver can be connected without leaving the new point. */
+/** A header button, so that a receiver can be connected without leaving the point. */
 export default function LocationSettingsButton() {
   const navigation = useNavigation();
 
