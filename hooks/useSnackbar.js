@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 
 export const SnackbarContext = createContext(null);
@@ -16,4 +16,12 @@ export function createSnackbarStore() {
 /** @returns {(notice: {message: string, actionLabel?: string, onAction?: () => void}) => void} shows a snackbar */
 export function useSnackbar() {
   return useStore(use(SnackbarContext), (state) => state.showNotice);
+}
+
+/** Dismisses the current snackbar, which would cover the controls of the component that is opening. */
+export function useDismissSnackbarOnMount() {
+  const dismissNotice = useStore(use(SnackbarContext), (state) => state.dismissNotice);
+  useEffect(() => {
+    dismissNotice();
+  }, [dismissNotice]);
 }

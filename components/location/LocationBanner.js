@@ -10,23 +10,23 @@ import { vibrateWarning } from './vibrateWarning.js';
 
 const NOTICES = {
   receiverLost: {
-    message: "Receiver disconnected. Using the phone's location until it returns.",
+    message: 'Receiver disconnected. Using the phone’s location until it returns.',
     action: 'checkReceiver',
     vibrates: true,
   },
   mockProviderStopped: {
-    message: "The receiver's app stopped sending positions. Open it and reconnect the receiver.",
+    message: 'The receiver’s app stopped sending positions. Open it and reconnect the receiver.',
     action: 'dismiss',
     vibrates: true,
   },
-  receiverNotPaired: { message: "No receiver is paired. Using the phone's location.", action: 'checkReceiver' },
+  receiverNotPaired: { message: 'No receiver is paired. Using the phone’s location.', action: 'checkReceiver' },
   receiverHasNoFix: { message: 'The receiver has no fix. Give it a clear view of the sky.', action: 'checkReceiver' },
   permissionDenied: { message: 'Sedgeline is not allowed to use your location.', action: 'openSystemSettings' },
   approximateLocation: {
     message: 'Precise location is off for Sedgeline, so positions can be a mile out.',
     action: 'openSystemSettings',
   },
-  locationOff: { message: "Location is switched off. Turn it on in the phone's settings." },
+  locationOff: { message: 'Location is switched off. Turn it on in the phone’s settings.' },
 };
 
 /**

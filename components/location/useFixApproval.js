@@ -58,7 +58,7 @@ export function useFixApproval(project) {
     return requestAnswer((answer) => (
       <PromptDialog
         title="Accuracy misses the target"
-        message={`This fix is ${accuracy}. The project's target is ${target}. Check the receiver, or wait.`}
+        message={`This fix is ${accuracy}. The project’s target is ${target}. Check the receiver, or wait.`}
         confirmLabel="Use this fix"
         cancelLabel="Wait for a better fix"
         onConfirm={() => answer({ ...fix, overrideReason: null })}

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useColors.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { radius, sizes, spacing } from '../../theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -23,6 +24,7 @@ const VARIANT_COLORS = {
  */
 export default function Button({ label, variant = 'primary', icon, isBusy = false, disabled, style, ...otherProps }) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { fill, border, content } = VARIANT_COLORS[variant];
   const colorStyle = { backgroundColor: colors[fill], borderColor: colors[border] ?? 'transparent' };
 
@@ -31,7 +33,7 @@ export default function Button({ label, variant = 'primary', icon, isBusy = fals
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      style={[styles.button, colorStyle, style]}
+      style={[styles.button, hasLargeText && styles.narrowPadding, colorStyle, style]}
       {...otherProps}
     >
       {isBusy && <ActivityIndicator color={colors[content]} />}
@@ -49,11 +51,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 1.5,
   },
+  narrowPadding: { paddingHorizontal: 10 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

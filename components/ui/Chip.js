@@ -12,8 +12,9 @@ import Touchable from './Touchable.js';
  * @param {string} props.label
  * @param {boolean} [props.isSelected]
  * @param {string} [props.icon]
+ * @param {boolean} [props.fillsRow] - takes a share of its row's spare width in place of most of its padding
  */
-export default function Chip({ label, isSelected, icon, style, ...touchableProps }) {
+export default function Chip({ label, isSelected, icon, fillsRow = false, style, ...touchableProps }) {
   const colors = useColors();
   const contentColor = isSelected ? 'onPrimary' : 'text';
   const colorStyle = isSelected
@@ -24,7 +25,7 @@ export default function Chip({ label, isSelected, icon, style, ...touchableProps
     <Touchable
       aria-label={label}
       aria-checked={isSelected}
-      style={[styles.chip, colorStyle, style]}
+      style={[styles.chip, fillsRow && styles.filling, colorStyle, style]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} color={contentColor} size={18} />}
@@ -49,5 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  filling: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

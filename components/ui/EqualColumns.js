@@ -1,13 +1,23 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { spacing } from '../../theme.js';
 
-/** Lays its children out side by side at equal widths: two buttons, two fields, a row of tiles. */
-export default function EqualColumns({ children, style }) {
+/**
+ * Lays its children out side by side at equal widths: two buttons, two fields, a row of tiles. With large text, a
+ * column that needs more width takes it from the others.
+ *
+ * @param {object} props
+ * @param {boolean} [props.isGridRow] - keeps the widths equal at every text size
+ */
+export default function EqualColumns({ isGridRow = false, children, style }) {
+  const hasLargeText = useHasLargeText();
+  const columnStyle = hasLargeText && !isGridRow ? styles.fittedColumn : styles.equalColumn;
+
   return (
     <View style={[styles.row, style]}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={styles.column}>
+        <View key={child.key} style={columnStyle}>
           {child}
         </View>
       ))}
@@ -17,5 +27,6 @@ export default function EqualColumns({ children, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1 },
+  equalColumn: { flex: 1 },
+  fittedColumn: { flexGrow: 1, flexShrink: 1 },
 });

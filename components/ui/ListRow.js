@@ -13,9 +13,10 @@ import Touchable from './Touchable.js';
  * @param {string} [props.icon]
  * @param {string} [props.color] - a color token's name, for the icon and the title
  * @param {import('react').ReactNode} [props.leading] - shown in place of an icon
+ * @param {import('react').ReactNode} [props.footer] - below the subtitle
  * @param {import('react').ReactNode} [props.trailing] - a pressable row has a chevron unless this is given or null
  */
-export default function ListRow({ title, subtitle, icon, color, leading, trailing, style, ...containerProps }) {
+export default function ListRow({ title, subtitle, icon, color, leading, footer, trailing, style, ...containerProps }) {
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
@@ -31,6 +32,7 @@ export default function ListRow({ title, subtitle, icon, color, leading, trailin
             {subtitle}
           </AppText>
         )}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
       {isPressable && trailing === undefined ? <Icon name="chevron-right" color="textSecondary" /> : trailing}
     </Container>
@@ -40,4 +42,5 @@ export default function ListRow({ title, subtitle, icon, color, leading, trailin
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   text: { flex: 1, gap: 2 },
+  footer: { alignItems: 'flex-start' },
 });

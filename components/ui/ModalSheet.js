@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors.js';
+import { useDismissSnackbarOnMount } from '../../hooks/useSnackbar.js';
 import { contentColumn, radius, spacing } from '../../theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
@@ -23,6 +24,7 @@ import Overlay from './Overlay.js';
 export default function ModalSheet({ title, onClose, toolbar, footer, isFullHeight = false, contentKey, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useDismissSnackbarOnMount();
   const surfaceStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom };
 
   return (

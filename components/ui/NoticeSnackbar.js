@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { SnackbarContext } from '../../hooks/useSnackbar.js';
-import { radius } from '../../theme.js';
+import { radius, sizes } from '../../theme.js';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -23,7 +23,7 @@ export default function NoticeSnackbar() {
       visible
       onDismiss={dismissNotice}
       duration={actionLabel ? DURATION_WITH_ACTION_MS : DURATION_MS}
-      action={actionLabel ? { label: actionLabel, onPress: () => onAction() } : undefined}
+      action={actionLabel ? { label: actionLabel, onPress: () => onAction(), contentStyle: styles.action } : undefined}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >
@@ -34,5 +34,6 @@ export default function NoticeSnackbar() {
 
 const styles = StyleSheet.create({
   wrapper: { bottom: BOTTOM_OFFSET, maxWidth: 480, alignSelf: 'center' },
+  action: { minHeight: sizes.touchTarget },
   snackbar: { borderRadius: radius.control },
 });

@@ -41,6 +41,7 @@ export default function PromptDialog({
           variant={isDestructive ? 'danger' : 'primary'}
           isBusy={isBusy}
           onPress={onConfirm}
+          style={styles.button}
         />
         <Button label={cancelLabel} variant="text" onPress={onCancel} />
       </Card>
@@ -52,4 +53,5 @@ const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
   dialog: { width: '100%', maxWidth: 420, flexShrink: 1, gap: spacing.xs, borderRadius: radius.sheet },
   content: { gap: spacing.md, padding: spacing.xs, paddingBottom: spacing.lg },
+  button: { marginHorizontal: spacing.xs },
 });

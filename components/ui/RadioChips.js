@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import Chip from './Chip.js';
-import ChipRow from './ChipRow.js';
+import FilledChipRow from './FilledChipRow.js';
 
 /**
  * One choice among a few, all visible. The chips fill the row and wrap when they must.
@@ -13,7 +12,7 @@ import ChipRow from './ChipRow.js';
  */
 export default function RadioChips({ label, options, value, onChange, disabled }) {
   return (
-    <ChipRow role="radiogroup" aria-label={label}>
+    <FilledChipRow role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -22,13 +21,9 @@ export default function RadioChips({ label, options, value, onChange, disabled }
           isSelected={option.value === value}
           disabled={disabled}
           onPress={() => onChange(option.value)}
-          style={styles.option}
+          fillsRow
         />
       ))}
-    </ChipRow>
+    </FilledChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  option: { flexGrow: 1 },
-});

@@ -16,7 +16,7 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, value !== '' && styles.clearableInput]}
         {...inputProps}
       />
       <View style={styles.icon}>
@@ -37,7 +37,8 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  input: { paddingLeft: 42, paddingRight: sizes.touchTarget },
+  input: { paddingLeft: 42 },
+  clearableInput: { paddingRight: sizes.touchTarget },
   icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

@@ -2,26 +2,29 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors.js';
 import { radius, spacing } from '../../theme.js';
 import AppText from './AppText.js';
+import { TONES } from './tones.js';
+
+const EMPHASIZED_TONE = { fill: 'secondary', content: 'onSecondary' };
 
 /**
- * A calculated value under its label. Screen readers read it as "label: value".
+ * A value under its label. Screen readers read it as "label: value".
  *
  * @param {object} props
  * @param {string} props.label
  * @param {string} props.value
  * @param {boolean} [props.isEmphasized] - filled, for a verdict
+ * @param {'calculated'|'neutral'} [props.tone] - neutral for a reading, which the app did not calculate
  */
-export default function StatTile({ label, value, isEmphasized = false, style }) {
+export default function StatTile({ label, value, isEmphasized = false, tone = 'calculated', style }) {
   const colors = useColors();
-  const backgroundColor = isEmphasized ? colors.secondary : colors.secondaryContainer;
-  const textColor = isEmphasized ? 'onSecondary' : 'secondary';
+  const { fill, content } = isEmphasized ? EMPHASIZED_TONE : TONES[tone];
 
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={[styles.tile, { backgroundColor }, style]}>
-      <AppText variant="badge" color={textColor} numberOfLines={1} adjustsFontSizeToFit>
+    <View accessible aria-label={`${label}: ${value}`} style={[styles.tile, { backgroundColor: colors[fill] }, style]}>
+      <AppText variant="badge" color={content} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
-      <AppText variant="number" color={textColor} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="number" color={content} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
     </View>

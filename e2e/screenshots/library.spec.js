@@ -30,7 +30,7 @@ test('library and plants', async ({ openPhone }) => {
   await phone.pressControl(/Plant indicator statuses/);
   await expect(phone.getText('Abies balsamea')).toBeVisible();
   await phone.saveScreenshot('library-plants');
-  await phone.enterText('Search by name or symbol', 'Cornus sericea');
+  await phone.enterText('Name or symbol', 'Cornus sericea');
   await phone.pressControl(/Cornus alba/);
   await expect(phone.getText('Other names')).toBeVisible();
   await phone.saveScreenshot('library-plants-ratings');

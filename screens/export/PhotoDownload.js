@@ -11,5 +11,5 @@ export default function PhotoDownload({ photos, onDownloaded }) {
     if (hasDownloaded) onDownloaded();
   }, [hasDownloaded, onDownloaded]);
 
-  return <DownloadPanel photos={photos} />;
+  return <DownloadPanel photos={photos} buttonVariant="outlined" />;
 }

@@ -35,13 +35,13 @@ export default function FeatureAttributes({ feature }) {
       <RowGroup>
         {hasSamplePoint && (
           <ListRow
-            title={samplePoint.label}
-            subtitle="Linked sample point"
+            title="Linked sample point"
+            subtitle={samplePoint.label}
             onPress={() => navigation.navigate(ROUTES.samplePoint, { samplePointId: samplePoint.id })}
           />
         )}
         {attributes.map(([label, value]) => (
-          <ListRow key={label} accessible aria-label={`${label}: ${value}`} title={value} subtitle={label} />
+          <ListRow key={label} accessible aria-label={`${label}: ${value}`} title={label} subtitle={value} />
         ))}
         {attributes.length === 0 && (
           <ListRow title="Not classified yet" subtitle="Add its Cowardin class and resource in Edit details." />

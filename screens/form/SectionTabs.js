@@ -1,9 +1,10 @@
 import { findFieldOwner } from '@sedgeline/domain/forms/fields.js';
 import { formatCount } from '@sedgeline/domain/text.js';
 import { countBy } from 'es-toolkit';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText.js';
+import IconButton from '../../components/ui/IconButton.js';
 import Touchable from '../../components/ui/Touchable.js';
 import { useColors } from '../../hooks/useColors.js';
 import { contentColumn, radius, sizes, spacing } from '../../theme.js';
@@ -59,6 +60,10 @@ export default function SectionTabs() {
   const selectedId = useFormState((state) => state.sectionId);
   const scrollViewRef = useRef(null);
   const tabOffsetsRef = useRef({});
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const hidesLastTab = contentWidth - scrollOffset - visibleWidth > sizes.touchTarget;
 
   // With large text the tabs overflow, and a jump to an error can select one that is off screen.
   useEffect(() => {
@@ -83,6 +88,9 @@ export default function SectionTabs() {
         role="tablist"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
         style={contentColumn}
         contentContainerStyle={styles.tabs}
       >
@@ -95,12 +103,21 @@ export default function SectionTabs() {
           />
         ))}
       </ScrollView>
+      {hidesLastTab && (
+        <IconButton
+          icon="chevron-right"
+          label="More sections"
+          onPress={() => scrollViewRef.current.scrollToEnd()}
+          style={[styles.moreButton, { backgroundColor: colors.primaryContainer }]}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderBottomWidth: 1 },
+  bar: { justifyContent: 'center', borderBottomWidth: 1 },
+  moreButton: { position: 'absolute', right: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   tabs: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   tab: { flexGrow: 1, minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   pill: { alignItems: 'center', padding: 10, borderRadius: radius.pill },

@@ -10,7 +10,7 @@ export function useRemoveRow() {
     const { answers, setAnswers } = formStore.getState();
     setAnswers({ [fieldId]: null });
     showSnackbar({
-      message: `${name} removed.`,
+      message: `${name} deleted.`,
       actionLabel: 'Undo',
       onAction: () => setAnswers({ [fieldId]: answers[fieldId] }),
     });

@@ -1,5 +1,4 @@
 import { mapLayerSchema } from '@sedgeline/domain/records/schemas.js';
-import { formatCount } from '@sedgeline/domain/text.js';
 import { useState } from 'react';
 import TextPromptDialog from '../../components/TextPromptDialog.js';
 import ActionMenu from '../../components/ui/ActionMenu.js';
@@ -19,7 +18,7 @@ export default function LayerMenu({ layer, isStudyArea }) {
 
   const setStudyAreaAction = {
     label: 'Use as study area',
-    description: `Acreage is reported inside its ${formatCount(layer.polygonCount, 'polygon')}.`,
+    description: 'Acreage is also reported inside it.',
     icon: 'selection',
     onPress: () => projectUpdate.mutate({ studyAreaId: layer.id }),
   };
@@ -36,7 +35,7 @@ export default function LayerMenu({ layer, isStudyArea }) {
     (isLead || !isStudyArea) && {
       label: 'Delete layer',
       description: isStudyArea ? 'The project will have no study area.' : 'Removes it for the whole crew.',
-      icon: 'trash-can-outline',
+      icon: 'delete-outline',
       isDestructive: true,
       onPress: () => deleteWithUndo({ entity: 'mapLayer', id: layer.id, name: layer.name }),
     },

@@ -30,7 +30,7 @@ const SEARCH_LIMIT = 500;
 function PlantFilters({ region, onRegionChange, statuses, onStatusesChange, plantCount }) {
   return (
     <View style={styles.filters}>
-      <SelectField label="Region" options={REGION_OPTIONS} value={region} onChange={onRegionChange} />
+      <SelectField label="Corps region" options={REGION_OPTIONS} value={region} onChange={onRegionChange} />
       <ChipRow role="group" aria-label="Filter by status" style={styles.chips}>
         {INDICATOR_STATUSES.map((status) => (
           <Chip
@@ -69,7 +69,7 @@ export default function PlantListScreen() {
 
   return (
     <Screen title={PLANT_LIST_TITLE} subtitle={PLANT_LIST_SOURCE}>
-      <SearchBar label="Search by name or symbol" value={text} onChangeText={setText} />
+      <SearchBar label="Name or symbol" value={text} onChangeText={setText} />
       {plants ? (
         <ContentList
           ref={listRef}

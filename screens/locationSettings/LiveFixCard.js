@@ -33,12 +33,17 @@ export default function LiveFixCard({ fix, activeSource }) {
         {fix ? formatCoordinates(fix) : UNKNOWN_VALUE}
       </AppText>
       <EqualColumns>
-        <StatTile label="Accuracy" value={accuracyM === null ? UNKNOWN_VALUE : formatAccuracy(accuracyM)} />
-        <StatTile label="Fix quality" value={FIX_QUALITY_LABELS[fixQuality]} />
+        <StatTile
+          tone="neutral"
+          label="Accuracy"
+          value={accuracyM === null ? UNKNOWN_VALUE : formatAccuracy(accuracyM)}
+        />
+        <StatTile tone="neutral" label="Fix quality" value={FIX_QUALITY_LABELS[fixQuality]} />
       </EqualColumns>
       <EqualColumns>
-        <StatTile label="Satellites" value={String(satellites ?? UNKNOWN_VALUE)} />
+        <StatTile tone="neutral" label="Satellites" value={String(satellites ?? UNKNOWN_VALUE)} />
         <StatTile
+          tone="neutral"
           label={HEIGHT_LABELS[elevationDatum] ?? 'Height'}
           value={elevationM === null ? UNKNOWN_VALUE : formatFeet(elevationM)}
         />

@@ -4,8 +4,8 @@ import Card from '../../components/ui/Card.js';
 
 const SETUP_STEPS =
   Platform.OS === 'ios'
-    ? "Pair yours in the iPhone's Bluetooth settings, then choose Phone above."
-    : "Connect yours in its maker's app, make that the mock location app in Developer options, then choose Phone above.";
+    ? 'Pair yours in the iPhone’s Bluetooth settings, then choose Phone above.'
+    : 'Connect yours in its maker’s app, make that the mock location app in Developer options, then choose Phone above.';
 
 /** Explains the receivers that cannot be paired in the app. */
 export default function OtherReceiversCard() {

@@ -20,7 +20,7 @@ const POINT_SYMBOLS = {
   'Upland point': createSheetSymbol('wetland_regional', 'negative'),
   'No result yet': createSheetSymbol(),
   'OHWM sheet': createSheetSymbol('ohwm', 'positive'),
-  'Stream sheet': createSheetSymbol('stream', 'positive'),
+  'Stream assessment': createSheetSymbol('stream', 'positive'),
   'Observation point': OBSERVATION_SYMBOL,
   Flag: createVertexSymbol('wetland_boundary'),
 };

@@ -16,7 +16,7 @@ const STATE_OPTIONS = Object.entries(STATE_NAMES).map(([value, label]) => ({ val
 export default function SiteFields({ project, site, isSuggested, onChange }) {
   function getHint(fieldName, names) {
     if (site[fieldName] === project[fieldName]) return undefined;
-    const projectHint = `The project's is ${names[project[fieldName]]}.`;
+    const projectHint = `The project’s is ${names[project[fieldName]]}.`;
     return isSuggested ? `Suggested from the position. ${projectHint}` : projectHint;
   }
 

@@ -24,7 +24,7 @@ export default function ProjectMenu({ project }) {
   const actions = [
     createLink('Export project', 'export-variant', ROUTES.export),
     createLink('Acreage', 'ruler-square', ROUTES.acreage),
-    { ...createLink('Photos', 'image-multiple-outline', ROUTES.photos), description: 'View or download photos' },
+    createLink('Photos', 'image-multiple-outline', ROUTES.photos),
     createLink('Map layers', 'layers-outline', ROUTES.mapLayers),
     !isReadOnly && createLink('Unknown plants', 'sprout-outline', ROUTES.unknownPlants),
     createLink('Members', 'account-multiple-outline', ROUTES.members),

@@ -4,6 +4,7 @@ import Badge from '../../components/ui/Badge.js';
 import Icon from '../../components/ui/Icon.js';
 import Touchable from '../../components/ui/Touchable.js';
 import { useColors } from '../../hooks/useColors.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useManualSync } from '../../hooks/useManualSync.js';
 import { useSync, useUnsyncedCount } from '../../hooks/useSync.js';
 import { radius, sizes, spacing } from '../../theme.js';
@@ -14,6 +15,7 @@ export default function SyncButton({ projectId }) {
   const { isOnline, isSyncing } = useSync();
   const { requestSync } = useManualSync();
   const unsyncedCount = useUnsyncedCount(projectId);
+  const hasLargeText = useHasLargeText();
 
   return (
     <Touchable
@@ -27,9 +29,8 @@ export default function SyncButton({ projectId }) {
       ) : (
         <Icon name={isOnline ? 'sync' : 'cloud-off-outline'} color="onHeader" size={20} />
       )}
-      {unsyncedCount > 0 ? (
-        <Badge tone="warning" label={String(unsyncedCount)} />
-      ) : (
+      {unsyncedCount > 0 && <Badge tone="warning" label={String(unsyncedCount)} />}
+      {unsyncedCount === 0 && !hasLargeText && (
         <AppText variant="button" color="onHeader">
           Sync
         </AppText>
@@ -41,8 +42,10 @@ export default function SyncButton({ projectId }) {
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,

@@ -42,7 +42,7 @@ it('shows acres and stream feet inside a drawn study area beside the totals', as
   expect(
     screen.getByLabelText('Wetland A, PFO · continues off site, Total 2.372 ac, Inside 1.137 ac'),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Total area: 2.372 ac')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Area: 2.372 ac')).toBeOnTheScreen();
 });
 
 describe('a saved feature', () => {

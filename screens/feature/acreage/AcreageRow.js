@@ -52,6 +52,6 @@ export default function AcreageRow({ title, subtitle, sums, isExcluded = false, 
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.sm },
-  column: { minWidth: 72, alignItems: 'flex-end' },
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  column: { minWidth: 64, alignItems: 'flex-end' },
 });

@@ -8,6 +8,18 @@ import SectionLabel from '../../../components/ui/SectionLabel.js';
 import StatTile from '../../../components/ui/StatTile.js';
 import AcreageRow from './AcreageRow.js';
 
+function Totals({ label, sums, isEmphasized }) {
+  return (
+    <>
+      <SectionLabel>{label}</SectionLabel>
+      <EqualColumns>
+        <StatTile label="Area" value={formatAcres(sums.areaM2 ?? 0)} isEmphasized={isEmphasized} />
+        <StatTile label="Streams" value={formatFeet(sums.lengthM ?? 0)} isEmphasized={isEmphasized} />
+      </EqualColumns>
+    </>
+  );
+}
+
 /** The sums of `rows`, which are results of createAcreageRow, for the project and by Cowardin class. */
 export default function ProjectTotals({ rows, hasStudyArea }) {
   const { total, inside } = sumAcreageRows(rows);
@@ -16,16 +28,8 @@ export default function ProjectTotals({ rows, hasStudyArea }) {
   return (
     <>
       <Card>
-        <EqualColumns>
-          <StatTile label="Total area" value={formatAcres(total.areaM2 ?? 0)} />
-          <StatTile label="Total streams" value={formatFeet(total.lengthM ?? 0)} />
-        </EqualColumns>
-        {hasStudyArea && (
-          <EqualColumns>
-            <StatTile label="Area in study area" value={formatAcres(inside.areaM2 ?? 0)} isEmphasized />
-            <StatTile label="Streams in study area" value={formatFeet(inside.lengthM ?? 0)} isEmphasized />
-          </EqualColumns>
-        )}
+        <Totals label="All that is mapped" sums={total} />
+        {hasStudyArea && <Totals label="Inside the study area" sums={inside} isEmphasized />}
       </Card>
       {classSums.length > 0 && (
         <>

@@ -50,7 +50,7 @@ export default function PointPanel({ draft, tools, camera }) {
       </View>
       <ChipRow>
         {Object.entries(ACTION_LABELS).map(([action, label]) => (
-          <Chip key={action} label={label} onPress={() => tools.startAction(action)} style={styles.action} />
+          <Chip key={action} label={label} onPress={() => tools.startAction(action)} fillsRow />
         ))}
       </ChipRow>
       <EqualColumns>
@@ -64,5 +64,4 @@ export default function PointPanel({ draft, tools, camera }) {
 const styles = StyleSheet.create({
   header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1, alignItems: 'center' },
-  action: { flexGrow: 1 },
 });

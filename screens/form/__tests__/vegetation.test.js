@@ -96,7 +96,7 @@ it('lets the user select dominants in a stratum under 5 percent', async () => {
 it('restores a removed plant with Undo', async () => {
   await openVegetation([RED_MAPLE]);
   await pressControl(/^Acer rubrum/);
-  await pressControl('Remove');
+  await pressControl('Delete plant');
 
   await pressControl('Undo');
 

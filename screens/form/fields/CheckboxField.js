@@ -8,6 +8,7 @@ import Button from '../../../components/ui/Button.js';
 import CheckboxRow from '../../../components/ui/CheckboxRow.js';
 import IconButton from '../../../components/ui/IconButton.js';
 import ModalSheet from '../../../components/ui/ModalSheet.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import { spacing } from '../../../theme.js';
 import { useAnswerField } from './useAnswerField.js';
@@ -53,6 +54,8 @@ function DescriptionButton({ field }) {
 export default function CheckboxField({ field, suggestion, onChange }) {
   const { value, setValue, isReadOnly } = useAnswerField(field.id);
   const isChecked = value === true;
+  const hasLargeText = useHasLargeText();
+  const badge = suggestion && !isChecked ? <Badge tone="calculated" label="Suggested" /> : null;
 
   return (
     <View style={styles.row}>
@@ -62,7 +65,8 @@ export default function CheckboxField({ field, suggestion, onChange }) {
         description={joinDetails([field.restriction, suggestion])}
         isChecked={isChecked}
         disabled={isReadOnly}
-        trailing={suggestion && !isChecked ? <Badge tone="calculated" label="Suggested" /> : null}
+        trailing={hasLargeText ? null : badge}
+        footer={hasLargeText ? badge : null}
         onChange={onChange ?? ((shouldCheck) => setValue(shouldCheck || null))}
         style={styles.checkbox}
       />

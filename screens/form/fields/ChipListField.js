@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import Chip from '../../../components/ui/Chip.js';
-import ChipRow from '../../../components/ui/ChipRow.js';
+import FilledChipRow from '../../../components/ui/FilledChipRow.js';
 import FieldLabel from './FieldLabel.js';
 import FieldStack from './FieldStack.js';
 import { useAnswerField } from './useAnswerField.js';
@@ -17,7 +16,7 @@ function ItemChip({ item }) {
       isSelected={isChecked}
       disabled={isReadOnly}
       onPress={() => setValue(isChecked ? null : true)}
-      style={styles.chip}
+      fillsRow
     />
   );
 }
@@ -27,15 +26,11 @@ export default function ChipListField({ field }) {
   return (
     <FieldStack>
       <FieldLabel field={field} />
-      <ChipRow>
+      <FilledChipRow>
         {field.items.map((item) => (
           <ItemChip key={item.id} item={item} />
         ))}
-      </ChipRow>
+      </FilledChipRow>
     </FieldStack>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { flexGrow: 1 },
-});

@@ -3,6 +3,7 @@ import { useRecord } from '../../../hooks/useRecords.js';
 import { formatCoordinates } from '../../../location/fixLabels.js';
 import { useFormState } from '../formState.js';
 import FieldLabel from './FieldLabel.js';
+import FieldStack from './FieldStack.js';
 
 /** Field type `position`. It shows the sample point's coordinates and stores nothing. */
 export default function PositionField({ field }) {
@@ -11,10 +12,11 @@ export default function PositionField({ field }) {
   if (!samplePoint) return null;
 
   return (
-    <FieldLabel field={{ ...field, hint: samplePoint.horizontalDatum }}>
+    <FieldStack>
+      <FieldLabel field={{ ...field, hint: samplePoint.horizontalDatum }} />
       <AppText selectable variant="smallNumber">
         {formatCoordinates(samplePoint)}
       </AppText>
-    </FieldLabel>
+    </FieldStack>
   );
 }

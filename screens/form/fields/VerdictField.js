@@ -10,7 +10,7 @@ import TextAnswerField from './TextAnswerField.js';
 import { useAnswerField } from './useAnswerField.js';
 
 const OVERRIDE_OPTIONS = [
-  { value: null, label: 'As calculated' },
+  { value: null, label: 'Calculated' },
   { value: true, label: 'Set Yes' },
   { value: false, label: 'Set No' },
 ];

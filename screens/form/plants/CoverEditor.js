@@ -43,7 +43,7 @@ export default function CoverEditor({ value, onChange, onPresetChosen }) {
       </FieldLabel>
       <FieldError message={error} />
       {PRESET_ROWS.map((presets) => (
-        <EqualColumns key={presets[0]}>
+        <EqualColumns key={presets[0]} isGridRow>
           {presets.map((percent) => (
             <Chip
               key={percent}

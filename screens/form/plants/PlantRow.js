@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
 import Badge from '../../../components/ui/Badge.js';
 import Touchable from '../../../components/ui/Touchable.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { sizes, spacing } from '../../../theme.js';
 import FieldAnchor from '../FieldAnchor.js';
 import NumberInput from '../fields/NumberInput.js';
@@ -18,6 +19,7 @@ import { usePlantRow } from './usePlantRow.js';
 function PlantRow({ fieldId, stratumId, onOpen }) {
   const [row, updateRow] = usePlantRow(fieldId);
   const isReadOnly = useIsReadOnly();
+  const hasLargeText = useHasLargeText();
   const species = readText(row?.species);
   const isDominant = useFormState(
     ({ results }) =>
@@ -27,18 +29,24 @@ function PlantRow({ fieldId, stratumId, onOpen }) {
   if (!row) return null;
 
   const coverError = validateValue(COVER_FIELD, row.coverPercent);
-  const name = <PlantName plant={row} />;
+  const badge = isDominant && <Badge tone="calculated" label="Dominant" />;
+  const name = (
+    <>
+      <PlantName plant={row} />
+      {hasLargeText && badge}
+    </>
+  );
   return (
     <FieldAnchor fieldId={fieldId} error={coverError}>
       <View style={styles.row}>
         {isReadOnly ? (
           <View style={styles.name}>{name}</View>
         ) : (
-          <Touchable accessibilityHint="Opens the plant's details" onPress={() => onOpen(fieldId)} style={styles.name}>
+          <Touchable accessibilityHint="Opens the plant’s details" onPress={() => onOpen(fieldId)} style={styles.name}>
             {name}
           </Touchable>
         )}
-        {isDominant && <Badge tone="calculated" label="Dominant" />}
+        {!hasLargeText && badge}
         <NumberInput
           aria-label={`${species} percent cover`}
           unit={COVER_FIELD.unit}
@@ -63,5 +71,5 @@ export default memo(PlantRow);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   flag: { marginTop: -spacing.sm, paddingBottom: spacing.sm },
-  name: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  name: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'flex-start', justifyContent: 'center' },
 });

@@ -51,7 +51,7 @@ export default function PlantSheet({ field, strata, fieldId, onClose }) {
 
   const footer = (
     <EqualColumns>
-      <Button variant="danger" label="Remove" onPress={removePlant} />
+      <Button variant="danger" icon="delete-outline" label="Delete plant" onPress={removePlant} />
       <Button label="Done" onPress={onClose} />
     </EqualColumns>
   );

@@ -61,6 +61,7 @@ export default function ResultsPanel({ footer, children }) {
           {/* The tiles extend the handle's touch target, and stay separate elements for a screen reader. */}
           <Pressable
             accessible={false}
+            tabIndex={-1}
             onPress={toggleSheet}
             onLayout={({ nativeEvent }) => setCollapsedHeight(nativeEvent.layout.height)}
           >
@@ -94,10 +95,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.xs,
     padding: spacing.xs,
+    // Reaches under the tiles, so that the button itself has the size of a touch target.
+    paddingBottom: spacing.xs + spacing.xl,
+    marginBottom: -spacing.xl,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  tiles: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: 2 },
+  tiles: { ...contentColumn, gap: 6, paddingHorizontal: spacing.lg, paddingBottom: 2 },
   details: { ...contentColumn, gap: spacing.lg, padding: spacing.lg },
   footer: { ...contentColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

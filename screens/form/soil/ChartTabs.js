@@ -43,5 +43,5 @@ export default function ChartTabs({ page, onChange }) {
 
 const styles = StyleSheet.create({
   tabs: { gap: spacing.xs },
-  tab: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  tab: { flexGrow: 1, maxWidth: '32%', paddingHorizontal: spacing.xs },
 });

@@ -31,7 +31,7 @@ export default function PresetGrid({ label, unit, presets, value, onSelect }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {chunk(presets, COLUMN_COUNT).map((rowPresets) => (
-        <EqualColumns key={rowPresets[0]} style={styles.grid}>
+        <EqualColumns key={rowPresets[0]} isGridRow style={styles.grid}>
           {rowPresets.map(renderPreset)}
           {range(rowPresets.length, COLUMN_COUNT).map((columnIndex) => (
             <View key={columnIndex} />

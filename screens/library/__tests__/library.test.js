@@ -104,7 +104,7 @@ describe('plants', () => {
     await openLibraryOffline();
     await pressControl(/Plant indicator statuses/);
 
-    await pressControl('Region');
+    await pressControl('Corps region');
     await pressControl('Arid West', 'radio');
 
     expect(await screen.findByText('Abies amabilis')).toBeOnTheScreen();

@@ -10,7 +10,7 @@ import { useMissingPhotos, usePhotoDownload } from './usePhotoDownload.js';
 const formatPhotosAre = (photos) => formatCount(photos.length, 'photo is', 'photos are');
 
 /** Says which of `photos` are available offline, and downloads the others. */
-export default function DownloadPanel({ photos }) {
+export default function DownloadPanel({ photos, buttonVariant = 'primary' }) {
   const { data: missingPhotos } = useMissingPhotos(photos);
   const { startDownload, cancelDownload, progress, error } = usePhotoDownload();
 
@@ -41,7 +41,12 @@ export default function DownloadPanel({ photos }) {
           <AppText variant="caption" color="textSecondary">
             {`${formatPhotosAre(uploadedPhotos)} not available offline.`}
           </AppText>
-          <Button icon="cloud-download-outline" label="Download photos" onPress={() => startDownload(uploadedPhotos)} />
+          <Button
+            variant={buttonVariant}
+            icon="cloud-download-outline"
+            label="Download photos"
+            onPress={() => startDownload(uploadedPhotos)}
+          />
         </>
       )}
     </>
