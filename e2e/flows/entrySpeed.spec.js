@@ -3,6 +3,7 @@ import { createPlantAnswers, createWetlandAnswers } from '../../dev/sampleAnswer
 import { addDatasheet, addProject, addSamplePoint } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { expect, test } from '../support/fixtures.js';
+import { addSoilLayers, answerYesNo, chooseOptions } from '../support/previewForm.js';
 
 const STRATUM_CHIP_LABELS = { tree: 'Tree', sapling_shrub: 'Sap/Shrub', herb: 'Herb' };
 
@@ -35,14 +36,6 @@ const LAYERS = [
 function getShorthand(species) {
   const [genus, epithet] = species.toLowerCase().split(' ');
   return genus.slice(0, 2) + epithet.slice(0, 2);
-}
-
-async function chooseOptions(phone, names) {
-  for (const name of names) await phone.pressControl(name, 'radio');
-}
-
-function answerYesNo(phone, fieldId, name) {
-  return phone.page.getByTestId(`field-${fieldId}`).getByRole('radio', { name }).click();
 }
 
 async function typeInto(phone, label, text) {
@@ -99,16 +92,7 @@ async function fillVegetation(phone, { areSpeciesRecent }) {
 }
 
 async function fillSoil(phone) {
-  await phone.pressControl('Soil', 'tab');
-  for (const [index, { choices, redoxChoices }] of LAYERS.entries()) {
-    await phone.pressControl(index === 0 ? 'Add layer' : 'Next layer');
-    await chooseOptions(phone, choices);
-    if (redoxChoices) {
-      await phone.pressControl('Add redox feature');
-      await chooseOptions(phone, redoxChoices);
-    }
-  }
-  await phone.pressControl('Done');
+  await addSoilLayers(phone, LAYERS);
   await phone.pressControl('Depleted Matrix (F3)', 'checkbox');
   await phone.pressControl('Depleted Below Dark Surface (A11)', 'checkbox');
 }

@@ -1,15 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { unzipSync } from 'fflate';
 import { addFinishedProject } from '../../dev/testing/finishedProject.js';
 import { readPdfPages } from '../../dev/testing/pdfFiles.js';
 import { addDatasheet, addProject, addSamplePoint } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { expect, test } from '../support/fixtures.js';
-
-async function downloadExport(phone) {
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.pressControl('Export zip')]);
-  return unzipSync(readFileSync(await download.path()));
-}
+import { downloadExport } from '../support/previewProject.js';
 
 test('a project is exported with no signal', async ({ openPhone, team }) => {
   await team.seed((store) => addFinishedProject(store));

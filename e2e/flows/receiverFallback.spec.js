@@ -9,8 +9,6 @@ test('acceptance check 9: the phone replaces a receiver that is turned off, unti
   openPhone,
 }) => {
   const phone = await openPhone(TEST_LOGINS.consultant);
-  const setReceiverPower = (isPowered) =>
-    phone.page.evaluate((changes) => window.phoneControls.bluetooth.setReceiver(changes), { isPowered });
   const warning = phone.getText(/^Receiver disconnected/);
   await phone.pressControl('Settings', 'tab');
   await phone.pressControl(/Location settings/);
@@ -18,11 +16,11 @@ test('acceptance check 9: the phone replaces a receiver that is turned off, unti
   await phone.pressControl(`Pair ${FAKE_RECEIVER.name}`);
   await expect(phone.getText(/^Receiver · DGPS/)).toBeVisible();
 
-  await setReceiverPower(false);
+  await phone.setReceiverPower(false);
   await expect(warning).toBeVisible({ timeout: FALLBACK_TIMEOUT_MS });
   await expect(phone.getText(/^Phone · /)).toBeVisible();
 
-  await setReceiverPower(true);
+  await phone.setReceiverPower(true);
   await expect(phone.getText(/^Receiver · DGPS/)).toBeVisible();
   await expect(warning).toBeHidden();
 });

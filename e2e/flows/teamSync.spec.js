@@ -1,22 +1,7 @@
 import { addDatasheet, addProject, addSamplePoint } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { expect, test } from '../support/fixtures.js';
-
-async function createSharedProject(phone) {
-  await phone.pressControl('Create project');
-  await phone.enterText('Project name', 'Cedar Run Solar');
-  await phone.enterText('State', 'NY');
-  await phone.pressControl('Corps region');
-  await phone.pressControl('Northcentral and Northeast', 'radio');
-  await phone.pressControl('Save project');
-
-  await phone.pressControl('Project menu');
-  await phone.pressControl('Members');
-  await phone.pressControl('Add member');
-  await phone.enterText('Email', TEST_LOGINS.consultant.email);
-  await phone.pressControl('Add');
-  await phone.pressControl('Back');
-}
+import { createSharedProject, reconnectAndSync } from '../support/previewProject.js';
 
 async function openSheet(phone) {
   await phone.pressControl(/Cedar Run Solar/);
@@ -28,12 +13,6 @@ async function editLandformOffline(phone, landform) {
   await openSheet(phone);
   await phone.enterText('Landform', landform);
   await phone.pressControl('Save draft');
-}
-
-async function reconnectAndSync(phone) {
-  await phone.setOnline(true);
-  await phone.pressControl('Sync');
-  await expect(phone.getText(/^(Sync finished|Synced, with)/)).toBeVisible();
 }
 
 test('acceptance checks 1 and 2: a sheet made offline reaches a second member', async ({ openPhone }) => {

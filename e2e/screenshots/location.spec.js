@@ -44,7 +44,7 @@ test('a new point from a fix', async ({ openPhone, team }) => {
 
   await phone.pressControl('Observation point', 'radio');
   await phone.pressControl('Create point');
-  await phone.getText('Choose what you are recording.').scrollIntoViewIfNeeded();
+  await phone.getText('Choose what you are recording.').first().scrollIntoViewIfNeeded();
   await phone.saveScreenshot('new-point-observation');
 
   await phone.pressControl('Wetland regional sheet', 'radio');

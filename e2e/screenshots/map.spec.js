@@ -4,10 +4,6 @@ import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { expect, test } from '../support/fixtures.js';
 import { clickMap, openDrawing } from '../support/previewMap.js';
 
-function movePhone(phone, [lon, lat]) {
-  return phone.page.evaluate((position) => window.phoneControls.phoneLocation.setPosition(position), { lon, lat });
-}
-
 async function openMapTab(phone) {
   await phone.pressControl(/Mill Creek/);
   await phone.pressControl('Map', 'tab');
@@ -39,7 +35,7 @@ test('the map, a feature and acreage', async ({ openPhone, team }) => {
   await phone.pressControl('Save details');
   await phone.pressControl('Feature actions');
   await phone.pressControl('Project acreage');
-  await expect(phone.getText('Area in study area')).toBeVisible();
+  await expect(phone.getText('Inside the study area')).toBeVisible();
   await phone.saveScreenshot('feature-acreage');
 });
 
@@ -64,16 +60,16 @@ test('a map with 2,000 points', async ({ openPhone, team }) => {
 test('drawing', async ({ openPhone, team }) => {
   await team.seed(addMappedSite);
   const phone = await openPhone(TEST_LOGINS.lead);
-  await movePhone(phone, buildPath('-45,0')[0]);
+  await phone.setPosition(buildPath('-45,0')[0]);
   await openDrawing(phone);
   await phone.saveScreenshot('drawing-empty');
 
   await phone.pressControl('At my position', 'radio');
   for (const [index, position] of buildPath('-66,8 -56,22 -40,20 -28,8 -32,-10 -48,-16 -62,-8').entries()) {
-    await movePhone(phone, position);
+    await phone.setPosition(position);
     await phone.pressControl(`Add flag B-${index + 1}`);
   }
-  await movePhone(phone, buildPath('-70,0')[0]);
+  await phone.setPosition(buildPath('-70,0')[0]);
   await phone.saveScreenshot('drawing-flags');
   await phone.pressControl('Save');
   await phone.saveScreenshot('drawing-save');

@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { noop } from 'es-toolkit';
 import { startTestServer } from '../../dev/testing/startTestServer.js';
 import { createTeam } from '../../dev/testing/testPhone.js';
 import { createPreviewPhone } from './previewPhone.js';
@@ -33,6 +34,8 @@ export const test = baseTest.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
+      // Playwright starts to intercept file choosers asynchronously, so a listener added at the press can miss one.
+      page.on('filechooser', noop);
       await page.goto(`${process.env.PREVIEW_URL}/?${new URLSearchParams({ api: server.apiBaseUrl })}`);
 
       const phone = createPreviewPhone(page);

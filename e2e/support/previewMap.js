@@ -20,3 +20,10 @@ export async function openDrawing(phone) {
   await phone.pressControl('Draw feature');
   await expect(phone.getText(/^Phone · /)).toBeVisible();
 }
+
+/** Imports the file `name`, whose content is `bytes`, on the Map layers screen of `phone`. */
+export async function importLayer(phone, name, bytes) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.pressControl('Import layer');
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+}

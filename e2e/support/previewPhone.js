@@ -25,6 +25,12 @@ export function createPreviewPhone(page) {
 
     setOnline: (isOnline) => page.evaluate((value) => window.phoneControls.network.setOnline(value), isOnline),
 
+    setReceiverPower: (isPowered) =>
+      page.evaluate((changes) => window.phoneControls.bluetooth.setReceiver(changes), { isPowered }),
+
+    setPosition: ([lon, lat]) =>
+      page.evaluate((position) => window.phoneControls.phoneLocation.setPosition(position), { lon, lat }),
+
     async signIn({ email, password }) {
       await enterText('Email', email);
       await enterText('Password', password);
