@@ -8,6 +8,7 @@ import {
   listRequests,
   PUSH,
   runInFlight,
+  UPLOAD,
 } from './support/network.js';
 import { getAnswers, listRefusedItems, setAnswers, setUpServer, syncInOrder } from './support/team.js';
 
@@ -207,6 +208,20 @@ describe('a project that is no longer listed', () => {
 
     expect(await getAnswers(lead, sheet)).toEqual({ slope: 2 });
     expect(await consultant.store.listReadOnlyProjects()).toEqual([]);
+  });
+
+  it('keeps a photo that had not uploaded, and sends it once the member is added again', async () => {
+    const { lead, consultant, project, sheet } = await startTeam();
+    const photo = await addPhoto(consultant, sheet);
+    const sendRemoval = () => lead.store.removeMember(project.id, TEST_LOGINS.consultant.email).then(lead.startSync);
+    interceptRoute(consultant, UPLOAD, runInFlight(sendRemoval));
+    await syncInOrder(consultant, consultant);
+
+    await lead.store.addMember(project.id, TEST_LOGINS.consultant.email);
+    await consultant.store.resetFailedUploads();
+    await syncInOrder(lead, consultant, lead);
+
+    expect(await lead.store.getRecord('photo', photo.id)).toMatchObject({ remoteKey: expect.any(String) });
   });
 
   it('is not confused with a project that was created during the sync', async () => {
