@@ -32,6 +32,16 @@ const NATIVE_LIBRARIES = [
   'react-native-webview',
 ];
 
+// Node and the browser preview have these, so no test would show that Hermes and Expo's runtime lack them.
+const HERMES_MESSAGE = 'This is not available on Hermes.';
+const GLOBALS_MISSING_ON_HERMES = ['Buffer', 'crypto', 'document', 'DOMParser', 'Iterator', 'localStorage', 'Worker'];
+const SYNTAX_MISSING_ON_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|fromAsync|throwIfAborted)$/]',
+  'MemberExpression[property.name=/^(symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'NewExpression[callee.name="TextDecoder"][arguments.0][arguments.0.value!="utf-8"]',
+];
+
 // Imports run one way: screens → hooks → logic → domain. `target` may not import `from`.
 const IMPORT_ZONES = [
   { target: [...APP_DIRECTORIES, 'App.js', 'domain', 'server', 'dev'], from: 'device' },
@@ -73,6 +83,20 @@ export default defineConfig([
   {
     files: APP_DIRECTORIES.map((directory) => `${directory}/**`),
     rules: { 'no-restricted-imports': ['error', { patterns: NATIVE_LIBRARIES }] },
+  },
+  {
+    files: [...APP_DIRECTORIES, 'device', 'domain'].map((directory) => `${directory}/**`),
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...GLOBALS_MISSING_ON_HERMES.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...SYNTAX_MISSING_ON_HERMES.map((selector) => ({ selector, message: HERMES_MESSAGE })),
+      ],
+    },
   },
   {
     files: ['screens/form/**'],

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useOptimistic, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { fonts, radius, sizes, spacing } from '../../theme.js';
@@ -10,9 +10,18 @@ import { fonts, radius, sizes, spacing } from '../../theme.js';
  * @param {boolean} [props.isNumeric] - decimal keypad and monospaced digits
  * @param {boolean} [props.hasError]
  */
-export default function Input({ isNumeric, hasError, onFocus, onBlur, style, ...inputProps }) {
+export default function Input(props) {
+  const { value, isNumeric, hasError, selectTextOnFocus, onChangeText, onFocus, onBlur, style, ...inputProps } = props;
   const { colors, dark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [shownText, showTypedText] = useOptimistic(value);
+
+  // Inside a Portal, `value` arrives one render late. TextInput would restore the old text meanwhile, which moves the
+  // cursor and interrupts the keyboard's composition.
+  function handleChangeText(text) {
+    startTransition(() => showTypedText(text));
+    onChangeText(text);
+  }
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -26,10 +35,14 @@ export default function Input({ isNumeric, hasError, onFocus, onBlur, style, ...
 
   return (
     <TextInput
+      value={shownText}
+      // While this is set, Android selects all again at the next layout, and the next digit replaces the typed ones.
+      selectTextOnFocus={selectTextOnFocus && !isFocused}
       inputMode={isNumeric && !inputProps.keyboardType ? 'decimal' : undefined}
       keyboardAppearance={dark ? 'dark' : 'light'}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      onChangeText={handleChangeText}
       onFocus={handleFocus}
       onBlur={handleBlur}
       style={[

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors.js';
 import { useDismissSnackbarOnMount } from '../../hooks/useSnackbar.js';
@@ -6,12 +6,10 @@ import { contentColumn, radius, spacing } from '../../theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import Overlay from './Overlay.js';
+import OverlayScrollView from './OverlayScrollView.js';
 
 /**
  * A sheet over the bottom of the screen, open for as long as it is mounted. Its children scroll.
- *
- * Keep an input's state in a component inside the sheet when it is edited at length: state from outside reaches a
- * Portal one render late.
  *
  * @param {object} props
  * @param {string} props.title
@@ -37,9 +35,9 @@ export default function ModalSheet({ title, onClose, toolbar, footer, isFullHeig
           <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
         </View>
         {toolbar && <View style={styles.section}>{toolbar}</View>}
-        <ScrollView key={contentKey} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+        <OverlayScrollView key={contentKey} contentStyle={styles.section}>
           {children}
-        </ScrollView>
+        </OverlayScrollView>
         {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
       </View>
     </Overlay>

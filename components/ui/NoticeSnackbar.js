@@ -1,5 +1,6 @@
 import { use } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { SnackbarContext } from '../../hooks/useSnackbar.js';
@@ -11,20 +12,27 @@ const DURATION_WITH_ACTION_MS = 8000;
 // Clears the tallest group of bottom controls, so that the snackbar never covers a screen's main action.
 const BOTTOM_OFFSET = 156;
 
-/** Shows the notice that useSnackbar set. */
+/** Shows the notice that useSnackbar set, above the keyboard if that is open. */
 export default function NoticeSnackbar() {
   const { notice, noticeCount, dismissNotice } = useStore(use(SnackbarContext));
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   if (!notice) return null;
 
   const { message, actionLabel, onAction } = notice;
+  const bottom = Math.max(BOTTOM_OFFSET, keyboardHeight + sizes.keyboardToolbar);
   return (
     <Snackbar
       key={noticeCount}
       visible
       onDismiss={dismissNotice}
       duration={actionLabel ? DURATION_WITH_ACTION_MS : DURATION_MS}
+<<<<<<< Updated upstream
       action={actionLabel ? { label: actionLabel, onPress: () => onAction(), contentStyle: styles.action } : undefined}
       wrapperStyle={styles.wrapper}
+=======
+      action={actionLabel ? { label: actionLabel, onPress: () => onAction() } : undefined}
+      wrapperStyle={[styles.wrapper, { bottom }]}
+>>>>>>> Stashed changes
       style={styles.snackbar}
     >
       {message}
@@ -33,7 +41,11 @@ export default function NoticeSnackbar() {
 }
 
 const styles = StyleSheet.create({
+<<<<<<< Updated upstream
   wrapper: { bottom: BOTTOM_OFFSET, maxWidth: 480, alignSelf: 'center' },
   action: { minHeight: sizes.touchTarget },
+=======
+  wrapper: { maxWidth: 480, alignSelf: 'center' },
+>>>>>>> Stashed changes
   snackbar: { borderRadius: radius.control },
 });

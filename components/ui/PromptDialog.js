@@ -1,9 +1,11 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Card from './Card.js';
 import Overlay from './Overlay.js';
+import OverlayScrollView from './OverlayScrollView.js';
 
 /**
  * Asks the user to confirm or cancel, for as long as it is mounted. Children go below the message.
@@ -26,16 +28,18 @@ export default function PromptDialog({
   onCancel,
   children,
 }) {
+  const insets = useSafeAreaInsets();
+
   return (
-    <Overlay onClose={onCancel} style={styles.overlay}>
+    <Overlay onClose={onCancel} style={[styles.overlay, { marginTop: insets.top, marginBottom: insets.bottom }]}>
       <Card role="alertdialog" style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <OverlayScrollView contentStyle={styles.content}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
           {message && <AppText color="textSecondary">{message}</AppText>}
           {children}
-        </ScrollView>
+        </OverlayScrollView>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
