@@ -81,6 +81,7 @@ it("downloads a teammate's photos", async () => {
 
 it('says what a finished export lacks', async () => {
   await openExport((phone) => addPhoto(phone, phone.features[0]));
+  app.phone.controls.network.setOnline(false);
 
   await pressControl('Export zip');
 
