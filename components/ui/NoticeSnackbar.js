@@ -26,13 +26,8 @@ export default function NoticeSnackbar() {
       visible
       onDismiss={dismissNotice}
       duration={actionLabel ? DURATION_WITH_ACTION_MS : DURATION_MS}
-<<<<<<< Updated upstream
       action={actionLabel ? { label: actionLabel, onPress: () => onAction(), contentStyle: styles.action } : undefined}
-      wrapperStyle={styles.wrapper}
-=======
-      action={actionLabel ? { label: actionLabel, onPress: () => onAction() } : undefined}
       wrapperStyle={[styles.wrapper, { bottom }]}
->>>>>>> Stashed changes
       style={styles.snackbar}
     >
       {message}
@@ -41,11 +36,7 @@ export default function NoticeSnackbar() {
 }
 
 const styles = StyleSheet.create({
-<<<<<<< Updated upstream
-  wrapper: { bottom: BOTTOM_OFFSET, maxWidth: 480, alignSelf: 'center' },
   action: { minHeight: sizes.touchTarget },
-=======
   wrapper: { maxWidth: 480, alignSelf: 'center' },
->>>>>>> Stashed changes
   snackbar: { borderRadius: radius.control },
 });
