@@ -6,6 +6,7 @@
  *   `stateByMlra` limits a listed MLRA to one state.
  * @typedef {{lrrs: string[], mlra: ?string, state: ?string}} Location - `lrrs` holds every LRR that the point may be in
  */
+import { difference } from 'es-toolkit';
 
 export const ALL_LRRS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 export const ALASKA_LRRS = ['W', 'X', 'Y'];
@@ -19,7 +20,7 @@ const OUTLYING_STATE_LRRS = new Map([
   ['GU', ['Q']],
   ['MP', ['Q']],
 ]);
-const CONTIGUOUS_STATE_LRRS = [...'ABCDEFGHIJKLMNOPRSTU'];
+const CONTIGUOUS_STATE_LRRS = difference(ALL_LRRS, [...OUTLYING_STATE_LRRS.values()].flat());
 
 // The LRR of each MLRA number that an indicator or a Corps sheet names.
 const MLRA_LRRS = new Map([
@@ -103,7 +104,7 @@ export function describeLocation({ lrrs, mlra }) {
 
 function describeLrrs(lrrs) {
   if (lrrs.length <= MAX_LISTED_LRR_COUNT) return `LRR ${lrrs.join(', ')}`;
-  return `all LRRs except ${ALL_LRRS.filter((lrr) => !lrrs.includes(lrr)).join(', ')}`;
+  return `all LRRs except ${difference(ALL_LRRS, lrrs).join(', ')}`;
 }
 
 /**

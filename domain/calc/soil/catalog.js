@@ -1,9 +1,10 @@
 /** The 46 indicators of Field Indicators of Hydric Soils in the United States, version 9.3 (NRCS, February 2026). */
+import { difference } from 'es-toolkit';
 import { ALASKA_LRRS, ALL_LRRS } from './areas.js';
 
 export const FIELD_INDICATORS_VERSION = '9.3';
 
-const listLrrsExcept = (letters) => ALL_LRRS.filter((lrr) => !letters.includes(lrr));
+const listLrrsExcept = (excludedLrrs) => difference(ALL_LRRS, excludedLrrs);
 
 const EVERYWHERE = {};
 const ALASKA = { lrr: ALASKA_LRRS };
@@ -49,42 +50,42 @@ export const SOIL_INDICATORS = [
     name: 'Stratified Layers',
     criteria:
       'Several thin deposited strata that start within 6 in (15 cm). One is organic, mucky mineral, or of value ≤ 3 and chroma ≤ 1 (70% masked if sandy). The rest of the upper 6 in (15 cm) has chroma ≤ 2.',
-    approvedIn: { lrr: [...'CFKLMNOPRSTU'] },
-    testedIn: { lrr: [...'QVZ'] },
+    approvedIn: { lrr: ['C', 'F', 'K', 'L', 'M', 'N', 'O', 'P', 'R', 'S', 'T', 'U'] },
+    testedIn: { lrr: ['Q', 'V', 'Z'] },
     observationKeys: ['stratifiedLayersDepth'],
   },
   {
     code: 'A6',
     name: 'Organic Bodies',
     criteria: '2% or more bodies of muck or mucky mineral, starting within 6 in (15 cm).',
-    approvedIn: { lrr: [...'PTUZ'], excludedMlra: ['136'] },
+    approvedIn: { lrr: ['P', 'T', 'U', 'Z'], excludedMlra: ['136'] },
     observationKeys: ['organicBodiesDepth'],
   },
   {
     code: 'A7',
     name: '5 cm Mucky Mineral',
     criteria: '2 in (5 cm) of mucky mineral soil of any texture, starting within 6 in (15 cm).',
-    approvedIn: { lrr: [...'PTUZ'], excludedMlra: ['136'] },
+    approvedIn: { lrr: ['P', 'T', 'U', 'Z'], excludedMlra: ['136'] },
   },
   {
     code: 'A8',
     name: 'Muck Presence',
     criteria: 'Any thickness of muck of value ≤ 3 and chroma ≤ 1, starting within 6 in (15 cm).',
-    approvedIn: { lrr: [...'QUVZ'] },
+    approvedIn: { lrr: ['Q', 'U', 'V', 'Z'] },
   },
   {
     code: 'A9',
     name: '1 cm Muck',
     criteria: '0.5 in (1 cm) of muck of value ≤ 3 and chroma ≤ 1, starting within 6 in (15 cm).',
-    approvedIn: { lrr: [...'DFGHPT'], excludedMlra: ['136'] },
-    testedIn: { lrr: [...'CIJO'] },
+    approvedIn: { lrr: ['D', 'F', 'G', 'H', 'P', 'T'], excludedMlra: ['136'] },
+    testedIn: { lrr: ['C', 'I', 'J', 'O'] },
   },
   {
     code: 'A10',
     name: '2 cm Muck',
     criteria: '0.75 in (2 cm) of muck of value ≤ 3 and chroma ≤ 1, starting within 6 in (15 cm).',
-    approvedIn: { lrr: [...'MN'] },
-    testedIn: { lrr: [...'ABEKLS'], excludedMlra: ['148'] },
+    approvedIn: { lrr: ['M', 'N'] },
+    testedIn: { lrr: ['A', 'B', 'E', 'K', 'L', 'S'], excludedMlra: ['148'] },
   },
   {
     code: 'A11',
@@ -128,7 +129,7 @@ export const SOIL_INDICATORS = [
     name: 'Coast Prairie Redox',
     criteria: '4 in (10 cm) of chroma ≤ 3 with 2% distinct or prominent concentrations, starting within 6 in (15 cm).',
     approvedIn: { mlra: ['150A'] },
-    testedIn: { lrr: [...'S'], excludedMlra: ['149B'] },
+    testedIn: { lrr: ['S'], excludedMlra: ['149B'] },
   },
   {
     code: 'A17',
@@ -149,21 +150,21 @@ export const SOIL_INDICATORS = [
     code: 'S1',
     name: 'Sandy Mucky Mineral',
     criteria: '2 in (5 cm) of mucky sand, starting within 6 in (15 cm).',
-    approvedIn: { lrr: listLrrsExcept('PTUWXYZ'), mlra: ['136'] },
+    approvedIn: { lrr: listLrrsExcept(['P', 'T', 'U', 'W', 'X', 'Y', 'Z']), mlra: ['136'] },
   },
   {
     code: 'S2',
     name: '2.5 cm Mucky Peat or Peat',
     criteria:
       '1 in (2.5 cm) of peat or mucky peat of value ≤ 4 and chroma ≤ 3, starting within 6 in (15 cm), over sand.',
-    approvedIn: { lrr: [...'GH'] },
+    approvedIn: { lrr: ['G', 'H'] },
   },
   {
     code: 'S3',
     name: '5 cm Mucky Peat or Peat',
     criteria: '2 in (5 cm) of peat or mucky peat of value ≤ 3 and chroma ≤ 2, starting within 6 in (15 cm), over sand.',
-    approvedIn: { lrr: [...'FM'] },
-    testedIn: { lrr: [...'KLR'] },
+    approvedIn: { lrr: ['F', 'M'] },
+    testedIn: { lrr: ['K', 'L', 'R'] },
   },
   {
     code: 'S4',
@@ -176,14 +177,14 @@ export const SOIL_INDICATORS = [
     name: 'Sandy Redox',
     criteria:
       '4 in (10 cm) of sand with 60% chroma ≤ 2 and 2% distinct or prominent concentrations, starting within 6 in (15 cm).',
-    approvedIn: { lrr: listLrrsExcept('QVWXY') },
+    approvedIn: { lrr: listLrrsExcept(['Q', 'V', 'W', 'X', 'Y']) },
   },
   {
     code: 'S6',
     name: 'Stripped Matrix',
     criteria:
       'Sand starting within 6 in (15 cm) in which rounded, stripped zones make up 10% or more. At least two colors grade into each other with only faint contrast.',
-    approvedIn: { lrr: listLrrsExcept('VWXY') },
+    approvedIn: { lrr: listLrrsExcept(['V', 'W', 'X', 'Y']) },
     observationKeys: ['strippedMatrixDepth'],
   },
   {
@@ -191,30 +192,30 @@ export const SOIL_INDICATORS = [
     name: 'Dark Surface',
     criteria:
       '4 in (10 cm) of sand of value ≤ 3 and chroma ≤ 1, 70% masked, starting within 6 in (15 cm), directly over soil of chroma ≤ 2.',
-    approvedIn: { lrr: [...'KLMNPQRSTUVZ'] },
+    approvedIn: { lrr: ['K', 'L', 'M', 'N', 'P', 'Q', 'R', 'S', 'T', 'U', 'V', 'Z'] },
   },
   {
     code: 'S8',
     name: 'Polyvalue Below Surface',
     criteria:
       'Sand of value ≤ 3 and chroma ≤ 1, 70% masked, starting within 6 in (15 cm). Below it, down to 12 in (30 cm) or a shallower spodic horizon, 5% or more is as dark and the rest has value ≥ 4 and chroma ≤ 1.',
-    approvedIn: { lrr: [...'RSTU'] },
-    testedIn: { lrr: [...'KL'] },
+    approvedIn: { lrr: ['R', 'S', 'T', 'U'] },
+    testedIn: { lrr: ['K', 'L'] },
   },
   {
     code: 'S9',
     name: 'Thin Dark Surface',
     criteria:
       '2 in (5 cm) of sand of value ≤ 3 and chroma ≤ 1, 70% masked, starting within 6 in (15 cm). Below it, down to 12 in (30 cm) or a shallower spodic horizon, the soil has value ≤ 4 and chroma ≤ 1.',
-    approvedIn: { lrr: [...'RSTU'] },
-    testedIn: { lrr: [...'KL'] },
+    approvedIn: { lrr: ['R', 'S', 'T', 'U'] },
+    testedIn: { lrr: ['K', 'L'] },
   },
   {
     code: 'S11',
     name: 'High Chroma Sands',
     criteria:
       'On Great Lakes shores and their dune-and-swale complexes, 2 in (5 cm) of sand of chroma ≤ 4 with 2% distinct or prominent concentrations, starting within 4 in (10 cm).',
-    approvedIn: { lrr: [...'KL'] },
+    approvedIn: { lrr: ['K', 'L'] },
     observationKeys: ['isGreatLakesShore'],
   },
   {
@@ -229,7 +230,7 @@ export const SOIL_INDICATORS = [
     code: 'F1',
     name: 'Loamy Mucky Mineral',
     criteria: '4 in (10 cm) of mucky loam or clay, starting within 6 in (15 cm).',
-    approvedIn: { lrr: [...'ABCDEFGHIJKLMO'], excludedMlra: ['1'] },
+    approvedIn: { lrr: ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'I', 'J', 'K', 'L', 'M', 'O'], excludedMlra: ['1'] },
   },
   {
     code: 'F2',
@@ -274,7 +275,7 @@ export const SOIL_INDICATORS = [
     code: 'F10',
     name: 'Marl',
     criteria: 'Any thickness of marl of value ≥ 5 and chroma ≤ 2, starting within 4 in (10 cm).',
-    approvedIn: { lrr: [...'KLU'] },
+    approvedIn: { lrr: ['K', 'L', 'U'] },
   },
   {
     code: 'F11',
@@ -287,8 +288,8 @@ export const SOIL_INDICATORS = [
     name: 'Iron-Manganese Masses',
     criteria:
       'On a flood plain, 4 in (10 cm) starting within 8 in (20 cm) with 40% chroma ≤ 2 and 2% distinct or prominent soft iron-manganese masses that have diffuse edges and value and chroma ≤ 3. The mineral surface layer may be thinner.',
-    approvedIn: { lrr: [...'NOPT'] },
-    testedIn: { lrr: [...'DKLMR'] },
+    approvedIn: { lrr: ['N', 'O', 'P', 'T'] },
+    testedIn: { lrr: ['D', 'K', 'L', 'M', 'R'] },
     observationKeys: ['hasDiffuseMasses', 'isFloodPlain'],
   },
   {
@@ -296,7 +297,7 @@ export const SOIL_INDICATORS = [
     name: 'Umbric Surface',
     criteria:
       '10 in (25 cm) starting within 6 in (15 cm): the upper 6 in (15 cm) of value ≤ 3 and chroma ≤ 1, the lower 4 in (10 cm) of chroma ≤ 2.',
-    approvedIn: { lrr: [...'PTU'], mlra: ['122'] },
+    approvedIn: { lrr: ['P', 'T', 'U'], mlra: ['122'] },
   },
   {
     code: 'F16',
@@ -304,7 +305,7 @@ export const SOIL_INDICATORS = [
     criteria:
       'In a closed depression that ponds, mineral soil of chroma ≤ 1 down to 13.5 in (35 cm). A 4 in (10 cm) layer starting within 10 in (25 cm) of the mineral surface holds nodules or concretions: 1%, or any amount if their halo is distinct or prominent.',
     approvedIn: { mlra: ['72', '73'] },
-    testedIn: { lrr: [...'H'] },
+    testedIn: { lrr: ['H'] },
     observationKeys: ['isPondedDepression', 'noduleLayerDepth'],
   },
   {
@@ -328,7 +329,7 @@ export const SOIL_INDICATORS = [
     criteria:
       'On an active flood plain, 6 in (15 cm) with 60% chroma < 4 and 20% distinct or prominent concentrations, starting within 10 in (25 cm).',
     approvedIn: { mlra: ['148', '149A'] },
-    testedIn: { lrr: [...'PST'] },
+    testedIn: { lrr: ['P', 'S', 'T'] },
     observationKeys: ['isFloodPlain'],
   },
   {

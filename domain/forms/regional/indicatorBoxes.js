@@ -1,7 +1,7 @@
 /**
  * An entry of a region's indicator list is one of:
  *
- * - a string of codes, separated by spaces;
+ * - a code, such as `A1`;
  * - `{ code, name?, setting?, lrr?, mlra?, excludedMlra?, states? }`, for one that the sheet renames or restricts;
  * - `{ id, name }`, for one without a code.
  */
@@ -9,8 +9,8 @@ import { isInArea, readLocation } from '../../calc/soil/areas.js';
 import { readText } from '../answerTypes.js';
 import { listCheckedItems } from '../fields.js';
 
-function expandEntry(entry) {
-  return typeof entry === 'string' ? entry.split(' ').map((code) => ({ code })) : [entry];
+function normalizeEntry(entry) {
+  return typeof entry === 'string' ? { code: entry } : entry;
 }
 
 function describeRestriction({ lrr, mlra, excludedMlra, states }, setting) {
@@ -31,7 +31,7 @@ function describeRestriction({ lrr, mlra, excludedMlra, states }, setting) {
  * @returns {Array<{id: string, code: string|null, label: string, restriction: string|null, appliesTo: object|null}>}
  */
 export function createIndicatorBoxes(category, entries, catalog) {
-  return entries.flatMap(expandEntry).map(({ id, code = null, name, setting, ...appliesTo }) => ({
+  return entries.map(normalizeEntry).map(({ id, code = null, name, setting, ...appliesTo }) => ({
     id: id ?? `${category}${code}`,
     code,
     category,

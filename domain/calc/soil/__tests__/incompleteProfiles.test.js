@@ -92,7 +92,7 @@ describe('any input', () => {
     const profileArbitrary = fc.array(layerArbitrary, { minLength: 1, maxLength: 5 }).map(stackLayers);
 
     fc.assert(
-      fc.property(fc.constantFrom(...'GKMRTUW'), profileArbitrary, (lrr, layers) => {
+      fc.property(fc.constantFrom('G', 'K', 'M', 'R', 'T', 'U', 'W'), profileArbitrary, (lrr, layers) => {
         expect(listReversedResults(lrr, layers)).toEqual([]);
       }),
     );

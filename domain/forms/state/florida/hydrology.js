@@ -23,27 +23,75 @@ const INDICATOR_DETAILS = [
   { key: 'Description', type: 'text', label: 'Type or description' },
 ];
 
-// Each is [id, label, description], in the order of 62-340.500.
+// In the order of 62-340.500.
 const INDICATORS = [
-  ['algalMats', 'Algal mats', 'Algae, or its dried remains, left after the water recedes.'],
-  ['aquaticMosses', 'Aquatic mosses or liverworts', 'Growing on trees or other surfaces where water stands.'],
-  ['aquaticPlants', 'Aquatic plants', 'Plants that float, or that need water to hold them up.'],
-  ['aufwuchs', 'Aufwuchs', 'The film of small organisms, or its remains, on surfaces that have been under water.'],
-  ['driftLines', 'Drift lines and rafted debris', 'Litter that water has left in lines or caught on plants.'],
-  ['lichenLines', 'Elevated lichen lines', 'A level lower edge of the lichens on trunks, set by standing water.'],
-  ['aquaticFauna', 'Evidence of aquatic fauna', 'Animals that need water, or their shells, skins, eggs or burrows.'],
-  ['hydrologicData', 'Hydrologic data', 'Reports, measurements or direct observation of inundation or saturation.'],
-  ['plantAdaptations', 'Morphological plant adaptations', 'Buttresses, adventitious roots or enlarged lenticels.'],
-  ['flowChannels', 'Secondary flow channels', 'Natural paths of flow landward of the main bank.'],
-  ['sedimentDeposition', 'Sediment deposition', 'Mineral or organic matter that water has moved and left.'],
-  ['tussocks', 'Tussocks or hummocks', 'Plants raised above the grade on mounds of roots, debris and soil.'],
-  ['waterMarks', 'Water marks', 'A line or stain that standing water has left on fixed objects.'],
+  { id: 'algalMats', label: 'Algal mats', description: 'Algae, or its dried remains, left after the water recedes.' },
+  {
+    id: 'aquaticMosses',
+    label: 'Aquatic mosses or liverworts',
+    description: 'Growing on trees or other surfaces where water stands.',
+  },
+  {
+    id: 'aquaticPlants',
+    label: 'Aquatic plants',
+    description: 'Plants that float, or that need water to hold them up.',
+  },
+  {
+    id: 'aufwuchs',
+    label: 'Aufwuchs',
+    description: 'The film of small organisms, or its remains, on surfaces that have been under water.',
+  },
+  {
+    id: 'driftLines',
+    label: 'Drift lines and rafted debris',
+    description: 'Litter that water has left in lines or caught on plants.',
+  },
+  {
+    id: 'lichenLines',
+    label: 'Elevated lichen lines',
+    description: 'A level lower edge of the lichens on trunks, set by standing water.',
+  },
+  {
+    id: 'aquaticFauna',
+    label: 'Evidence of aquatic fauna',
+    description: 'Animals that need water, or their shells, skins, eggs or burrows.',
+  },
+  {
+    id: 'hydrologicData',
+    label: 'Hydrologic data',
+    description: 'Reports, measurements or direct observation of inundation or saturation.',
+  },
+  {
+    id: 'plantAdaptations',
+    label: 'Morphological plant adaptations',
+    description: 'Buttresses, adventitious roots or enlarged lenticels.',
+  },
+  {
+    id: 'flowChannels',
+    label: 'Secondary flow channels',
+    description: 'Natural paths of flow landward of the main bank.',
+  },
+  {
+    id: 'sedimentDeposition',
+    label: 'Sediment deposition',
+    description: 'Mineral or organic matter that water has moved and left.',
+  },
+  {
+    id: 'tussocks',
+    label: 'Tussocks or hummocks',
+    description: 'Plants raised above the grade on mounds of roots, debris and soil.',
+  },
+  {
+    id: 'waterMarks',
+    label: 'Water marks',
+    description: 'A line or stain that standing water has left on fixed objects.',
+  },
 ];
 
 export const INDICATORS_FIELD = createIndicatorListField({
   id: 'hydrologicIndicators',
   label: 'Hydrologic indicators',
-  items: INDICATORS.map(([id, label, description]) => ({ id, label, description, details: INDICATOR_DETAILS })),
+  items: INDICATORS.map((indicator) => ({ ...indicator, details: INDICATOR_DETAILS })),
 });
 
 export const NONE_FOUND_FIELD = {

@@ -7,11 +7,40 @@ import { createIndicatorBoxes } from '../../regional/indicatorBoxes.js';
 import { createSoilFields } from '../../soil/index.js';
 import { createVerdictField } from '../../verdictField.js';
 
-const INDICATOR_CODES = 'A1 A2 A3 A4 A5 A6 A7 A8 A9 A11 A12 A18 S4 S5 S6 S7 S8 S9 S12 F2 F3 F6 F7 F8 F10 F12 F13 F22';
+const INDICATOR_CODES = [
+  'A1',
+  'A2',
+  'A3',
+  'A4',
+  'A5',
+  'A6',
+  'A7',
+  'A8',
+  'A9',
+  'A11',
+  'A12',
+  'A18',
+  'S4',
+  'S5',
+  'S6',
+  'S7',
+  'S8',
+  'S9',
+  'S12',
+  'F2',
+  'F3',
+  'F6',
+  'F7',
+  'F8',
+  'F10',
+  'F12',
+  'F13',
+  'F22',
+];
 
 export const SOIL_BOXES = createIndicatorBoxes(
   'soil',
-  [INDICATOR_CODES],
+  INDICATOR_CODES,
   keyBy(SOIL_INDICATORS, (indicator) => indicator.code),
 ).map((box) => ({ ...box, isProblematic: false }));
 

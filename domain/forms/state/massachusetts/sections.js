@@ -21,8 +21,28 @@ export const VERDICT_LABELS = {
 };
 
 export const SOIL_BOXES = createSoilBoxes({
-  hydricSoil: ['A1 A2 A3 A4 A5 A11 A12 S1 S4 S5 S6 S7 S8 S9 F2 F3 F6 F7 F8'],
-  problematicSoil: ['A10 S3 F12 A17 F21 F22'],
+  hydricSoil: [
+    'A1',
+    'A2',
+    'A3',
+    'A4',
+    'A5',
+    'A11',
+    'A12',
+    'S1',
+    'S4',
+    'S5',
+    'S6',
+    'S7',
+    'S8',
+    'S9',
+    'F2',
+    'F3',
+    'F6',
+    'F7',
+    'F8',
+  ],
+  problematicSoil: ['A10', 'S3', 'F12', 'A17', 'F21', 'F22'],
 });
 
 export const VEGETATION_ALONE_FIELD = {
