@@ -6,7 +6,7 @@
  *   `stateByMlra` limits a listed MLRA to one state.
  * @typedef {{lrrs: string[], mlra: ?string, state: ?string}} Location - `lrrs` holds every LRR that the point may be in
  */
-import { difference } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 
 export const ALL_LRRS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 export const ALASKA_LRRS = ['W', 'X', 'Y'];
@@ -60,7 +60,16 @@ function readCode(answer, pattern) {
 const getMlraLrr = (mlra) => MLRA_LRRS.get(Number.parseInt(mlra, 10));
 
 // 150 includes 150A, but 1 does not include 10.
-const includesMlra = (whole, part) => whole === part || whole === part.replace(/[A-Z]$/, '');
+const includesMlra = (outerMlra, innerMlra) => outerMlra === innerMlra || outerMlra === innerMlra.replace(/[A-Z]$/, '');
+
+function listsMlra(listedMlras, mlra) {
+  return mlra !== null && listedMlras?.some((listedMlra) => includesMlra(listedMlra, mlra));
+}
+
+// A point without an MLRA may be in any MLRA of its LRRs, and a point in 150 may be in 150A.
+function mayBeInMlra({ lrrs, mlra }, listedMlra) {
+  return mlra === null ? lrrs.includes(getMlraLrr(listedMlra)) : includesMlra(mlra, listedMlra);
+}
 
 /**
  * @param {{lrr?: *, mlra?: *, state?: *}} point - `state` narrows the LRRs when `lrr` is missing
@@ -80,18 +89,19 @@ export function readLocation({ lrr, mlra, state }) {
  * @returns {boolean|null} null when a missing LRR, MLRA or state would decide; a missing MLRA is not excluded
  */
 export function isInArea({ lrrs, mlra, state }, area) {
-  const isListedIn = (mlras) => mlra !== null && mlras?.some((listedMlra) => includesMlra(listedMlra, mlra));
-  if (isListedIn(area.excludedMlra)) return false;
+  if (listsMlra(area.excludedMlra, mlra)) return false;
+
   const requiredState = area.stateByMlra?.[mlra];
   if (requiredState) return state === null ? null : state === requiredState;
-  if ((!area.lrr && !area.mlra) || isListedIn(area.mlra)) return true;
+
+  const isUnrestricted = !area.lrr && !area.mlra;
+  if (isUnrestricted || listsMlra(area.mlra, mlra)) return true;
 
   const listedLrrCount = area.lrr ? lrrs.filter((lrr) => area.lrr.includes(lrr)).length : 0;
   if (listedLrrCount === lrrs.length) return true;
 
-  const mayBeMlra = (listedMlra) =>
-    mlra === null ? lrrs.includes(getMlraLrr(listedMlra)) : includesMlra(mlra, listedMlra);
-  return listedLrrCount > 0 || area.mlra?.some(mayBeMlra) ? null : false;
+  const mayBeInArea = listedLrrCount > 0 || area.mlra?.some((listedMlra) => mayBeInMlra({ lrrs, mlra }, listedMlra));
+  return mayBeInArea ? null : false;
 }
 
 /**
@@ -113,7 +123,7 @@ function describeLrrs(lrrs) {
  */
 export function describeArea({ lrr, mlra, excludedMlra, stateByMlra = {} }) {
   const mlraLabels = mlra?.map((code) => (stateByMlra[code] ? `${code} (${stateByMlra[code]} only)` : code));
-  const included =
-    [lrr && describeLrrs(lrr), mlra && `MLRA ${mlraLabels.join(', ')}`].filter(Boolean).join(' and ') || 'all LRRs';
+  const parts = compact([lrr && describeLrrs(lrr), mlra && `MLRA ${mlraLabels.join(', ')}`]);
+  const included = parts.length > 0 ? parts.join(' and ') : 'all LRRs';
   return excludedMlra ? `${included} (not MLRA ${excludedMlra.join(', ')})` : included;
 }

@@ -56,11 +56,10 @@ export function defineRedderHueRule(hue) {
 export const CHROMA_1_OR_LESS = defineColorRule({ maxChroma: 1 });
 export const CHROMA_2_OR_LESS = defineColorRule({ maxChroma: 2 });
 
-// AT_MOST_3_1 reads as the chip 3/1: value 3 or less and chroma 1 or less.
-export const AT_MOST_2_5_1 = defineColorRule({ maxValue: 2.5, maxChroma: 1 });
-export const AT_MOST_3_1 = defineColorRule({ maxValue: 3, maxChroma: 1 });
-export const AT_MOST_3_2 = defineColorRule({ maxValue: 3, maxChroma: 2 });
-export const AT_MOST_3_3 = defineColorRule({ maxValue: 3, maxChroma: 3 });
+export const MAX_VALUE_2_5_CHROMA_1 = defineColorRule({ maxValue: 2.5, maxChroma: 1 });
+export const MAX_VALUE_3_CHROMA_1 = defineColorRule({ maxValue: 3, maxChroma: 1 });
+export const MAX_VALUE_3_CHROMA_2 = defineColorRule({ maxValue: 3, maxChroma: 2 });
+export const MAX_VALUE_3_CHROMA_3 = defineColorRule({ maxValue: 3, maxChroma: 3 });
 
 /** The color of a redox depletion, and of a depleted matrix that has concentrations. */
 export const DEPLETED = defineColorRule({ minValue: 4, maxChroma: 2 });

@@ -10,8 +10,8 @@ import {
   THICK_DEPLETED_MATRIX,
 } from './criteria/loamySoils.js';
 import { DARK_SURFACE, SANDY_REDOX } from './criteria/sandySoils.js';
-import { PASS, createPass, createUnknown, requireAll } from './findings.js';
-import { checkChromaAbove, checkRow } from './layerSearch.js';
+import { PASS, createPass, createUnknown, requireAll } from './checks/findings.js';
+import { checkChromaAbove, checkRow } from './checks/layerSearch.js';
 import { roundAmount } from './layers.js';
 import { formatLimit, getDepthLimit, getLimit } from './profile.js';
 
@@ -59,31 +59,42 @@ function listParts(profile, code, acceptedOutcomes) {
     .filter((part) => isAccepted(part.finding));
 }
 
+function listPartsInLayers(parts, layers) {
+  return parts.filter((part) => layers.includes(part.layers[0]));
+}
+
+function describeCombination(profile, { parts, layers, minThickness }) {
+  const { unit } = profile;
+  const partLabels = parts.map(({ code, top, bottom }) => `${code} material at ${top}–${bottom} ${unit}`);
+  const totalText = `${partLabels.join(' and ')} total ${sumThickness(layers)} ${unit}.`;
+  return `${totalText} Together they need ${formatLimit(profile, minThickness)}.`;
+}
+
+// Returns null when the indicators `codes` cannot combine.
 function checkCombination(profile, codes, allParts) {
   const parts = allParts.filter((part) => codes.includes(part.code)).sort((first, second) => first.top - second.top);
   // One layer can belong to two parts, and counts once.
   const layers = uniq(parts.flatMap((part) => part.layers)).sort((first, second) => first.top - second.top);
   const minThickness = Math.max(...codes.map((code) => COMBINABLE_CRITERIA[code].minThickness));
-  const isThickEnough = (group) => sumThickness(group) >= getLimit(profile, minThickness);
-  if (!isThickEnough(layers)) return null;
+  const hasMinThickness = (group) => sumThickness(group) >= getLimit(profile, minThickness);
+  if (!hasMinThickness(layers)) return null;
 
-  const listPartsIn = (group) => parts.filter((part) => group.includes(part.layers[0]));
-  const hasEveryCode = (group) => codes.every((code) => listPartsIn(group).some((part) => part.code === code));
-  function describeGroup(group) {
-    const partLabels = listPartsIn(group).map(
-      (part) => `${part.code} material at ${part.top}–${part.bottom} ${profile.unit}`,
-    );
-    return `${partLabels.join(' and ')} total ${sumThickness(group)} ${profile.unit}. Together they need ${formatLimit(profile, minThickness)}.`;
+  function hasEveryCode(group) {
+    const groupCodes = listPartsInLayers(parts, group).map((part) => part.code);
+    return codes.every((code) => groupCodes.includes(code));
   }
 
-  const group = groupTouchingLayers(layers).find((candidate) => isThickEnough(candidate) && hasEveryCode(candidate));
-  const material = requireAll(listPartsIn(group ?? layers).map((part) => part.finding));
-  if (material.outcome === 'unknown') {
-    return group ? createUnknown(`${codes.join(' and ')} may combine. ${material.text}`, material.question) : null;
+  const touchingLayers = groupTouchingLayers(layers).find((group) => hasMinThickness(group) && hasEveryCode(group));
+  const combinedLayers = touchingLayers ?? layers;
+  const combinedParts = listPartsInLayers(parts, combinedLayers);
+  const { outcome, text, question } = requireAll(combinedParts.map((part) => part.finding));
+  if (outcome === 'unknown') {
+    return touchingLayers ? createUnknown(`${codes.join(' and ')} may combine. ${text}`, question) : null;
   }
-  return group
-    ? createPass(describeGroup(group))
-    : createUnknown(`${describeGroup(layers)} They do not touch, so combining them is your judgment.`);
+
+  const description = describeCombination(profile, { parts: combinedParts, layers: combinedLayers, minThickness });
+  if (touchingLayers) return createPass(description);
+  return createUnknown(`${description} They do not touch, so combining them is your judgment.`);
 }
 
 function listCombinations(profilesByCode, acceptedOutcomes) {
@@ -103,7 +114,7 @@ function listCombinations(profilesByCode, acceptedOutcomes) {
 /**
  * @param {Map<string, import('./profile.js').Profile>} profilesByCode - each combinable indicator that is not met
  *   alone, with the profile at its datum
- * @returns {Array<{codes: string[], finding: import('./findings.js').Finding}>} the smallest combinations that pass;
+ * @returns {Array<{codes: string[], finding: import('./checks/findings.js').Finding}>} the smallest combinations that pass;
  *   without any, those that lack an observation or whose layers do not touch
  */
 export function findCombinations(profilesByCode) {

@@ -12,7 +12,7 @@ import { MINERAL_SOIL_CRITERIA } from './criteria/mineralSoils.js';
 import { ORGANIC_SOIL_CRITERIA } from './criteria/organicSoils.js';
 import { SANDY_SOIL_CRITERIA } from './criteria/sandySoils.js';
 import { createDatumLookup } from './datums.js';
-import { PASS, createFailure, createPass, createUnknown, requireAll } from './findings.js';
+import { PASS, createFailure, createPass, createUnknown, requireAll } from './checks/findings.js';
 import { buildProfile } from './profile.js';
 
 const CRITERIA = {

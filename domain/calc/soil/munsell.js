@@ -26,14 +26,17 @@ const NEUTRAL_PATTERN = /^N[ /]?(\d+(?:\.\d+)?)(?:\/0?)?$/;
 // The gley pages print the value first: "5/10Y", "4/N", "5/5G/2".
 const GLEY_PAGE_PATTERN = /^(\d(?:\.\d)?)\/(N|(?:5|10) ?(?:GY|G|BG|B|PB)|10 ?Y)(?:[ /_](\d))?$/;
 const GLEY_PAGE_PREFIX = /^GLEY ?(?:[12] )?/;
+const DECIMAL_COMMA = /(\d),(?=\d)/g;
+const SPACES_AND_COMMAS = /[\s,]+/g;
+const SLASH_VARIANTS = / ?[/\\⁄] ?/g;
 
 function normalizeText(text) {
   return text
     .normalize('NFKC')
     .toUpperCase()
-    .replace(/(\d),(?=\d)/g, '$1.')
-    .replace(/[\s,]+/g, ' ')
-    .replace(/ ?[/\\⁄] ?/g, '/')
+    .replace(DECIMAL_COMMA, '$1.')
+    .replace(SPACES_AND_COMMAS, ' ')
+    .replace(SLASH_VARIANTS, '/')
     .trim()
     .replace(GLEY_PAGE_PREFIX, '');
 }

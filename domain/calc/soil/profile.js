@@ -1,5 +1,5 @@
 /**
- * A profile is the list of layers that the criteria read. Soil that nobody described, in a gap or below the pit, is a
+ * A profile is the list of layers that the criteria read. Undescribed soil, in a gap or below the pit, is a
  * layer too. Every test of such a layer is unknown, which is how a shallow pit makes an indicator undetermined.
  *
  * @typedef {object} Profile
@@ -8,7 +8,7 @@
  * @property {object} observations - see observations.js
  * @property {{depth: number, label: string}} datum - depth zero of the indicator being evaluated
  */
-import { createUnknown } from './findings.js';
+import { createUnknown } from './checks/findings.js';
 import { readEntries, readLayer, roundAmount } from './layers.js';
 
 export const MAX_LAYER_COUNT = 30;

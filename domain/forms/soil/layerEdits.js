@@ -4,7 +4,7 @@ import { readNumber } from '../parseNumber.js';
 import { listTableRows } from '../tableRows.js';
 import { LAYER_ROW_PREFIX } from './soilAnswers.js';
 
-const DEPTH_PRESETS_INCHES = [0.5, ...range(1, 25), ...range(26, 50, 2), 54, 60];
+const DEPTH_PRESETS_IN = [0.5, ...range(1, 25), ...range(26, 50, 2), 54, 60];
 const DEPTH_PRESET_COUNT = 24;
 
 function findNeighbors(answers, fieldId) {
@@ -69,5 +69,5 @@ export function isLayerEmpty(row) {
  * @returns {number[]} the bottom depths to offer, in inches
  */
 export function listBottomDepthPresets(topDepth) {
-  return DEPTH_PRESETS_INCHES.filter((depth) => depth > (readNumber(topDepth) ?? 0)).slice(0, DEPTH_PRESET_COUNT);
+  return DEPTH_PRESETS_IN.filter((depth) => depth > (readNumber(topDepth) ?? 0)).slice(0, DEPTH_PRESET_COUNT);
 }

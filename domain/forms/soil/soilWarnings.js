@@ -8,7 +8,7 @@ import { readNumber } from '../parseNumber.js';
 import { PROFILE_FIELD_ID, getBedrockAnswer, readSoilLayers } from './soilAnswers.js';
 import { evaluateSoilBoxes } from './soilBoxes.js';
 
-const USUAL_PIT_DEPTH_INCHES = 20;
+const USUAL_PIT_DEPTH_IN = 20;
 
 function findGap(layer, previousLayer) {
   const expectedTop = previousLayer ? previousLayer.bottom : 0;
@@ -62,8 +62,8 @@ function findPitWarning(answers, layers, evaluatedBoxes) {
     return `The profile continues below the bedrock at ${bedrockDepth} in.`;
 
   const refusalDepth = readRefusalDepth(answers);
-  if (pitDepth >= Math.min(USUAL_PIT_DEPTH_INCHES, refusalDepth) || evaluatedBoxes.some(isIndicatorMet)) return null;
-  return `The pit ends at ${pitDepth} in with no indicator met. Dig to ${USUAL_PIT_DEPTH_INCHES} in, or record the restrictive layer.`;
+  if (pitDepth >= Math.min(USUAL_PIT_DEPTH_IN, refusalDepth) || evaluatedBoxes.some(isIndicatorMet)) return null;
+  return `The pit ends at ${pitDepth} in with no indicator met. Dig to ${USUAL_PIT_DEPTH_IN} in, or record the restrictive layer.`;
 }
 
 // "No indicator" is not yet shown while the profile fits one that lacks only an answer or a deeper pit.

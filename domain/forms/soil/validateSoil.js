@@ -9,7 +9,7 @@ import { parseNumber, readNumber } from '../parseNumber.js';
 import { listTableRows } from '../tableRows.js';
 import { INDICATORS_FIELD_ID, LAYER_ROW_PREFIX, PROFILE_FIELD_ID } from './soilAnswers.js';
 
-const MAX_DEPTH_INCHES = 120;
+const MAX_DEPTH_IN = 120;
 
 function findNumberError(answer, { unit, max, rangeMessage }) {
   if (!isAnswered(answer)) return null;
@@ -22,8 +22,8 @@ function findNumberError(answer, { unit, max, rangeMessage }) {
  * @returns {string|null} a user-facing message; null when valid or blank
  */
 export function findDepthError(answer) {
-  const rangeMessage = `Enter a depth from 0 to ${MAX_DEPTH_INCHES} in, measured from the actual surface.`;
-  return findNumberError(answer, { unit: 'in', max: MAX_DEPTH_INCHES, rangeMessage });
+  const rangeMessage = `Enter a depth from 0 to ${MAX_DEPTH_IN} in, measured from the actual surface.`;
+  return findNumberError(answer, { unit: 'in', max: MAX_DEPTH_IN, rangeMessage });
 }
 
 /**

@@ -13,12 +13,12 @@ it('has a limit case for each of the 46 indicators', () => {
   expect(LIMIT_CASES.map((limitCase) => limitCase.code)).toEqual(codes);
 });
 
-describe.each(LIMIT_CASES)('$code', ({ code, variable, met, missed, buildInput }) => {
-  it(`is met when ${variable} is ${met}`, () => {
-    expect(evaluateIndicator(code, buildInput(met))).toMatchObject({ status: 'met' });
+describe.each(LIMIT_CASES)('$code', ({ code, variable, metValue, notMetValue, buildInput }) => {
+  it(`is met when ${variable} is ${metValue}`, () => {
+    expect(evaluateIndicator(code, buildInput(metValue))).toMatchObject({ status: 'met' });
   });
 
-  it(`is just missed when ${variable} is ${missed}`, () => {
-    expect(evaluateIndicator(code, buildInput(missed))).toMatchObject({ status: 'not_met' });
+  it(`is not met when ${variable} is ${notMetValue}`, () => {
+    expect(evaluateIndicator(code, buildInput(notMetValue))).toMatchObject({ status: 'not_met' });
   });
 });

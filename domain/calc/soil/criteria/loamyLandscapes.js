@@ -1,8 +1,8 @@
 /** Indicators for loamy and clayey layers that also need a landform or a kind of soil. Limits are in inches. */
 import { sumBy } from 'es-toolkit';
 import {
-  AT_MOST_2_5_1,
-  AT_MOST_3_3,
+  MAX_VALUE_2_5_CHROMA_1,
+  MAX_VALUE_3_CHROMA_3,
   CHROMA_1_OR_LESS,
   CHROMA_2_OR_LESS,
   DEPLETED,
@@ -10,12 +10,12 @@ import {
   defineRedderHueRule,
 } from '../colorRules.js';
 import { findMineralSurface } from '../datums.js';
-import { CONCENTRATIONS, checkFeatures } from '../featureChecks.js';
-import { createFailure, createPass, createUnknown, requireAll, requireAny } from '../findings.js';
-import { checkChromaAbove, checkRange, checkRow, findLayer } from '../layerSearch.js';
+import { CONCENTRATIONS, checkFeatures } from '../checks/featureChecks.js';
+import { createFailure, createPass, createUnknown, requireAll, requireAny } from '../checks/findings.js';
+import { checkChromaAbove, checkRange, checkRow, findLayer } from '../checks/layerSearch.js';
 import { roundAmount } from '../layers.js';
-import { checkMatrix, checkMatrixPercent, checkTexture } from '../matrixChecks.js';
-import { checkObservedDepth, checkSite } from '../observationChecks.js';
+import { checkMatrix, checkMatrixPercent, checkTexture } from '../checks/matrixChecks.js';
+import { checkObservedDepth, checkSiteObservation } from '../checks/observationChecks.js';
 import { SITE_OBSERVATIONS } from '../observations.js';
 import { formatDepthLimit, formatLimit, getDepthLimit, getLimit, listLayersBetween } from '../profile.js';
 import { LOAMY } from '../textures.js';
@@ -30,9 +30,11 @@ const RED_MATRIX = {
 };
 
 const DARK_MASSES = {
-  label: `distinct or prominent masses of ${AT_MOST_3_3.label}`,
+  label: `distinct or prominent masses of ${MAX_VALUE_3_CHROMA_3.label}`,
   matches: (feature) =>
-    CONCENTRATIONS.matches(feature) && AT_MOST_3_3.matches(feature.color) && feature.location !== 'pore_lining',
+    CONCENTRATIONS.matches(feature) &&
+    MAX_VALUE_3_CHROMA_3.matches(feature.color) &&
+    feature.location !== 'pore_lining',
 };
 const CONCENTRATIONS_OR_DEPLETIONS = {
   label: `${CONCENTRATIONS.label} or depletions`,
@@ -53,14 +55,17 @@ const IRON_MANGANESE_LAYER = {
   texture: LOAMY,
   allowsHighChromaAbove: true,
   checkMaterial: (layer) =>
-    requireAll([checkMatrixPercent(layer, CHROMA_2_OR_LESS, 40), checkFeatures(layer, DARK_MASSES, 2)]),
+    requireAll([
+      checkMatrixPercent(layer, CHROMA_2_OR_LESS, { minPercent: 40 }),
+      checkFeatures(layer, DARK_MASSES, { minPercent: 2 }),
+    ]),
 };
 
 const measureFromMineralSurface = (profile) => ({ ...profile, datum: findMineralSurface(profile.layers) });
 const checkLoamyRange = (profile, range) => checkRange(profile, range, (layer) => checkTexture(layer, LOAMY));
 
 function checkNoduleLayer(profile) {
-  const nodules = checkObservedDepth(measureFromMineralSurface(profile), 'noduleLayerDepth', 10);
+  const nodules = checkObservedDepth(measureFromMineralSurface(profile), 'noduleLayerDepth', { startsWithin: 10 });
   if (nodules.outcome !== 'pass') return nodules;
 
   const top = profile.observations.noduleLayerDepth;
@@ -69,7 +74,7 @@ function checkNoduleLayer(profile) {
 
 // 4 in starting within 12 in, or 2 in starting within 6 in.
 function checkDipyridylReaction(profile) {
-  const start = checkObservedDepth(profile, 'dipyridylTopDepth', 12);
+  const start = checkObservedDepth(profile, 'dipyridylTopDepth', { startsWithin: 12 });
   if (start.outcome !== 'pass') return start;
 
   const { dipyridylTopDepth: top, dipyridylBottomDepth: bottom } = profile.observations;
@@ -83,7 +88,11 @@ function checkDipyridylReaction(profile) {
   return requireAll([createPass(text), checkLoamyRange(profile, { top, bottom }), checkChromaAbove(profile, top)]);
 }
 
-const BLACK_LOAM = { label: 'Black', texture: LOAMY, checkMaterial: (layer) => checkMatrix(layer, AT_MOST_2_5_1) };
+const BLACK_LOAM = {
+  label: 'Black',
+  texture: LOAMY,
+  checkMaterial: (layer) => checkMatrix(layer, MAX_VALUE_2_5_CHROMA_1),
+};
 
 function checkMostlyBlack(profile, soil) {
   const rows = listLayersBetween(profile, soil.top, soil.bottom).map((layer) => ({
@@ -93,7 +102,7 @@ function checkMostlyBlack(profile, soil) {
   const sumThickness = (outcome) =>
     roundAmount(sumBy(rows, (row) => (row.finding.outcome === outcome ? row.thickness : 0)));
   const soilThickness = roundAmount(soil.bottom - soil.top);
-  const text = `${sumThickness('pass')} of ${soilThickness} ${profile.unit} has ${AT_MOST_2_5_1.label}. Needs more than half.`;
+  const text = `${sumThickness('pass')} of ${soilThickness} ${profile.unit} has ${MAX_VALUE_2_5_CHROMA_1.label}. Needs more than half.`;
 
   if (sumThickness('pass') > soilThickness / 2) return createPass(text);
   if (sumThickness('fail') >= soilThickness / 2) return createFailure(text);
@@ -109,7 +118,7 @@ function checkShallowDarkSoil(profile) {
     );
   }
 
-  const bedrock = checkObservedDepth(profile, 'bedrockDepth', 10);
+  const bedrock = checkObservedDepth(profile, 'bedrockDepth', { startsWithin: 10 });
   if (bedrock.outcome !== 'pass') return bedrock;
 
   const soil = { top: profile.datum.depth, bottom: bedrockDepth };
@@ -133,9 +142,9 @@ export const LOAMY_LANDSCAPE_CRITERIA = {
         minThickness: 2,
         texture: LOAMY,
         allowsHighChromaAbove: true,
-        checkMaterial: (layer) => checkFeatures(layer, CONCENTRATIONS, 5),
+        checkMaterial: (layer) => checkFeatures(layer, CONCENTRATIONS, { minPercent: 5 }),
       }),
-      checkSite(profile, 'isPondedDepression'),
+      checkSiteObservation(profile, 'isPondedDepression'),
     ]),
 
   // Iron-Manganese Masses. The mineral surface layer may have any thickness.
@@ -145,8 +154,8 @@ export const LOAMY_LANDSCAPE_CRITERIA = {
         findLayer(profile, { ...IRON_MANGANESE_LAYER, startsWithin: 8, minThickness: 4 }),
         findLayer(measureFromMineralSurface(profile), { ...IRON_MANGANESE_LAYER, startsWithin: 0 }),
       ]),
-      checkSite(profile, 'hasDiffuseMasses'),
-      checkSite(profile, 'isFloodPlain'),
+      checkSiteObservation(profile, 'hasDiffuseMasses'),
+      checkSiteObservation(profile, 'isFloodPlain'),
     ]),
 
   // High Plains Depressions
@@ -155,16 +164,16 @@ export const LOAMY_LANDSCAPE_CRITERIA = {
       checkRange(profile, { top: profile.datum.depth, bottom: getDepthLimit(profile, 13.5) }, (layer) =>
         checkMatrix(layer, CHROMA_1_OR_LESS),
       ),
-      checkSite(profile, 'isPondedDepression'),
+      checkSiteObservation(profile, 'isPondedDepression'),
       checkNoduleLayer(profile),
     ]),
 
   // Reduced Vertic
   F18: (profile) =>
     requireAll([
-      checkSite(profile, 'isVertic'),
+      checkSiteObservation(profile, 'isVertic'),
       checkDipyridylReaction(profile),
-      checkSite(profile, 'hasProlongedReduction'),
+      checkSiteObservation(profile, 'hasProlongedReduction'),
     ]),
 
   // Piedmont Flood Plain Soils
@@ -177,9 +186,12 @@ export const LOAMY_LANDSCAPE_CRITERIA = {
         texture: LOAMY,
         allowsHighChromaAbove: true,
         checkMaterial: (layer) =>
-          requireAll([checkMatrixPercent(layer, CHROMA_UNDER_4, 60), checkFeatures(layer, CONCENTRATIONS, 20)]),
+          requireAll([
+            checkMatrixPercent(layer, CHROMA_UNDER_4, { minPercent: 60 }),
+            checkFeatures(layer, CONCENTRATIONS, { minPercent: 20 }),
+          ]),
       }),
-      checkSite(profile, 'isFloodPlain'),
+      checkSiteObservation(profile, 'isFloodPlain'),
     ]),
 
   // Anomalous Bright Loamy Soils
@@ -193,11 +205,11 @@ export const LOAMY_LANDSCAPE_CRITERIA = {
         allowsHighChromaAbove: true,
         checkMaterial: (layer) =>
           requireAll([
-            checkMatrixPercent(layer, CHROMA_UNDER_5, 60),
-            checkFeatures(layer, CONCENTRATIONS_OR_DEPLETIONS, 10),
+            checkMatrixPercent(layer, CHROMA_UNDER_5, { minPercent: 60 }),
+            checkFeatures(layer, CONCENTRATIONS_OR_DEPLETIONS, { minPercent: 10 }),
           ]),
       }),
-      checkSite(profile, 'isNearEstuary'),
+      checkSiteObservation(profile, 'isNearEstuary'),
     ]),
 
   // Red Parent Material
@@ -210,11 +222,11 @@ export const LOAMY_LANDSCAPE_CRITERIA = {
         texture: LOAMY,
         allowsHighChromaAbove: true,
         checkMaterial: (layer) =>
-          requireAll([checkMatrix(layer, RED_MATRIX), checkFeatures(layer, RED_SOIL_FEATURES, 10)]),
+          requireAll([checkMatrix(layer, RED_MATRIX), checkFeatures(layer, RED_SOIL_FEATURES, { minPercent: 10 })]),
       }),
-      checkSite(profile, 'isRedParentMaterial'),
+      checkSiteObservation(profile, 'isRedParentMaterial'),
     ]),
 
   // Very Shallow Dark Surface
-  F22: (profile) => requireAll([checkShallowDarkSoil(profile), checkSite(profile, 'isFrequentlyInundated')]),
+  F22: (profile) => requireAll([checkShallowDarkSoil(profile), checkSiteObservation(profile, 'isFrequentlyInundated')]),
 };

@@ -1,18 +1,18 @@
 /** Indicators for loamy and clayey layers that the profile alone decides. Limits are in inches. */
 import {
-  AT_MOST_3_1,
-  AT_MOST_3_2,
+  MAX_VALUE_3_CHROMA_1,
+  MAX_VALUE_3_CHROMA_2,
   CHROMA_2_OR_LESS,
   DEPLETED,
   DEPLETED_CHROMA_1,
   defineColorRule,
 } from '../colorRules.js';
-import { CONCENTRATIONS, checkFeatures } from '../featureChecks.js';
-import { PASS, createFailure, createUnknown, requireAll, requireAny } from '../findings.js';
-import { checkRange, findLayer } from '../layerSearch.js';
+import { CONCENTRATIONS, checkFeatures } from '../checks/featureChecks.js';
+import { PASS, createFailure, createUnknown, requireAll, requireAny } from '../checks/findings.js';
+import { checkRange, findLayer } from '../checks/layerSearch.js';
 import { roundAmount } from '../layers.js';
-import { checkDepletedMatrix, checkGleyedMatrix } from '../materialChecks.js';
-import { checkMatrix, checkMatrixPercent } from '../matrixChecks.js';
+import { checkDepletedMatrix, checkGleyedMatrix } from '../checks/materialChecks.js';
+import { checkMatrix, checkMatrixPercent } from '../checks/matrixChecks.js';
 import { getLimit } from '../profile.js';
 import { LOAMY, MARL, MUCKY_LOAMY } from '../textures.js';
 
@@ -24,12 +24,15 @@ const LIGHT_DEPLETIONS = {
 
 // A matrix of value 3 or less needs more redox features at chroma 2 than at chroma 1.
 function checkDarkMatrixWithFeatures(layer, featureRule, { percentAtChroma1, percentAtChroma2 }) {
-  const darkMatrix = checkMatrix(layer, AT_MOST_3_2);
+  const darkMatrix = checkMatrix(layer, MAX_VALUE_3_CHROMA_2);
   if (darkMatrix.outcome === 'fail') return darkMatrix;
 
   return requireAny([
-    requireAll([checkMatrix(layer, AT_MOST_3_1), checkFeatures(layer, featureRule, percentAtChroma1)]),
-    requireAll([darkMatrix, checkFeatures(layer, featureRule, percentAtChroma2)]),
+    requireAll([
+      checkMatrix(layer, MAX_VALUE_3_CHROMA_1),
+      checkFeatures(layer, featureRule, { minPercent: percentAtChroma1 }),
+    ]),
+    requireAll([darkMatrix, checkFeatures(layer, featureRule, { minPercent: percentAtChroma2 })]),
   ]);
 }
 
@@ -110,7 +113,7 @@ export const LOAMY_SOIL_CRITERIA = {
       startsWithin: 6,
       minThickness: 4,
       texture: LOAMY,
-      checkMaterial: (layer) => checkMatrixPercent(layer, DEPLETED_CHROMA_1, 60),
+      checkMaterial: (layer) => checkMatrixPercent(layer, DEPLETED_CHROMA_1, { minPercent: 60 }),
     }),
 
   // Umbric Surface: 10 in of chroma 2 or less, of which the upper 6 in are 3/1 or darker
@@ -123,7 +126,7 @@ export const LOAMY_SOIL_CRITERIA = {
       checkMaterial: (layer) => checkMatrix(layer, CHROMA_2_OR_LESS),
       checkTop(top) {
         const upperPart = { top, bottom: roundAmount(top + getLimit(profile, 6)) };
-        return checkRange(profile, upperPart, (layer) => checkMatrix(layer, AT_MOST_3_1));
+        return checkRange(profile, upperPart, (layer) => checkMatrix(layer, MAX_VALUE_3_CHROMA_1));
       },
     }),
 
@@ -134,6 +137,7 @@ export const LOAMY_SOIL_CRITERIA = {
       startsWithin: 8,
       minThickness: 4,
       texture: LOAMY,
-      checkMaterial: (layer) => requireAll([checkMatrixPercent(layer, DEPLETED, 60), checkNoConcentrations(layer)]),
+      checkMaterial: (layer) =>
+        requireAll([checkMatrixPercent(layer, DEPLETED, { minPercent: 60 }), checkNoConcentrations(layer)]),
     }),
 };

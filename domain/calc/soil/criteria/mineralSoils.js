@@ -1,33 +1,34 @@
 /** Indicators for all soils that rest on the colors of mineral layers. Limits are in inches. */
 import {
-  AT_MOST_2_5_1,
-  AT_MOST_3_1,
-  AT_MOST_3_2,
-  AT_MOST_3_3,
+  MAX_VALUE_2_5_CHROMA_1,
+  MAX_VALUE_3_CHROMA_1,
+  MAX_VALUE_3_CHROMA_2,
+  MAX_VALUE_3_CHROMA_3,
   DEPLETED,
   GLEYED,
   defineColorRule,
   defineRedderHueRule,
 } from '../colorRules.js';
-import { CONCENTRATIONS, checkFeatures, isPoreLining } from '../featureChecks.js';
-import { PASS, createFailure, createPass, requireAll, requireAny } from '../findings.js';
-import { checkRange, findLayer } from '../layerSearch.js';
-import { checkDarkMaskedSand, checkDepletedMatrix, checkGleyedMatrix } from '../materialChecks.js';
-import { checkMatrix, checkMatrixPercent, checkTexture } from '../matrixChecks.js';
-import { checkLayerObservation, checkSite } from '../observationChecks.js';
+import { CONCENTRATIONS, checkFeatures, isPoreLining } from '../checks/featureChecks.js';
+import { PASS, createFailure, createPass, requireAll, requireAny } from '../checks/findings.js';
+import { checkRange, findLayer } from '../checks/layerSearch.js';
+import { checkDarkMaskedSand, checkDepletedMatrix, checkGleyedMatrix } from '../checks/materialChecks.js';
+import { checkMatrix, checkMatrixPercent, checkTexture } from '../checks/matrixChecks.js';
+import { checkLayerObservation, checkSiteObservation } from '../checks/observationChecks.js';
 import { formatDepthLimit, getDepthLimit, listLayersBetween } from '../profile.js';
 import { LOAMY, MINERAL, MUCK, SANDY, SANDY_OR_LOAMY, hasTexture } from '../textures.js';
 
 const CHROMA_3_OR_LESS = defineColorRule({ maxChroma: 3 });
-const AT_LEAST_4_4 = defineColorRule({ minValue: 4, minChroma: 4 });
+const MIN_VALUE_4_CHROMA_4 = defineColorRule({ minValue: 4, minChroma: 4 });
 const HUE_5Y_OR_REDDER = defineRedderHueRule('5Y');
 const ALASKA_REDOX_MATRIX = {
   label: 'hue 5Y with chroma ≤ 3, or a gleyed matrix',
   matches: (color) => (color.hue === '5Y' && CHROMA_3_OR_LESS.matches(color)) || GLEYED.matches(color),
 };
 const BRIGHT_PORE_LININGS = {
-  label: `distinct or prominent pore linings of ${AT_LEAST_4_4.label}`,
-  matches: (feature) => CONCENTRATIONS.matches(feature) && AT_LEAST_4_4.matches(feature.color) && isPoreLining(feature),
+  label: `distinct or prominent pore linings of ${MIN_VALUE_4_CHROMA_4.label}`,
+  matches: (feature) =>
+    CONCENTRATIONS.matches(feature) && MIN_VALUE_4_CHROMA_4.matches(feature.color) && isPoreLining(feature),
 };
 const GLEYED_PORES = {
   label: 'gley colors along pores',
@@ -68,7 +69,7 @@ function checkDepletedBelowDarkSurface(profile) {
   const darkStartLimit = getDepthLimit(profile, 6);
   const darkSurface = {
     canStart: (layer) => (hasTexture(layer, SANDY) ? layer.top <= darkStartLimit : layer.top < darkStartLimit),
-    checkLayer: (layer) => checkDarkLayer(layer, AT_MOST_3_2),
+    checkLayer: (layer) => checkDarkLayer(layer, MAX_VALUE_3_CHROMA_2),
   };
   const criteria = {
     ...DEPLETED_OR_GLEYED_LAYER,
@@ -89,7 +90,8 @@ function checkThickDarkSurface(profile) {
   const blackBottom = getDepthLimit(profile, 12);
   const darkSurface = {
     canStart: (layer) => layer.top < getDepthLimit(profile, 6),
-    checkLayer: (layer) => checkDarkLayer(layer, layer.top < blackBottom ? AT_MOST_2_5_1 : AT_MOST_3_1),
+    checkLayer: (layer) =>
+      checkDarkLayer(layer, layer.top < blackBottom ? MAX_VALUE_2_5_CHROMA_1 : MAX_VALUE_3_CHROMA_1),
   };
 
   function checkStartDepth(top) {
@@ -114,7 +116,8 @@ function findLayerDirectlyBelow(profile, span, criteria) {
 const DARK_SPODIC_LAYER = {
   label: 'Spodic',
   minThickness: 3,
-  checkMaterial: (layer) => requireAll([checkMatrix(layer, AT_MOST_3_3), checkLayerObservation(layer, 'isSpodic')]),
+  checkMaterial: (layer) =>
+    requireAll([checkMatrix(layer, MAX_VALUE_3_CHROMA_3), checkLayerObservation(layer, 'isSpodic')]),
 };
 
 function checkSpodicBelow(darkSpan, profile) {
@@ -147,9 +150,9 @@ export const MINERAL_SOIL_CRITERIA = {
         label: 'Gleyed',
         startsWithin: 12,
         texture: MINERAL,
-        checkMaterial: (layer) => checkMatrixPercent(layer, GLEYED, MAJORITY_PERCENT),
+        checkMaterial: (layer) => checkMatrixPercent(layer, GLEYED, { minPercent: MAJORITY_PERCENT }),
       }),
-      checkSite(profile, 'hasRedderSubstratum'),
+      checkSiteObservation(profile, 'hasRedderSubstratum'),
     ]),
 
   // Alaska Redox. Both kinds of matrix need the pore linings, as version 8.2 states.
@@ -159,7 +162,10 @@ export const MINERAL_SOIL_CRITERIA = {
       startsWithin: 12,
       texture: MINERAL,
       checkMaterial: (layer) =>
-        requireAll([checkMatrix(layer, ALASKA_REDOX_MATRIX), checkFeatures(layer, BRIGHT_PORE_LININGS, 10)]),
+        requireAll([
+          checkMatrix(layer, ALASKA_REDOX_MATRIX),
+          checkFeatures(layer, BRIGHT_PORE_LININGS, { minPercent: 10 }),
+        ]),
     }),
 
   // Alaska Gleyed Pores
@@ -169,7 +175,7 @@ export const MINERAL_SOIL_CRITERIA = {
       startsWithin: 12,
       texture: MINERAL,
       checkMaterial: (layer) =>
-        requireAll([checkMatrix(layer, HUE_5Y_OR_REDDER), checkFeatures(layer, GLEYED_PORES, 10)]),
+        requireAll([checkMatrix(layer, HUE_5Y_OR_REDDER), checkFeatures(layer, GLEYED_PORES, { minPercent: 10 })]),
     }),
 
   // Coast Prairie Redox
@@ -180,7 +186,7 @@ export const MINERAL_SOIL_CRITERIA = {
       minThickness: 4,
       allowsHighChromaAbove: true,
       checkMaterial: (layer) =>
-        requireAll([checkMatrix(layer, CHROMA_3_OR_LESS), checkFeatures(layer, CONCENTRATIONS, 2)]),
+        requireAll([checkMatrix(layer, CHROMA_3_OR_LESS), checkFeatures(layer, CONCENTRATIONS, { minPercent: 2 })]),
     }),
 
   // Mesic Spodic
@@ -189,7 +195,7 @@ export const MINERAL_SOIL_CRITERIA = {
       label: 'Dark',
       startsWithin: 6,
       minThickness: 2,
-      checkMaterial: (layer) => checkMatrix(layer, AT_MOST_3_2),
+      checkMaterial: (layer) => checkMatrix(layer, MAX_VALUE_3_CHROMA_2),
       checkSoilBelow: checkSpodicBelow,
     }),
 };

@@ -1,14 +1,14 @@
 /** Indicators for all soils that rest on organic material or on a field observation. Limits are in inches. */
-import { sumBy } from 'es-toolkit';
-import { AT_MOST_3_1, CHROMA_2_OR_LESS, defineRedderHueRule } from '../colorRules.js';
-import { PASS, createFailure, createPass, requireAll, requireAny } from '../findings.js';
-import { checkBelow, checkChromaAbove, checkRange, findLayer } from '../layerSearch.js';
+import { MAX_VALUE_3_CHROMA_1, CHROMA_2_OR_LESS, defineRedderHueRule } from '../colorRules.js';
+import { PASS, createFailure, createPass, requireAll, requireAny } from '../checks/findings.js';
+import { checkBelow, checkChromaAbove, checkRange, findLayer } from '../checks/layerSearch.js';
 import { roundAmount } from '../layers.js';
-import { checkMatrix, checkTexture } from '../matrixChecks.js';
+import { checkMatrix, checkTexture } from '../checks/matrixChecks.js';
 import { NEUTRAL_HUE } from '../munsell.js';
-import { checkObservedDepth, checkSite } from '../observationChecks.js';
+import { checkObservedDepth, checkSiteObservation } from '../checks/observationChecks.js';
 import { formatLimit, getDepthLimit, getLimit, listLayersBetween } from '../profile.js';
-import { MINERAL, MUCK, MUCKY_MINERAL, ORGANIC, SANDY_OR_LOAMY, hasTexture } from '../textures.js';
+import { MINERAL, MUCK, MUCKY_MINERAL, ORGANIC, hasTexture } from '../textures.js';
+import { checkHistosol } from './histosol.js';
 
 const REDDER_THAN_10YR = defineRedderHueRule('7.5YR');
 // The manual is silent on hue N, which is accepted.
@@ -18,7 +18,7 @@ const BLACK_MUCK = {
   label: 'Black muck',
   startsWithin: 6,
   texture: MUCK,
-  checkMaterial: (layer) => checkMatrix(layer, AT_MOST_3_1),
+  checkMaterial: (layer) => checkMatrix(layer, MAX_VALUE_3_CHROMA_1),
 };
 
 /**
@@ -37,43 +37,10 @@ function checkLowChromaMineralBelow(profile, span) {
   );
 }
 
-function checkObservedFeature(profile, key, startsWithin) {
-  const finding = checkObservedDepth(profile, key, startsWithin);
+function checkObservedFeature(profile, key, { startsWithin }) {
+  const finding = checkObservedDepth(profile, key, { startsWithin });
   if (finding.outcome !== 'pass') return finding;
   return requireAll([finding, checkChromaAbove(profile, profile.observations[key])]);
-}
-
-// Classification is the user's, and the profile only rules it out. A Histosol is organic in 16 of its upper 32 in, or
-// is thinner and rests on rock or fragmental material with at most 4 in of mineral soil.
-function checkHistosol(profile) {
-  const lastLayer = profile.layers.filter((layer) => !layer.undescribed).at(-1);
-  if (!lastLayer) return checkSite(profile, 'isHistosol');
-
-  const depthLimit = getDepthLimit(profile, 32);
-  const upperLayers = listLayersBetween(profile, -Infinity, depthLimit);
-  const sumThickness = (layers) =>
-    roundAmount(sumBy(layers, (layer) => Math.min(layer.bottom, depthLimit) - layer.top));
-  const organicLayers = upperLayers.filter((layer) => hasTexture(layer, ORGANIC));
-  const thickness = sumThickness(organicLayers);
-  const mineralThickness = sumThickness(
-    upperLayers.filter((layer) => hasTexture(layer, SANDY_OR_LOAMY) && !layer.isFragmental),
-  );
-
-  // Unless the user says so, organic soil or rock is not assumed below a pit that ends in mineral soil.
-  const mayContinue = !hasTexture(lastLayer, MINERAL) || (thickness > 0 && profile.observations.isHistosol === true);
-  const isOnRock = thickness > 0 && (lastLayer === profile.layers.at(-1) || lastLayer.isFragmental);
-  const possibleThickness = mayContinue ? roundAmount(sumThickness(upperLayers) - mineralThickness) : thickness;
-  const mayBeThinHistosol = (mayContinue || isOnRock) && mineralThickness <= getLimit(profile, 4);
-
-  const text = `${thickness} ${profile.unit} of the upper ${formatLimit(profile, 32)} is organic.`;
-  if (possibleThickness < getLimit(profile, 16) && !mayBeThinHistosol) {
-    return createFailure(`${text} Needs ${formatLimit(profile, 16)}, or organic soil on rock.`);
-  }
-  return requireAll([
-    createPass(text),
-    checkSite(profile, 'isHistosol'),
-    checkChromaAbove(profile, organicLayers[0]?.top ?? 0),
-  ]);
 }
 
 function checkEpipedonThickness(profile, span) {
@@ -86,7 +53,7 @@ function checkEpipedonThickness(profile, span) {
   );
 }
 
-function noteNeutralHue(profile, { top, bottom }) {
+function createNeutralHueFinding(profile, { top, bottom }) {
   const hasNeutralHue = listLayersBetween(profile, top, bottom).some(
     (layer) => layer.dominantColor?.hue === NEUTRAL_HUE,
   );
@@ -96,7 +63,7 @@ function noteNeutralHue(profile, { top, bottom }) {
 function checkStratifiedLayers(profile) {
   const upperSoil = { top: profile.datum.depth, bottom: getDepthLimit(profile, 6) };
   return requireAll([
-    checkObservedFeature(profile, 'stratifiedLayersDepth', 6),
+    checkObservedFeature(profile, 'stratifiedLayersDepth', { startsWithin: 6 }),
     checkRange(profile, upperSoil, (layer) =>
       requireAny([
         checkMatrix(layer, CHROMA_2_OR_LESS),
@@ -123,7 +90,7 @@ export const ORGANIC_SOIL_CRITERIA = {
         checkSoilBelow: (span) =>
           requireAll([checkEpipedonThickness(profile, span), checkLowChromaMineralBelow(profile, span)]),
       }),
-      checkSite(profile, 'hasAquicConditions'),
+      checkSiteObservation(profile, 'hasAquicConditions'),
     ]),
 
   // Black Histic
@@ -133,18 +100,20 @@ export const ORGANIC_SOIL_CRITERIA = {
       startsWithin: 6,
       minThickness: 8,
       texture: ORGANIC,
-      checkMaterial: (layer) => requireAll([checkMatrix(layer, AT_MOST_3_1), checkMatrix(layer, HUE_10YR_OR_YELLOWER)]),
-      checkSoilBelow: (span) => requireAll([checkLowChromaMineralBelow(profile, span), noteNeutralHue(profile, span)]),
+      checkMaterial: (layer) =>
+        requireAll([checkMatrix(layer, MAX_VALUE_3_CHROMA_1), checkMatrix(layer, HUE_10YR_OR_YELLOWER)]),
+      checkSoilBelow: (span) =>
+        requireAll([checkLowChromaMineralBelow(profile, span), createNeutralHueFinding(profile, span)]),
     }),
 
   // Hydrogen Sulfide
-  A4: (profile) => checkObservedFeature(profile, 'hydrogenSulfideOdorDepth', 12),
+  A4: (profile) => checkObservedFeature(profile, 'hydrogenSulfideOdorDepth', { startsWithin: 12 }),
 
   // Stratified Layers
   A5: checkStratifiedLayers,
 
   // Organic Bodies
-  A6: (profile) => checkObservedFeature(profile, 'organicBodiesDepth', 6),
+  A6: (profile) => checkObservedFeature(profile, 'organicBodiesDepth', { startsWithin: 6 }),
 
   // 5 cm Mucky Mineral
   A7: (profile) =>
@@ -160,5 +129,5 @@ export const ORGANIC_SOIL_CRITERIA = {
   A10: (profile) => findLayer(profile, { ...BLACK_MUCK, minThickness: 0.75 }),
 
   // Iron Monosulfide, which is exempt from the limit on chroma above
-  A18: (profile) => checkObservedDepth(profile, 'ironMonosulfideDepth', 10),
+  A18: (profile) => checkObservedDepth(profile, 'ironMonosulfideDepth', { startsWithin: 10 }),
 };

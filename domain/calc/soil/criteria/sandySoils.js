@@ -1,18 +1,24 @@
 /** Indicators for sandy layers. Limits are in inches. */
-import { AT_MOST_3_1, AT_MOST_3_2, CHROMA_2_OR_LESS, DEPLETED_CHROMA_1, defineColorRule } from '../colorRules.js';
-import { CONCENTRATIONS, checkFeatures } from '../featureChecks.js';
-import { PASS, createFailure, createUnknown, requireAll, requireAny } from '../findings.js';
-import { checkBelow, findLayer } from '../layerSearch.js';
+import {
+  MAX_VALUE_3_CHROMA_1,
+  MAX_VALUE_3_CHROMA_2,
+  CHROMA_2_OR_LESS,
+  DEPLETED_CHROMA_1,
+  defineColorRule,
+} from '../colorRules.js';
+import { CONCENTRATIONS, checkFeatures } from '../checks/featureChecks.js';
+import { PASS, createFailure, createUnknown, requireAll, requireAny } from '../checks/findings.js';
+import { checkBelow, findLayer } from '../checks/layerSearch.js';
 import { roundAmount } from '../layers.js';
-import { checkDarkMaskedSand, checkGleyedMatrix } from '../materialChecks.js';
-import { checkMatrix, checkMatrixPercent, checkTexture } from '../matrixChecks.js';
-import { checkLayerObservation, checkObservedDepth, checkSite } from '../observationChecks.js';
+import { checkDarkMaskedSand, checkGleyedMatrix } from '../checks/materialChecks.js';
+import { checkMatrix, checkMatrixPercent, checkTexture } from '../checks/matrixChecks.js';
+import { checkLayerObservation, checkObservedDepth, checkSiteObservation } from '../checks/observationChecks.js';
 import { formatDepthLimit, getDepthLimit, getLimit, listLayersBetween } from '../profile.js';
 import { MUCK, MUCKY_SANDY, PEAT, SANDY } from '../textures.js';
 import { findOrganicBottom } from './organicSoils.js';
 
-const AT_MOST_4_1 = defineColorRule({ maxValue: 4, maxChroma: 1 });
-const AT_MOST_4_3 = defineColorRule({ maxValue: 4, maxChroma: 3 });
+const MAX_VALUE_4_CHROMA_1 = defineColorRule({ maxValue: 4, maxChroma: 1 });
+const MAX_VALUE_4_CHROMA_3 = defineColorRule({ maxValue: 4, maxChroma: 3 });
 const CHROMA_4_OR_LESS = defineColorRule({ maxChroma: 4 });
 
 const DARK_MASKED_SAND = { label: 'Dark, masked sand', startsWithin: 6, checkMaterial: checkDarkMaskedSand };
@@ -23,7 +29,10 @@ export const SANDY_REDOX = {
   minThickness: 4,
   texture: SANDY,
   checkMaterial: (layer) =>
-    requireAll([checkMatrixPercent(layer, CHROMA_2_OR_LESS, 60), checkFeatures(layer, CONCENTRATIONS, 2)]),
+    requireAll([
+      checkMatrixPercent(layer, CHROMA_2_OR_LESS, { minPercent: 60 }),
+      checkFeatures(layer, CONCENTRATIONS, { minPercent: 2 }),
+    ]),
 };
 
 export const DARK_SURFACE = {
@@ -56,7 +65,10 @@ function checkPolyvalue(layer) {
     return createFailure(`${layer.label} has a matrix color of chroma above 1. Needs chroma ≤ 1 throughout.`);
   }
   if (layer.matrixColors.some(({ color }) => !color)) return createUnknown(`Enter the matrix color of ${layer.label}.`);
-  return requireAll([checkMatrixPercent(layer, AT_MOST_3_1, 5), checkMatrixPercent(layer, DEPLETED_CHROMA_1, 1)]);
+  return requireAll([
+    checkMatrixPercent(layer, MAX_VALUE_3_CHROMA_1, { minPercent: 5 }),
+    checkMatrixPercent(layer, DEPLETED_CHROMA_1, { minPercent: 1 }),
+  ]);
 }
 
 function checkPolyvalueBelow(span, profile) {
@@ -73,7 +85,7 @@ function checkStrippedMatrix(profile) {
   const sand = findLayer(profile, { label: 'Sandy', startsWithin: 6, texture: SANDY, allowsHighChromaAbove: true });
   if (sand.outcome === 'fail') return sand;
 
-  const zones = checkObservedDepth(profile, 'strippedMatrixDepth', 6);
+  const zones = checkObservedDepth(profile, 'strippedMatrixDepth', { startsWithin: 6 });
   if (zones.outcome !== 'pass') return zones;
   return requireAll([
     zones,
@@ -93,7 +105,7 @@ export const SANDY_SOIL_CRITERIA = {
       startsWithin: 6,
       minThickness: 1,
       texture: PEAT,
-      checkMaterial: (layer) => checkMatrix(layer, AT_MOST_4_3),
+      checkMaterial: (layer) => checkMatrix(layer, MAX_VALUE_4_CHROMA_3),
       checkSoilBelow: checkSandBelow,
     }),
 
@@ -104,7 +116,7 @@ export const SANDY_SOIL_CRITERIA = {
       startsWithin: 6,
       minThickness: 2,
       texture: PEAT,
-      checkMaterial: (layer) => checkMatrix(layer, AT_MOST_3_2),
+      checkMaterial: (layer) => checkMatrix(layer, MAX_VALUE_3_CHROMA_2),
       checkSoilBelow: checkSandBelow,
     }),
 
@@ -129,7 +141,8 @@ export const SANDY_SOIL_CRITERIA = {
     findLayer(profile, {
       ...DARK_MASKED_SAND,
       minThickness: 2,
-      checkSoilBelow: (span) => checkDownToSpodic(profile, span.bottom, (layer) => checkMatrix(layer, AT_MOST_4_1)),
+      checkSoilBelow: (span) =>
+        checkDownToSpodic(profile, span.bottom, (layer) => checkMatrix(layer, MAX_VALUE_4_CHROMA_1)),
     }),
 
   // High Chroma Sands
@@ -142,9 +155,9 @@ export const SANDY_SOIL_CRITERIA = {
         texture: SANDY,
         allowsHighChromaAbove: true,
         checkMaterial: (layer) =>
-          requireAll([checkMatrix(layer, CHROMA_4_OR_LESS), checkFeatures(layer, CONCENTRATIONS, 2)]),
+          requireAll([checkMatrix(layer, CHROMA_4_OR_LESS), checkFeatures(layer, CONCENTRATIONS, { minPercent: 2 })]),
       }),
-      checkSite(profile, 'isGreatLakesShore'),
+      checkSiteObservation(profile, 'isGreatLakesShore'),
     ]),
 
   // Barrier Islands 1 cm Muck
@@ -155,8 +168,8 @@ export const SANDY_SOIL_CRITERIA = {
         startsWithin: 6,
         minThickness: 0.5,
         texture: MUCK,
-        checkMaterial: (layer) => checkMatrix(layer, AT_MOST_3_2),
+        checkMaterial: (layer) => checkMatrix(layer, MAX_VALUE_3_CHROMA_2),
       }),
-      checkSite(profile, 'isBarrierIslandSwale'),
+      checkSiteObservation(profile, 'isBarrierIslandSwale'),
     ]),
 };

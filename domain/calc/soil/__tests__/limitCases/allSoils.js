@@ -1,12 +1,12 @@
 import { buildConcentration, buildDepletion, buildLayer, buildLoam, buildMuck, buildSand } from '../buildProfile.js';
 
-/** A synthetic, model-labelled profile for each A indicator, with one variable on its limit (`met`) or just past it. */
+/** A synthetic, model-labelled profile for each A indicator, with one variable at its limit and just past it. */
 export const ALL_SOIL_CASES = [
   {
     code: 'A1',
     variable: 'isHistosol',
-    met: true,
-    missed: false,
+    metValue: true,
+    notMetValue: false,
     buildInput: (isHistosol) => ({
       layers: [buildMuck([0, 16], '10YR 2/1'), buildLoam([16, 32], '10YR 5/1')],
       observations: { isHistosol },
@@ -15,8 +15,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A2',
     variable: 'organic thickness',
-    met: 8,
-    missed: 7.5,
+    metValue: 8,
+    notMetValue: 7.5,
     buildInput: (thickness) => ({
       layers: [buildMuck([0, thickness], '5YR 3/2'), buildLoam([thickness, 20], '10YR 5/1')],
       observations: { hasAquicConditions: true },
@@ -25,15 +25,15 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A3',
     variable: 'muck color',
-    met: '10YR 3/1',
-    missed: '7.5YR 3/1',
+    metValue: '10YR 3/1',
+    notMetValue: '7.5YR 3/1',
     buildInput: (color) => ({ layers: [buildMuck([0, 8], color), buildLoam([8, 20], '10YR 5/1')] }),
   },
   {
     code: 'A4',
     variable: 'odor depth',
-    met: 12,
-    missed: 12.5,
+    metValue: 12,
+    notMetValue: 12.5,
     buildInput: (depth) => ({
       layers: [buildLoam([0, 20], '10YR 3/2')],
       observations: { hydrogenSulfideOdorDepth: depth },
@@ -42,8 +42,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A5',
     variable: 'strata depth',
-    met: 6,
-    missed: 6.5,
+    metValue: 6,
+    notMetValue: 6.5,
     buildInput: (depth) => ({
       layers: [buildLoam([0, 20], '10YR 3/2')],
       observations: { stratifiedLayersDepth: depth },
@@ -52,8 +52,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A6',
     variable: 'organic bodies depth',
-    met: 6,
-    missed: 6.5,
+    metValue: 6,
+    notMetValue: 6.5,
     buildInput: (depth) => ({
       lrr: 'T',
       layers: [buildLoam([0, 20], '10YR 3/2')],
@@ -63,8 +63,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A7',
     variable: 'mucky thickness',
-    met: 2,
-    missed: 1.5,
+    metValue: 2,
+    notMetValue: 1.5,
     buildInput: (thickness) => ({
       lrr: 'T',
       layers: [buildLayer('mucky_sandy', [0, thickness], '10YR 2/1'), buildSand([thickness, 20], '10YR 5/1')],
@@ -73,8 +73,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A8',
     variable: 'muck depth',
-    met: 6,
-    missed: 6.25,
+    metValue: 6,
+    notMetValue: 6.25,
     buildInput: (depth) => ({
       lrr: 'U',
       layers: [
@@ -87,8 +87,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A9',
     variable: 'muck thickness',
-    met: 0.5,
-    missed: 0.4,
+    metValue: 0.5,
+    notMetValue: 0.4,
     buildInput: (thickness) => ({
       lrr: 'T',
       layers: [buildMuck([0, thickness], '10YR 3/1'), buildLoam([thickness, 20], '10YR 5/1')],
@@ -97,8 +97,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A10',
     variable: 'muck thickness',
-    met: 0.75,
-    missed: 0.7,
+    metValue: 0.75,
+    notMetValue: 0.7,
     buildInput: (thickness) => ({
       lrr: 'M',
       layers: [buildMuck([0, thickness], '10YR 3/1'), buildLoam([thickness, 20], '10YR 5/1')],
@@ -107,8 +107,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A11',
     variable: 'depleted layer depth',
-    met: 12,
-    missed: 12.5,
+    metValue: 12,
+    notMetValue: 12.5,
     buildInput: (depth) => ({
       layers: [buildLoam([0, depth], '10YR 3/2'), buildLoam([depth, 20], '10YR 5/1', [buildConcentration(2)])],
     }),
@@ -116,8 +116,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A12',
     variable: 'surface color',
-    met: '2.5Y 2.5/1',
-    missed: '2.5Y 3/1',
+    metValue: '2.5Y 2.5/1',
+    notMetValue: '2.5Y 3/1',
     buildInput: (color) => ({
       layers: [
         buildLoam([0, 12], color),
@@ -129,8 +129,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A13',
     variable: 'gleyed percent',
-    met: 51,
-    missed: 50,
+    metValue: 51,
+    notMetValue: 50,
     buildInput: (percent) => ({
       lrr: 'W',
       layers: [buildLoam([0, 20], { 'N 5/': percent, '2.5Y 4/2': 100 - percent })],
@@ -140,8 +140,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A14',
     variable: 'pore lining percent',
-    met: 10,
-    missed: 9,
+    metValue: 10,
+    notMetValue: 9,
     buildInput: (percent) => ({
       lrr: 'W',
       layers: [buildLoam([0, 20], '5Y 4/3', [buildConcentration(percent, '7.5YR 4/4', 'pore_lining')])],
@@ -150,8 +150,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A15',
     variable: 'gleyed pore percent',
-    met: 10,
-    missed: 9,
+    metValue: 10,
+    notMetValue: 9,
     buildInput: (percent) => ({
       lrr: 'W',
       layers: [buildLoam([0, 20], '5Y 4/2', [buildDepletion(percent, '5GY 5/1', 'pore_lining')])],
@@ -160,8 +160,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A16',
     variable: 'matrix color',
-    met: '10YR 4/3',
-    missed: '10YR 4/3+',
+    metValue: '10YR 4/3',
+    notMetValue: '10YR 4/3+',
     buildInput: (color) => ({
       lrr: 'T',
       mlra: '150A',
@@ -171,8 +171,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A17',
     variable: 'spodic bottom depth',
-    met: 7,
-    missed: 6.5,
+    metValue: 7,
+    notMetValue: 6.5,
     buildInput: (bottom) => ({
       lrr: 'R',
       mlra: '144A',
@@ -187,8 +187,8 @@ export const ALL_SOIL_CASES = [
   {
     code: 'A18',
     variable: 'iron monosulfide depth',
-    met: 10,
-    missed: 10.5,
+    metValue: 10,
+    notMetValue: 10.5,
     buildInput: (depth) => ({
       layers: [buildLoam([0, 20], '10YR 5/4')],
       observations: { ironMonosulfideDepth: depth },

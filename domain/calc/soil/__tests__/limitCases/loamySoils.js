@@ -1,12 +1,12 @@
 import { buildConcentration, buildDepletion, buildLayer, buildLoam } from '../buildProfile.js';
 
-/** A synthetic, model-labelled profile for each F indicator, with one variable on its limit (`met`) or just past it. */
+/** A synthetic, model-labelled profile for each F indicator, with one variable at its limit and just past it. */
 export const LOAMY_SOIL_CASES = [
   {
     code: 'F1',
     variable: 'mucky thickness',
-    met: 4,
-    missed: 3.5,
+    metValue: 4,
+    notMetValue: 3.5,
     buildInput: (thickness) => ({
       layers: [buildLayer('mucky_loamy_clayey', [0, thickness], '10YR 2/1'), buildLoam([thickness, 20], '10YR 4/3')],
     }),
@@ -14,8 +14,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F2',
     variable: 'gleyed percent',
-    met: 60,
-    missed: 59,
+    metValue: 60,
+    notMetValue: 59,
     buildInput: (percent) => ({
       layers: [buildLoam([0, 12], '10YR 3/2'), buildLoam([12, 20], { '5G 4/2': percent, '5Y 5/3': 100 - percent })],
     }),
@@ -23,8 +23,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F3',
     variable: 'depleted layer depth',
-    met: 10,
-    missed: 10.5,
+    metValue: 10,
+    notMetValue: 10.5,
     buildInput: (depth) => ({
       layers: [buildLoam([0, depth], '10YR 3/2'), buildLoam([depth, 20], '10YR 4/2', [buildConcentration(2)])],
     }),
@@ -32,8 +32,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F6',
     variable: 'concentration percent',
-    met: 5,
-    missed: 4,
+    metValue: 5,
+    notMetValue: 4,
     buildInput: (percent) => ({
       layers: [
         buildLoam([0, 8], '10YR 3/2'),
@@ -45,8 +45,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F7',
     variable: 'depletion percent',
-    met: 10,
-    missed: 9,
+    metValue: 10,
+    notMetValue: 9,
     buildInput: (percent) => ({
       layers: [buildLoam([0, 4], '10YR 3/1', [buildDepletion(percent, '10YR 5/2')]), buildLoam([4, 20], '10YR 5/4')],
     }),
@@ -54,8 +54,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F8',
     variable: 'concentration percent',
-    met: 5,
-    missed: 4,
+    metValue: 5,
+    notMetValue: 4,
     buildInput: (percent) => ({
       layers: [
         buildLoam([0, 4], '10YR 4/4'),
@@ -68,8 +68,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F10',
     variable: 'marl depth',
-    met: 4,
-    missed: 4.5,
+    metValue: 4,
+    notMetValue: 4.5,
     buildInput: (depth) => ({
       lrr: 'U',
       layers: [buildLoam([0, depth], '10YR 3/2'), buildLayer('marl', [depth, 20], '10YR 5/2')],
@@ -78,8 +78,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F11',
     variable: 'matrix color',
-    met: '10YR 4/1',
-    missed: '10YR 4/2',
+    metValue: '10YR 4/1',
+    notMetValue: '10YR 4/2',
     buildInput: (color) => ({
       lrr: 'T',
       mlra: '151',
@@ -89,8 +89,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F12',
     variable: 'chroma 2 percent',
-    met: 40,
-    missed: 39,
+    metValue: 40,
+    notMetValue: 39,
     buildInput: (percent) => ({
       lrr: 'O',
       layers: [
@@ -102,8 +102,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F13',
     variable: 'chroma 2 bottom depth',
-    met: 10,
-    missed: 9.5,
+    metValue: 10,
+    notMetValue: 9.5,
     buildInput: (bottom) => ({
       lrr: 'T',
       layers: [buildLoam([0, 6], '10YR 3/1'), buildLoam([6, bottom], '10YR 4/2'), buildLoam([bottom, 20], '10YR 5/4')],
@@ -112,8 +112,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F16',
     variable: 'chroma 1 bottom depth',
-    met: 13.5,
-    missed: 13,
+    metValue: 13.5,
+    notMetValue: 13,
     buildInput: (bottom) => ({
       lrr: 'H',
       mlra: '72',
@@ -124,8 +124,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F17',
     variable: 'gray layer depth',
-    met: 8,
-    missed: 8.5,
+    metValue: 8,
+    notMetValue: 8.5,
     buildInput: (depth) => ({
       lrr: 'T',
       mlra: '151',
@@ -135,8 +135,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F18',
     variable: 'reaction bottom depth',
-    met: 16,
-    missed: 15,
+    metValue: 16,
+    notMetValue: 15,
     buildInput: (bottom) => ({
       lrr: 'T',
       mlra: '150A',
@@ -152,8 +152,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F19',
     variable: 'matrix color',
-    met: '10YR 4/3+',
-    missed: '10YR 4/4',
+    metValue: '10YR 4/3+',
+    notMetValue: '10YR 4/4',
     buildInput: (color) => ({
       lrr: 'S',
       mlra: '148',
@@ -164,8 +164,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F20',
     variable: 'depletion percent',
-    met: 5,
-    missed: 4,
+    metValue: 5,
+    notMetValue: 4,
     buildInput: (percent) => ({
       lrr: 'T',
       mlra: '153C',
@@ -176,8 +176,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F21',
     variable: 'depletion color',
-    met: '5YR 5/3',
-    missed: '5YR 4/3',
+    metValue: '5YR 5/3',
+    notMetValue: '5YR 4/3',
     buildInput: (color) => ({
       lrr: 'R',
       mlra: '145',
@@ -188,8 +188,8 @@ export const LOAMY_SOIL_CASES = [
   {
     code: 'F22',
     variable: 'black thickness',
-    met: 3.5,
-    missed: 3,
+    metValue: 3.5,
+    notMetValue: 3,
     buildInput: (thickness) => ({
       lrr: 'U',
       mlra: '154',

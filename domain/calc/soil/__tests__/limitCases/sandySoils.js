@@ -1,12 +1,12 @@
 import { buildConcentration, buildLayer, buildMaskedSand, buildMuck, buildSand } from '../buildProfile.js';
 
-/** A synthetic, model-labelled profile for each S indicator, with one variable on its limit (`met`) or just past it. */
+/** A synthetic, model-labelled profile for each S indicator, with one variable at its limit and just past it. */
 export const SANDY_SOIL_CASES = [
   {
     code: 'S1',
     variable: 'mucky thickness',
-    met: 2,
-    missed: 1.5,
+    metValue: 2,
+    notMetValue: 1.5,
     buildInput: (thickness) => ({
       layers: [buildLayer('mucky_sandy', [0, thickness], '10YR 2/1'), buildSand([thickness, 20], '10YR 5/1')],
     }),
@@ -14,8 +14,8 @@ export const SANDY_SOIL_CASES = [
   {
     code: 'S2',
     variable: 'peat thickness',
-    met: 1,
-    missed: 0.75,
+    metValue: 1,
+    notMetValue: 0.75,
     buildInput: (thickness) => ({
       lrr: 'G',
       layers: [buildLayer('peat', [0, thickness], '10YR 4/3'), buildSand([thickness, 20], '10YR 5/1')],
@@ -24,8 +24,8 @@ export const SANDY_SOIL_CASES = [
   {
     code: 'S3',
     variable: 'peat color',
-    met: '10YR 3/2',
-    missed: '10YR 3/3',
+    metValue: '10YR 3/2',
+    notMetValue: '10YR 3/3',
     buildInput: (color) => ({
       lrr: 'M',
       layers: [buildLayer('mucky_peat', [0, 2], color), buildSand([2, 20], '10YR 5/1')],
@@ -34,15 +34,15 @@ export const SANDY_SOIL_CASES = [
   {
     code: 'S4',
     variable: 'gleyed layer depth',
-    met: 6,
-    missed: 6.5,
+    metValue: 6,
+    notMetValue: 6.5,
     buildInput: (depth) => ({ layers: [buildSand([0, depth], '10YR 3/2'), buildSand([depth, 20], '10Y 4/1')] }),
   },
   {
     code: 'S5',
     variable: 'concentration percent',
-    met: 2,
-    missed: 1.5,
+    metValue: 2,
+    notMetValue: 1.5,
     buildInput: (percent) => ({
       layers: [
         buildSand([0, 6], '10YR 3/2'),
@@ -54,22 +54,22 @@ export const SANDY_SOIL_CASES = [
   {
     code: 'S6',
     variable: 'stripped zone depth',
-    met: 6,
-    missed: 6.5,
+    metValue: 6,
+    notMetValue: 6.5,
     buildInput: (depth) => ({ layers: [buildSand([0, 20], '10YR 5/3')], observations: { strippedMatrixDepth: depth } }),
   },
   {
     code: 'S7',
     variable: 'color below',
-    met: '10YR 5/2',
-    missed: '10YR 5/3',
+    metValue: '10YR 5/2',
+    notMetValue: '10YR 5/3',
     buildInput: (color) => ({ layers: [buildMaskedSand([0, 4]), buildSand([4, 20], color)] }),
   },
   {
     code: 'S8',
     variable: 'dark percent below',
-    met: 5,
-    missed: 4,
+    metValue: 5,
+    notMetValue: 4,
     buildInput: (percent) => ({
       lrr: 'T',
       layers: [
@@ -81,8 +81,8 @@ export const SANDY_SOIL_CASES = [
   {
     code: 'S9',
     variable: 'dark gray bottom depth',
-    met: 12,
-    missed: 11,
+    metValue: 12,
+    notMetValue: 11,
     buildInput: (bottom) => ({
       lrr: 'T',
       layers: [
@@ -95,8 +95,8 @@ export const SANDY_SOIL_CASES = [
   {
     code: 'S11',
     variable: 'redox depth',
-    met: 4,
-    missed: 4.5,
+    metValue: 4,
+    notMetValue: 4.5,
     buildInput: (depth) => ({
       layers: [buildSand([0, depth], '10YR 5/4'), buildSand([depth, 20], '10YR 5/4', [buildConcentration(2)])],
       observations: { isGreatLakesShore: true },
@@ -105,8 +105,8 @@ export const SANDY_SOIL_CASES = [
   {
     code: 'S12',
     variable: 'muck color',
-    met: '10YR 3/2',
-    missed: '10YR 3/3',
+    metValue: '10YR 3/2',
+    notMetValue: '10YR 3/3',
     buildInput: (color) => ({
       lrr: 'T',
       mlra: '153B',

@@ -5,29 +5,24 @@
  * @property {string} label - names the material in a reason, such as "Depleted"
  * @property {number} [startsWithin] - inches from the datum to the top of the span, inclusive; omit for any depth
  * @property {number} [minThickness] - inches, inclusive; omit for any thickness
- * @property {import('./textures.js').TextureRule} [texture] - of every row in the span
+ * @property {import('../textures.js').TextureRule} [texture] - of every row in the span
  * @property {function(object): Finding} [checkMaterial] - applied to every row in the span
  * @property {function(number): Finding} [checkTop] - a requirement on the depth where the span starts
  * @property {function({top: number, bottom: number}, Profile): Finding} [checkSoilBelow] - given the span
  * @property {boolean} [allowsHighChromaAbove] - exempts the indicator from checkChromaAbove
  *
  * @typedef {import('./findings.js').Finding} Finding
- * @typedef {import('./profile.js').Profile} Profile
+ * @typedef {import('../profile.js').Profile} Profile
  */
 import { takeWhile } from 'es-toolkit';
-import { PASS, createFailure, createPass, requireAll, requireAny } from './findings.js';
-import { roundAmount } from './layers.js';
+import { createFailure, createPass, FAILURE_SCORES, PASS, requireAll, requireAny } from './findings.js';
+import { roundAmount } from '../layers.js';
 import { checkMatrix, checkTexture } from './matrixChecks.js';
-import { formatDepthLimit, formatLimit, getDepthLimit, getLimit, listLayersBetween } from './profile.js';
-import { MINERAL } from './textures.js';
+import { formatDepthLimit, formatLimit, getDepthLimit, getLimit, listLayersBetween } from '../profile.js';
+import { MINERAL } from '../textures.js';
 
 const CHROMA_ABOVE_2 = { label: 'chroma above 2', matches: (color) => color.chroma > 2 };
-const HIGH_CHROMA_LIMIT_INCHES = 6;
-
-// Failure scores. The right material at the wrong depth is a nearer miss than any wrong material.
-const TOO_DEEP_SCORE = 10;
-const TOO_THIN_SCORE = 20;
-const ADJACENT_SOIL_SCORE = 30;
+const HIGH_CHROMA_LIMIT_IN = 6;
 
 /**
  * @param {Profile} profile
@@ -59,7 +54,7 @@ export function checkBelow(profile, depth, checkLayer) {
  * @returns {Finding}
  */
 export function checkChromaAbove(profile, depth) {
-  const limit = getLimit(profile, HIGH_CHROMA_LIMIT_INCHES);
+  const limit = getLimit(profile, HIGH_CHROMA_LIMIT_IN);
   let knownThickness = 0;
   let possibleThickness = 0;
   let firstUnknown = null;
@@ -115,36 +110,41 @@ function describeSpan(profile, criteria, rows) {
   );
 }
 
-// `above` is the finding on the soil above the span, which has not failed.
-function checkSpan(profile, criteria, { rows, above }) {
+// `findingAbove` is a pass or an unknown on the soil above the span.
+function checkSpan(profile, criteria, { rows, findingAbove }) {
   const span = { top: rows[0].top, bottom: rows.at(-1).bottom };
   const thickness = roundAmount(span.bottom - span.top);
   const minThickness = getLimit(profile, criteria.minThickness ?? 0);
   if (thickness < minThickness) {
     const text = `${span.top}–${span.bottom} ${profile.unit} is only ${thickness} ${profile.unit} thick.`;
-    return createFailure(`${text} ${describeLimits(profile, criteria)}`, TOO_THIN_SCORE);
+    return createFailure(`${text} ${describeLimits(profile, criteria)}`, FAILURE_SCORES.thickness);
   }
 
   // A span needs only as much undescribed soil as completes its thickness. The rest may be what has to lie below it.
   if (rows.at(-1).isUndescribed) span.bottom = Math.max(rows.at(-1).top, roundAmount(span.top + minThickness));
 
-  const below = criteria.checkSoilBelow?.(span, profile) ?? PASS;
-  if (below.outcome === 'fail') return createFailure(below.text, ADJACENT_SOIL_SCORE);
-  return requireAll([describeSpan(profile, criteria, rows), ...rows.map((row) => row.finding), above, below]);
+  const findingBelow = criteria.checkSoilBelow?.(span, profile) ?? PASS;
+  if (findingBelow.outcome === 'fail') return createFailure(findingBelow.text, FAILURE_SCORES.adjacentSoil);
+  return requireAll([
+    describeSpan(profile, criteria, rows),
+    ...rows.map((row) => row.finding),
+    findingAbove,
+    findingBelow,
+  ]);
 }
 
 // Tries the spans that start at rows[0], longest first, so that a reason gives the material's full thickness.
 function checkSpansFrom(profile, criteria, rows) {
-  const above = requireAll([
+  const findingAbove = requireAll([
     criteria.checkTop?.(rows[0].top) ?? PASS,
     criteria.allowsHighChromaAbove ? PASS : checkChromaAbove(profile, rows[0].top),
   ]);
-  if (above.outcome === 'fail') return createFailure(above.text, ADJACENT_SOIL_SCORE);
+  if (findingAbove.outcome === 'fail') return createFailure(findingAbove.text, FAILURE_SCORES.adjacentSoil);
 
   const candidateRows = takeWhile(rows, (row) => row.finding.outcome !== 'fail');
   const findings = [];
   for (let rowCount = candidateRows.length; rowCount > 0; rowCount -= 1) {
-    const finding = checkSpan(profile, criteria, { rows: candidateRows.slice(0, rowCount), above });
+    const finding = checkSpan(profile, criteria, { rows: candidateRows.slice(0, rowCount), findingAbove });
     if (finding.outcome === 'pass') return finding;
     // A shorter span leaves less to observe, so its request comes first.
     if (finding.outcome === 'unknown') findings.unshift(finding);
@@ -156,7 +156,7 @@ function checkSpansFrom(profile, criteria, rows) {
 /**
  * @param {Profile} profile
  * @param {LayerCriteria} criteria
- * @returns {Finding} a pass if any span meets `criteria`, otherwise what is missing or the nearest miss
+ * @returns {Finding} a pass if any span meets `criteria`, otherwise an unknown, or the failure with the highest score
  */
 export function findLayer(profile, criteria) {
   const maxTop = criteria.startsWithin === undefined ? Infinity : getDepthLimit(profile, criteria.startsWithin);
@@ -181,7 +181,7 @@ export function findLayer(profile, criteria) {
       findings.push(spanFinding);
     } else if (finding.outcome === 'pass') {
       const text = `${criteria.label} only from ${top} ${profile.unit}. ${describeLimits(profile, criteria)}`;
-      findings.push(createFailure(text, TOO_DEEP_SCORE));
+      findings.push(createFailure(text, FAILURE_SCORES.startDepth));
     }
   }
   return requireAny(findings);

@@ -1,14 +1,14 @@
 /** Requirements that an answer in observations.js decides. */
 import { PASS, createFailure, createPass, createUnknown } from './findings.js';
-import { LAYER_OBSERVATIONS, NOT_FOUND, SITE_OBSERVATIONS } from './observations.js';
-import { formatDepthLimit, getDepthLimit } from './profile.js';
+import { LAYER_OBSERVATIONS, NOT_FOUND, SITE_OBSERVATIONS } from '../observations.js';
+import { formatDepthLimit, getDepthLimit } from '../profile.js';
 
 /**
- * @param {import('./profile.js').Profile} profile
+ * @param {import('../profile.js').Profile} profile
  * @param {string} key - of a `yesNo` site observation that must be true
  * @returns {import('./findings.js').Finding}
  */
-export function checkSite(profile, key) {
+export function checkSiteObservation(profile, key) {
   const { label, question } = SITE_OBSERVATIONS[key];
   const answer = profile.observations[key];
   if (typeof answer !== 'boolean') return createUnknown(question, { key });
@@ -16,12 +16,12 @@ export function checkSite(profile, key) {
 }
 
 /**
- * @param {import('./profile.js').Profile} profile
+ * @param {import('../profile.js').Profile} profile
  * @param {string} key - of a `depth` site observation
- * @param {number} startsWithin - inches below the datum, inclusive
+ * @param {{startsWithin: number}} limit - inches below the datum, inclusive
  * @returns {import('./findings.js').Finding}
  */
-export function checkObservedDepth(profile, key, startsWithin) {
+export function checkObservedDepth(profile, key, { startsWithin }) {
   const { label, question } = SITE_OBSERVATIONS[key];
   const depth = profile.observations[key];
   if (depth === NOT_FOUND) return createFailure(`${label}: none found.`);

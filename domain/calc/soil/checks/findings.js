@@ -7,10 +7,19 @@
  * @property {string} text - user-facing sentences
  * @property {string} [request] - for an unknown, the end of `text` that asks for what is missing
  * @property {{key: string, layerId?: string}} [question] - the site or layer observation that would decide an unknown
- * @property {number} [score] - for a failure, how many requirements held before it; selects the nearest miss
+ * @property {number} [score] - for a failure, higher when more requirements were met; the highest is reported
  */
 
 export const PASS = { outcome: 'pass', text: '' };
+
+/** Base scores of failures. A higher score means that more of the indicator's requirements were met. */
+export const FAILURE_SCORES = {
+  matrixPercent: 1,
+  horizonType: 2,
+  startDepth: 10,
+  thickness: 20,
+  adjacentSoil: 30,
+};
 
 /**
  * @param {string} text
@@ -22,7 +31,7 @@ export function createPass(text) {
 
 /**
  * @param {string} text
- * @param {number} [score]
+ * @param {number} [score] - one of FAILURE_SCORES
  * @returns {Finding}
  */
 export function createFailure(text, score = 0) {
@@ -68,10 +77,11 @@ export function requireAll(findings) {
  * @returns {Finding} the first pass, otherwise the first unknown, otherwise the failure with the highest score
  */
 export function requireAny(findings) {
-  let best = findings[0];
+  let bestFinding = findings[0];
   for (const finding of findings) {
     if (finding.outcome === 'pass') return finding;
-    if (best.outcome === 'fail' && (finding.outcome === 'unknown' || finding.score > best.score)) best = finding;
+    if (bestFinding.outcome === 'fail' && (finding.outcome === 'unknown' || finding.score > bestFinding.score))
+      bestFinding = finding;
   }
-  return best;
+  return bestFinding;
 }

@@ -7,7 +7,7 @@
  *   dominant matrix color; null when the feature's location is needed to decide
  */
 import { PASS, createFailure, createUnknown } from './findings.js';
-import { roundAmount } from './layers.js';
+import { roundAmount } from '../layers.js';
 
 // Few is under 2 percent and common is under 20. Percent limits are whole numbers, so 0.01 below excludes them.
 const ABUNDANCE_RANGES = new Map([
@@ -42,6 +42,11 @@ function getPercentRange({ percent, abundanceClass }) {
   return ABUNDANCE_RANGES.get(abundanceClass) ?? UNSTATED_RANGE;
 }
 
+function describeAmount(knownPercent, possiblePercent) {
+  if (possiblePercent === 0) return 'no';
+  return knownPercent === possiblePercent ? `${knownPercent}%` : `under ${Math.ceil(possiblePercent)}%`;
+}
+
 function describeMissingInput(layer, feature, isMatch) {
   if (!layer.dominantColor) return 'matrix color of';
   if (!feature.color) return 'color of each redox feature in';
@@ -52,28 +57,28 @@ function describeMissingInput(layer, feature, isMatch) {
 /**
  * @param {object} layer
  * @param {FeatureRule} featureRule
- * @param {number} minPercent - of the layer's volume, inclusive, summed over the matching features
+ * @param {{minPercent: number}} limit - of the layer's volume, inclusive, summed over the matching features
  * @returns {import('./findings.js').Finding}
  */
-export function checkFeatures(layer, featureRule, minPercent) {
-  let min = 0;
-  let max = 0;
+export function checkFeatures(layer, featureRule, { minPercent }) {
+  let knownPercent = 0;
+  let possiblePercent = 0;
   let missingInput = null;
-
   for (const feature of layer.features) {
     const isMatch = feature.contrast && feature.type ? featureRule.matches(feature, layer.dominantColor) : null;
     if (isMatch === false) continue;
 
     const range = getPercentRange(feature);
-    if (isMatch) min = roundAmount(min + range.min);
-    max = roundAmount(max + range.max);
+    if (isMatch) knownPercent = roundAmount(knownPercent + range.min);
+    possiblePercent = roundAmount(possiblePercent + range.max);
     if (!isMatch || feature.percent === null) missingInput ??= describeMissingInput(layer, feature, isMatch);
   }
 
-  if (min >= minPercent) return PASS;
-  if (max >= minPercent)
+  if (knownPercent >= minPercent) return PASS;
+  if (possiblePercent >= minPercent) {
     return createUnknown(`Enter the ${missingInput} ${layer.label}. Needs ${minPercent}% ${featureRule.label}.`);
+  }
 
-  const amount = min === max ? `${max}%` : `under ${Math.ceil(max)}%`;
-  return createFailure(`${layer.label} has ${max === 0 ? 'no' : amount} ${featureRule.label}. Needs ${minPercent}%.`);
+  const amount = describeAmount(knownPercent, possiblePercent);
+  return createFailure(`${layer.label} has ${amount} ${featureRule.label}. Needs ${minPercent}%.`);
 }

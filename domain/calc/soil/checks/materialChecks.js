@@ -1,10 +1,10 @@
 /** Soil materials that several indicators share, as defined in the glossary of Field Indicators 9.3. */
-import { AT_MOST_3_1, DEPLETED, DEPLETED_WITHOUT_CONCENTRATIONS, GLEYED } from './colorRules.js';
+import { MAX_VALUE_3_CHROMA_1, DEPLETED, DEPLETED_WITHOUT_CONCENTRATIONS, GLEYED } from '../colorRules.js';
 import { CONCENTRATIONS, checkFeatures } from './featureChecks.js';
-import { createFailure, requireAll, requireAny } from './findings.js';
+import { createFailure, FAILURE_SCORES, requireAll, requireAny } from './findings.js';
 import { checkMatrix, checkMatrixPercent, checkTexture } from './matrixChecks.js';
 import { checkLayerObservation } from './observationChecks.js';
-import { SANDY } from './textures.js';
+import { SANDY } from '../textures.js';
 
 /**
  * A depleted matrix in 60 percent of the layer. The lightest grays need no concentrations, except in an A, E or calcic
@@ -14,16 +14,19 @@ import { SANDY } from './textures.js';
  * @returns {import('./findings.js').Finding}
  */
 export function checkDepletedMatrix(layer) {
-  const color = checkMatrixPercent(layer, DEPLETED, 60);
+  const color = checkMatrixPercent(layer, DEPLETED, { minPercent: 60 });
   if (color.outcome === 'fail') return color;
 
-  const concentrations = checkFeatures(layer, CONCENTRATIONS, 2);
-  const lightGray = checkMatrixPercent(layer, DEPLETED_WITHOUT_CONCENTRATIONS, 60);
+  const concentrations = checkFeatures(layer, CONCENTRATIONS, { minPercent: 2 });
+  const lightGray = checkMatrixPercent(layer, DEPLETED_WITHOUT_CONCENTRATIONS, { minPercent: 60 });
   const exemption = requireAll([lightGray, checkLayerObservation(layer, 'isAEOrCalcic', false)]);
   if (exemption.outcome !== 'fail') return requireAll([color, requireAny([concentrations, exemption])]);
 
   if (lightGray.outcome === 'pass' && concentrations.outcome === 'fail') {
-    return createFailure(`${layer.label} is an A, E or calcic horizon, so it needs 2% ${CONCENTRATIONS.label}.`, 2);
+    return createFailure(
+      `${layer.label} is an A, E or calcic horizon, so it needs 2% ${CONCENTRATIONS.label}.`,
+      FAILURE_SCORES.horizonType,
+    );
   }
   return requireAll([color, concentrations]);
 }
@@ -35,7 +38,7 @@ export function checkDepletedMatrix(layer) {
  * @returns {import('./findings.js').Finding}
  */
 export function checkGleyedMatrix(layer) {
-  return checkMatrixPercent(layer, GLEYED, 60);
+  return checkMatrixPercent(layer, GLEYED, { minPercent: 60 });
 }
 
 /**
@@ -47,7 +50,7 @@ export function checkGleyedMatrix(layer) {
 export function checkDarkMaskedSand(layer) {
   return requireAll([
     checkTexture(layer, SANDY),
-    checkMatrix(layer, AT_MOST_3_1),
+    checkMatrix(layer, MAX_VALUE_3_CHROMA_1),
     checkLayerObservation(layer, 'isMasked'),
   ]);
 }

@@ -1,11 +1,11 @@
 /** Requirements on the texture and matrix of one described layer. */
-import { PASS, createFailure, createUnknown } from './findings.js';
-import { roundAmount } from './layers.js';
-import { TEXTURE_CLASS_LABELS, hasTexture } from './textures.js';
+import { createFailure, createUnknown, FAILURE_SCORES, PASS } from './findings.js';
+import { roundAmount } from '../layers.js';
+import { TEXTURE_CLASS_LABELS, hasTexture } from '../textures.js';
 
 /**
  * @param {object} layer
- * @param {import('./textures.js').TextureRule} textureRule
+ * @param {import('../textures.js').TextureRule} textureRule
  * @returns {import('./findings.js').Finding}
  */
 export function checkTexture(layer, textureRule) {
@@ -43,12 +43,12 @@ function measureMatrix(layer, matches) {
 
 const hasAllColors = (layer) => layer.matrixColors.length > 0 && layer.matrixColors.every((entry) => entry.color);
 
-function requestMatrix(layer) {
+function createMatrixRequest(layer) {
   const missingInput = hasAllColors(layer) ? 'percent of each matrix color' : 'matrix color';
   return createUnknown(`Enter the ${missingInput} of ${layer.label}.`);
 }
 
-function rejectMatrix(layer, colorRule) {
+function createMatrixFailure(layer, colorRule) {
   const notations = layer.matrixColors.filter((entry) => entry.color).map((entry) => entry.color.notation);
   return createFailure(`${layer.label} is ${notations.join(' and ')}. Needs ${colorRule.label}.`);
 }
@@ -57,30 +57,33 @@ function rejectMatrix(layer, colorRule) {
  * Checks the dominant color: matching colors must occupy more of the matrix than the others.
  *
  * @param {object} layer
- * @param {import('./colorRules.js').ColorRule} colorRule
+ * @param {import('../colorRules.js').ColorRule} colorRule
  * @returns {import('./findings.js').Finding}
  */
 export function checkMatrix(layer, colorRule) {
-  if (!layer.dominantColor) return requestMatrix(layer);
+  if (!layer.dominantColor) return createMatrixRequest(layer);
   if (layer.matrixColors.length === 1)
-    return colorRule.matches(layer.dominantColor) ? PASS : rejectMatrix(layer, colorRule);
+    return colorRule.matches(layer.dominantColor) ? PASS : createMatrixFailure(layer, colorRule);
 
   const matching = measureMatrix(layer, colorRule.matches);
   const other = measureMatrix(layer, (color) => !colorRule.matches(color));
   if (matching.min > other.max) return PASS;
-  return matching.max > other.min ? requestMatrix(layer) : rejectMatrix(layer, colorRule);
+  return matching.max > other.min ? createMatrixRequest(layer) : createMatrixFailure(layer, colorRule);
 }
 
 /**
  * @param {object} layer
- * @param {import('./colorRules.js').ColorRule} colorRule
- * @param {number} minPercent - of the layer's volume, inclusive, summed over the matching matrix colors
+ * @param {import('../colorRules.js').ColorRule} colorRule
+ * @param {{minPercent: number}} limit - of the layer's volume, inclusive, summed over the matching matrix colors
  * @returns {import('./findings.js').Finding}
  */
-export function checkMatrixPercent(layer, colorRule, minPercent) {
+export function checkMatrixPercent(layer, colorRule, { minPercent }) {
   const { min, max } = measureMatrix(layer, colorRule.matches);
   if (min >= minPercent) return PASS;
-  if (max >= minPercent || layer.matrixColors.length === 0) return requestMatrix(layer);
-  if (max === 0) return rejectMatrix(layer, colorRule);
-  return createFailure(`Only ${max}% of ${layer.label} has ${colorRule.label}. Needs ${minPercent}%.`, 1);
+  if (max >= minPercent || layer.matrixColors.length === 0) return createMatrixRequest(layer);
+  if (max === 0) return createMatrixFailure(layer, colorRule);
+  return createFailure(
+    `Only ${max}% of ${layer.label} has ${colorRule.label}. Needs ${minPercent}%.`,
+    FAILURE_SCORES.matrixPercent,
+  );
 }
