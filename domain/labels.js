@@ -21,15 +21,6 @@ function compareStrings(first, second) {
 }
 
 /**
- * @param {string} firstLabel
- * @param {string} secondLabel
- * @returns {number} negative, zero or positive, in natural order
- */
-export function compareLabels(firstLabel, secondLabel) {
-  return compareStrings(getLabelSortKey(firstLabel), getLabelSortKey(secondLabel));
-}
-
-/**
  * @param {object[]} items - not mutated
  * @param {(item: object) => string} getLabel
  * @returns {object[]} the items in the natural order of their labels

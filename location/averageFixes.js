@@ -4,6 +4,7 @@
  * GNSS errors are correlated over minutes, so the accuracy is not divided by √n. It is the weighted mean of the
  * reported accuracies, or the RMS scatter of the positions when that is larger.
  */
+import { unwrapLongitude } from '@sedgeline/domain/calc/geometryPositions.js';
 import { FIX_QUALITIES } from '@sedgeline/domain/records/schemas.js';
 import { minBy, sumBy } from 'es-toolkit';
 import { isSameSource, MAX_ACCURACY_M } from './fixRules.js';
@@ -16,7 +17,7 @@ const MAX_GAP_MS = 30_000;
 const METERS_PER_DEGREE = 111_195;
 
 const getWeight = (fix) => 1 / (fix.accuracyM ?? MAX_ACCURACY_M) ** 2;
-const wrapLongitude = (degrees) => degrees - 360 * Math.round(degrees / 360);
+const wrapLongitude = (degrees) => unwrapLongitude(degrees, 0);
 
 function calculateWeightedMean(fixes, getValue) {
   return sumBy(fixes, (fix) => getValue(fix) * getWeight(fix)) / sumBy(fixes, getWeight);
@@ -37,14 +38,14 @@ function calculateScatterM(fixes, center) {
 }
 
 function averageAccuracy(fixes, center) {
-  const ratedFixes = fixes.filter((fix) => fix.accuracyM !== null);
-  if (ratedFixes.length === 0) return {};
+  const fixesWithAccuracy = fixes.filter((fix) => fix.accuracyM !== null);
+  if (fixesWithAccuracy.length === 0) return {};
 
-  const reportedAccuracyM = calculateWeightedMean(ratedFixes, (fix) => fix.accuracyM);
-  const hasEstimate = ratedFixes.some((fix) => fix.accuracyMethod === 'hdop_estimate');
+  const reportedAccuracyM = calculateWeightedMean(fixesWithAccuracy, (fix) => fix.accuracyM);
+  const hasEstimate = fixesWithAccuracy.some((fix) => fix.accuracyMethod === 'hdop_estimate');
   return {
     accuracyM: Math.max(reportedAccuracyM, calculateScatterM(fixes, center)),
-    accuracyMethod: hasEstimate ? 'hdop_estimate' : ratedFixes[0].accuracyMethod,
+    accuracyMethod: hasEstimate ? 'hdop_estimate' : fixesWithAccuracy[0].accuracyMethod,
   };
 }
 

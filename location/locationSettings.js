@@ -2,9 +2,6 @@
 
 const SETTINGS_KEY = 'locationSettings';
 
-/** The limit of `receiverModel` in the record schemas. */
-export const MAX_RECEIVER_MODEL_LENGTH = 80;
-
 /** Datums of the correction services that are used in the Corps' regions. */
 export const CORRECTION_DATUMS = ['NAD83(2011)', 'NAD83(PA11)', 'NAD83(MA11)', 'ITRF2014', 'ITRF2020', 'WGS84'];
 

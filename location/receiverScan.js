@@ -1,7 +1,7 @@
 /** Finds nearby Bluetooth LE devices that the user can pair as a receiver. */
+import { MAX_RECEIVER_MODEL_LENGTH } from '@sedgeline/domain/records/limits.js';
 import { noop, orderBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { MAX_RECEIVER_MODEL_LENGTH } from './locationSettings.js';
 import { STATUS_BY_ADAPTER_STATE } from './receiverConnection.js';
 import { findSerialProfile } from './serialProfiles.js';
 

@@ -1,10 +1,12 @@
 // An area is one polygon: `{ properties, bbox, rings }`. Each ring is a string of integer steps from vertex to vertex,
 // which keeps the asset small and lets a lookup decode only the few areas whose bbox holds the position.
+import { calculateSegmentDistance } from '@sedgeline/domain/calc/segmentDistance.js';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { clamp, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 
 const STEPS_PER_DEGREE = 1000;
 const KM_PER_DEGREE = 111.2;
+const ORIGIN = { x: 0, y: 0 };
 
 /**
  * @param {number[][]} ring - closed ring of `[lon, lat]`, in degrees
@@ -32,18 +34,10 @@ function decodeRing(encodedRing) {
   return ring;
 }
 
-/** Projects a vertex to kilometers east and north of `origin`; accurate over the few kilometers that matter here. */
+/** Projects a vertex to kilometers east and north of `origin`; accurate only near `origin`. */
 function projectVertex([lon, lat], origin) {
   const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
   return { x: (lon - origin.lon) * longitudeScale * KM_PER_DEGREE, y: (lat - origin.lat) * KM_PER_DEGREE };
-}
-
-function measureOriginToSegment(start, end) {
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
-  const squaredLength = deltaX ** 2 + deltaY ** 2;
-  const fraction = squaredLength === 0 ? 0 : clamp(-(start.x * deltaX + start.y * deltaY) / squaredLength, 0, 1);
-  return Math.hypot(start.x + fraction * deltaX, start.y + fraction * deltaY);
 }
 
 function measureBoundaryDistanceKm(area, position) {
@@ -51,7 +45,7 @@ function measureBoundaryDistanceKm(area, position) {
   for (const encodedRing of area.rings) {
     const vertices = decodeRing(encodedRing).map((vertex) => projectVertex(vertex, position));
     for (let index = 1; index < vertices.length; index += 1) {
-      distanceKm = Math.min(distanceKm, measureOriginToSegment(vertices[index - 1], vertices[index]));
+      distanceKm = Math.min(distanceKm, calculateSegmentDistance(ORIGIN, vertices[index - 1], vertices[index]));
     }
   }
   return distanceKm;

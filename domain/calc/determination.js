@@ -17,7 +17,7 @@ export const EVIDENCE = {
 /** Whether the other two factors allow a conditional indicator. */
 export const CONDITION = { met: 'met', pending: 'pending', failed: 'failed', circular: 'circular' };
 
-const VERDICTS_BY_EVIDENCE = { present: true, absent: false, unanswered: null };
+export const VERDICTS_BY_EVIDENCE = { present: true, absent: false, unanswered: null };
 const VERDICTS_BY_CONDITION = { met: true, pending: true, failed: false, circular: null };
 
 const isOverridden = (factor) => typeof factor.override === 'boolean';

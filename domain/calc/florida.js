@@ -8,8 +8,8 @@
  * - Test D: hydric soil and a hydrologic indicator.
  */
 import { sumBy } from 'es-toolkit';
+import { convertCoverToPercent, convertPercentToCover } from './cover.js';
 import { combineAlternatives, combineVerdicts } from './determination.js';
-import { COVER_UNITS_PER_PERCENT } from './vegetationDominants.js';
 
 /** From the top down. */
 const FLORIDA_STRATUM_IDS = ['canopy', 'subcanopy', 'ground_cover'];
@@ -25,9 +25,9 @@ function isCounted({ stratum, indicatorStatus, coverPercent }) {
   return coverPercent > 0 && stratum !== 'woody_vine' && !EXCLUDED_STATUSES.includes(indicatorStatus);
 }
 
-// In thousandths of a percent, so that the comparisons are exact.
+// In thousandths of a percent.
 function sumCountedCover(plants) {
-  return sumBy(plants.filter(isCounted), (plant) => Math.round(plant.coverPercent * COVER_UNITS_PER_PERCENT));
+  return sumBy(plants.filter(isCounted), (plant) => convertPercentToCover(plant.coverPercent));
 }
 
 /**
@@ -47,9 +47,9 @@ export function calculateFloridaVegetation(plants) {
   const uplandCover = totalCover - wetlandCover;
 
   return {
-    obligateCover: obligateCover / COVER_UNITS_PER_PERCENT,
-    facultativeWetCover: facultativeWetCover / COVER_UNITS_PER_PERCENT,
-    uplandCover: uplandCover / COVER_UNITS_PER_PERCENT,
+    obligateCover: convertCoverToPercent(obligateCover),
+    facultativeWetCover: convertCoverToPercent(facultativeWetCover),
+    uplandCover: convertCoverToPercent(uplandCover),
     wetlandPlantPercent: totalCover > 0 ? (100 * wetlandCover) / totalCover : null,
     passesTestA: obligateCover > uplandCover,
     passesTestB: totalCover > 0 && 100 * wetlandCover >= MIN_TEST_B_PERCENT * totalCover,
@@ -61,10 +61,12 @@ export function calculateFloridaVegetation(plants) {
  * @returns {string} the highest stratum whose counted cover is at least 10%, otherwise the ground cover
  */
 export function suggestFloridaStratum(plants) {
-  const hasEnoughCover = (stratumId) =>
-    sumCountedCover(plants.filter((plant) => plant.stratum === stratumId)) >=
-    MIN_STRATUM_COVER_PERCENT * COVER_UNITS_PER_PERCENT;
-  return FLORIDA_STRATUM_IDS.find(hasEnoughCover) ?? FLORIDA_STRATUM_IDS.at(-1);
+  function hasMinCover(stratumId) {
+    const stratumPlants = plants.filter((plant) => plant.stratum === stratumId);
+    return sumCountedCover(stratumPlants) >= convertPercentToCover(MIN_STRATUM_COVER_PERCENT);
+  }
+
+  return FLORIDA_STRATUM_IDS.find(hasMinCover) ?? FLORIDA_STRATUM_IDS.at(-1);
 }
 
 /**

@@ -1,5 +1,5 @@
 /** Bounds are `[west, south, east, north]` in degrees. Across the antimeridian, one longitude is beyond ±180. */
-import { unwrapLongitude } from '../calc/geometryPositions.js';
+import { unwrapLongitude } from './geometryPositions.js';
 
 /** Returns the bounds of the `[lon, lat]` array `positions`, or null when it is empty. */
 export function calculateBounds(positions) {
@@ -32,7 +32,7 @@ export function calculateContentBounds({ shapes = [], points = [] }) {
   return calculateBounds([...corners, ...points.map((point) => point.position)]);
 }
 
-/** Returns the bounds extended by `marginDeg` on each side. */
+/** Returns `bounds` extended by `marginDeg` degrees on each side. */
 export function padBounds([west, south, east, north], marginDeg) {
   return [west - marginDeg, south - marginDeg, east + marginDeg, north + marginDeg];
 }

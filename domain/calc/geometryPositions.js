@@ -46,3 +46,8 @@ export function normalizeRing(coordinates, referenceLon) {
 export function closeRing(ring) {
   return [...ring, ring[0]];
 }
+
+/** Returns the rings of each polygon of `geometry`, a GeoJSON Polygon or MultiPolygon. */
+export function listPolygons(geometry) {
+  return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+}

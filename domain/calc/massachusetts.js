@@ -5,9 +5,7 @@
  * - Wetland: the vegetation criterion, with hydric soil or wetland hydrology.
  */
 import { combineAlternatives, combineVerdicts } from './determination.js';
-import { calculateVegetation } from './vegetation.js';
-
-const INDICATOR_PLANT_STATUSES = ['OBL', 'FACW', 'FAC'];
+import { calculateVegetation, HYDROPHYTE_STATUSES } from './vegetation.js';
 
 /** Sphagnum mosses and eastern hemlock count whatever their national status. */
 const NAMED_INDICATOR_PLANTS = /^(sphagnum|tsuga canadensis)\b/i;
@@ -17,7 +15,7 @@ const NAMED_INDICATOR_PLANTS = /^(sphagnum|tsuga canadensis)\b/i;
  * @returns {boolean} whether `plant` is a wetland indicator plant by its status or its name
  */
 export function isDefaultIndicatorPlant({ species, indicatorStatus }) {
-  return INDICATOR_PLANT_STATUSES.includes(indicatorStatus) || NAMED_INDICATOR_PLANTS.test(species);
+  return HYDROPHYTE_STATUSES.includes(indicatorStatus) || NAMED_INDICATOR_PLANTS.test(species);
 }
 
 /**

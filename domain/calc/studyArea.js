@@ -3,18 +3,14 @@ import { bboxClip } from '@turf/bbox-clip';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { featureCollection, multiPolygon, polygon } from '@turf/helpers';
 import { intersect } from '@turf/intersect';
-import { groupBy, memoize, sumBy } from 'es-toolkit';
+import { groupBy, memoize, sumBy, windowed } from 'es-toolkit';
 import { calculateDistanceM, calculateNetAreaM2, MIN_RING_VERTEX_COUNT } from './geometry.js';
 import { calculateBounds, hasOverlap, padBounds } from './geometryBounds.js';
-import { closeRing, normalizeRing, unwrapCoordinates, unwrapLongitude } from './geometryPositions.js';
+import { closeRing, listPolygons, normalizeRing, unwrapCoordinates, unwrapLongitude } from './geometryPositions.js';
 import { buildSegmentTree, findIntersection, listIntersections } from './geometrySegments.js';
 
 // About 10 m. Cropping leaves false edges along the crop's bounds, which must stay clear of the measured shape.
 const CROP_MARGIN_DEG = 1e-4;
-
-function listPolygons(geometry) {
-  return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-}
 
 /** Returns closed rings without degenerate holes, or no rings when the outer one is degenerate. */
 function normalizePolygon(rings) {
@@ -84,8 +80,10 @@ export function calculateAreaInsideM2({ coordinates, holes = [] }, studyArea) {
 /** Splits the segment from `start` to `end` at `positions`, and returns the parts as `[start, end]` pairs. */
 function splitSegment(start, end, positions) {
   const calculateOffset = (position) => Math.hypot(position[0] - start[0], position[1] - start[1]);
-  const stops = [start, ...positions, end].sort((first, second) => calculateOffset(first) - calculateOffset(second));
-  return stops.slice(1).map((stop, index) => [stops[index], stop]);
+  const endpoints = [start, ...positions, end].sort(
+    (first, second) => calculateOffset(first) - calculateOffset(second),
+  );
+  return windowed(endpoints, 2);
 }
 
 function isMidpointInside([start, end], studyShape) {

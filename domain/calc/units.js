@@ -1,6 +1,6 @@
 /** Conversions from the stored metric values to the US units that users read. The foot is the international foot. */
 
-export const METERS_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 export const FEET_PER_MILE = 5280;
 export const SQUARE_FEET_PER_ACRE = 43_560;
 export const SQUARE_METERS_PER_ACRE = 4046.8564224;
@@ -32,7 +32,7 @@ export function convertSquareMetersToAcres(areaM2) {
 }
 
 /** Converts `areaM2` from square meters to square feet. */
-export function convertSquareMetersToSquareFeet(areaM2) {
+function convertSquareMetersToSquareFeet(areaM2) {
   return areaM2 / METERS_PER_FOOT ** 2;
 }
 

@@ -7,7 +7,8 @@
  * - FAC-neutral test: OBL and FACW dominants outnumber FACU and UPL dominants.
  */
 import { mapValues, sumBy } from 'es-toolkit';
-import { COVER_UNITS_PER_PERCENT, groupByStratum, selectDominants, sumCover } from './vegetationDominants.js';
+import { convertCoverToPercent, convertPercentToCover } from './cover.js';
+import { groupByStratum, selectDominants, sumCover } from './vegetationDominants.js';
 
 export const STATUS_WEIGHTS = { OBL: 1, FACW: 2, FAC: 3, FACU: 4, UPL: 5 };
 export const INDICATOR_STATUSES = Object.keys(STATUS_WEIGHTS);
@@ -18,9 +19,8 @@ export const MIN_RATED_COVER_PERCENT = 80;
 
 const WETTER_STATUSES = ['OBL', 'FACW'];
 const DRIER_STATUSES = ['FACU', 'UPL'];
-const HYDROPHYTE_STATUSES = ['OBL', 'FACW', 'FAC'];
+export const HYDROPHYTE_STATUSES = ['OBL', 'FACW', 'FAC'];
 
-const toPercent = (cover) => cover / COVER_UNITS_PER_PERCENT;
 const countStatuses = (entries, statuses) => entries.filter((entry) => statuses.includes(entry.status)).length;
 
 // Lists before 2012 had + and - suffixes, which the supplements drop.
@@ -32,7 +32,7 @@ function normalizeStatus(indicatorStatus) {
 
 function createEntry({ stratum, species, indicatorStatus, coverPercent, hasAdaptations }) {
   const status = normalizeStatus(indicatorStatus);
-  const cover = Number.isFinite(coverPercent) ? Math.round(coverPercent * COVER_UNITS_PER_PERCENT) : 0;
+  const cover = Number.isFinite(coverPercent) ? convertPercentToCover(coverPercent) : 0;
   return { stratum, species, status, cover, isAdapted: hasAdaptations === true && status === 'FACU' };
 }
 
@@ -60,16 +60,16 @@ function runPrevalenceTest(entries) {
   const weightedCover = sumBy(ratedEntries, (entry) => entry.cover * STATUS_WEIGHTS[entry.status]);
   const isValid = ratedCover > 0 && 100 * ratedCover >= MIN_RATED_COVER_PERCENT * totalCover;
   return {
-    coverByStatus: mapValues(coverByStatus, toPercent),
-    ratedCover: toPercent(ratedCover),
-    weightedCover: toPercent(weightedCover),
+    coverByStatus: mapValues(coverByStatus, convertCoverToPercent),
+    ratedCover: convertCoverToPercent(ratedCover),
+    weightedCover: convertCoverToPercent(weightedCover),
     ratedSharePercent: totalCover > 0 ? (100 * ratedCover) / totalCover : null,
     prevalenceIndex: isValid ? weightedCover / ratedCover : null,
     passesPrevalenceTest: isValid && weightedCover <= MAX_HYDROPHYTIC_INDEX * ratedCover,
   };
 }
 
-function countFacNeutralSides(entries, basis) {
+function countWetterAndDrier(entries, basis) {
   return {
     basis,
     wetterCount: countStatuses(entries, WETTER_STATUSES),
@@ -77,11 +77,11 @@ function countFacNeutralSides(entries, basis) {
   };
 }
 
-// A tie among the dominants is settled by all species. A second tie fails.
+// A tie among the dominants is broken by counting all species. A second tie fails.
 function runFacNeutralTest(dominants, entries) {
-  const dominantSides = countFacNeutralSides(dominants, 'dominants');
-  const isTied = dominantSides.wetterCount === dominantSides.drierCount;
-  const facNeutral = isTied ? countFacNeutralSides(entries, 'all_species') : dominantSides;
+  const dominantCounts = countWetterAndDrier(dominants, 'dominants');
+  const isTied = dominantCounts.wetterCount === dominantCounts.drierCount;
+  const facNeutral = isTied ? countWetterAndDrier(entries, 'all_species') : dominantCounts;
   return { facNeutral, passesFacNeutralTest: facNeutral.wetterCount > facNeutral.drierCount };
 }
 

@@ -2,11 +2,13 @@
  * The 50/20 rule. In each stratum, the dominants are the most abundant species that together have more than 50% of its
  * total cover, plus every species that has 20% or more by itself.
  *
- * `cover` is an integer count of thousandths of a percent, so that sums and threshold comparisons are exact.
+ * `cover` is in thousandths of a percent (cover.js).
  */
 import { pickBy, sumBy } from 'es-toolkit';
+import { convertPercentToCover } from './cover.js';
 
-export const COVER_UNITS_PER_PERCENT = 1000;
+const CUMULATIVE_DOMINANT_PERCENT = 50;
+const SINGLE_DOMINANT_PERCENT = 20;
 
 /** A stratum with less total cover than this has no dominants of its own. */
 export const SPARSE_STRATUM_PERCENT = 5;
@@ -20,7 +22,7 @@ export function sumCover(entries) {
 }
 
 function isSparse(entries) {
-  return sumCover(entries) < SPARSE_STRATUM_PERCENT * COVER_UNITS_PER_PERCENT;
+  return sumCover(entries) < convertPercentToCover(SPARSE_STRATUM_PERCENT);
 }
 
 /**
@@ -43,15 +45,15 @@ export function groupByStratum(entries) {
 function selectStratumDominants(entries) {
   const totalCover = sumCover(entries);
   const dominants = [];
-  let runningCover = 0;
+  let cumulativeCover = 0;
 
   for (const entry of [...entries].sort((first, second) => second.cover - first.cover)) {
-    const isNeededForHalf = 2 * runningCover <= totalCover;
+    const isNeededForMajority = 100 * cumulativeCover <= CUMULATIVE_DOMINANT_PERCENT * totalCover;
     const isTied = entry.cover === dominants.at(-1)?.cover;
-    const hasTwentyPercent = 5 * entry.cover >= totalCover;
-    if (!isNeededForHalf && !isTied && !hasTwentyPercent) break;
+    const isDominantAlone = 100 * entry.cover >= SINGLE_DOMINANT_PERCENT * totalCover;
+    if (!isNeededForMajority && !isTied && !isDominantAlone) break;
     dominants.push(entry);
-    runningCover += entry.cover;
+    cumulativeCover += entry.cover;
   }
   return dominants;
 }

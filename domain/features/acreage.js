@@ -10,7 +10,7 @@ import { measureFeature, measureFeatureInside } from './measureFeature.js';
  * @param {string|null} [studyAreaId] - the project's `studyAreaId`
  * @returns {string|null} the user-facing reason that `feature` is left out of totals, or null when it is counted
  */
-export function getExclusionReason(feature, studyAreaId = null) {
+function getExclusionReason(feature, studyAreaId = null) {
   if (feature.id === studyAreaId) return 'This is the study area';
   if (feature.kind === 'other' && !feature.cowardinClass) return 'Type Other counts only with a Cowardin class';
   if (feature.geometryType === 'polygon') return null;

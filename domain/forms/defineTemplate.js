@@ -28,3 +28,13 @@ export function defineTemplate({ findErrors = () => [], findWarnings = () => [],
       sortMessages(omitExplainedWarnings(findWarnings(answers, context), answers)),
   };
 }
+
+/**
+ * @param {Object<string, string|false|null>} messagesByFieldId
+ * @returns {Array<{fieldId: string, message: string}>} errors or warnings, without the falsy messages
+ */
+export function listMessages(messagesByFieldId) {
+  return Object.entries(messagesByFieldId)
+    .filter(([, message]) => message)
+    .map(([fieldId, message]) => ({ fieldId, message }));
+}

@@ -1,6 +1,4 @@
 /** Shorthands for writing templates. */
-import { validateValue } from './fields.js';
-import { readNumber } from './parseNumber.js';
 
 /**
  * @param {Object<string, string>} labelsByValue
@@ -30,29 +28,10 @@ export function createNoticeField(id, text) {
 }
 
 /**
- * @param {object} field - a `number` field
- * @param {object} answers
- * @returns {number|null} null when the answer is blank or invalid
+ * @param {string} group - the title of the card that holds the fields
+ * @param {object[]} fields
+ * @returns {object[]}
  */
-export function readValidNumber(field, answers) {
-  return validateValue(field, answers[field.id]) ? null : readNumber(answers[field.id]);
-}
-
-/**
- * @param {object} field - a `choice` field
- * @param {object} answers
- * @returns {object|null} the chosen option
- */
-export function findChosenOption(field, answers) {
-  return field.options.find((option) => option.value === answers[field.id]) ?? null;
-}
-
-/**
- * @param {Object<string, string|false|null>} messagesByFieldId
- * @returns {Array<{fieldId: string, message: string}>} errors or warnings, without the falsy messages
- */
-export function listMessages(messagesByFieldId) {
-  return Object.entries(messagesByFieldId)
-    .filter(([, message]) => message)
-    .map(([fieldId, message]) => ({ fieldId, message }));
+export function groupFields(group, fields) {
+  return fields.map((field) => ({ ...field, group }));
 }

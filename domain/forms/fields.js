@@ -3,6 +3,7 @@
  * draws (`subfields`), and table rows (`rowPrefix`).
  */
 import { ANSWER_TYPES, isAnswered } from './answerTypes.js';
+import { readNumber } from './parseNumber.js';
 
 const ownerIndexes = new WeakMap();
 
@@ -36,7 +37,10 @@ function buildOwnerIndex(sections) {
  */
 export function findFieldOwner({ sections }, fieldId) {
   if (!ownerIndexes.has(sections)) ownerIndexes.set(sections, buildOwnerIndex(sections));
-  return ownerIndexes.get(sections).get(fieldId.replace(/:.*/s, ':')) ?? null;
+
+  // Every row of a table, such as `plant:<rowId>`, has the key `plant:`.
+  const ownerKey = fieldId.replace(/:.*/s, ':');
+  return ownerIndexes.get(sections).get(ownerKey) ?? null;
 }
 
 /**
@@ -94,15 +98,6 @@ export function listFields({ sections }) {
 }
 
 /**
- * @param {string} group - the title of the card that holds the fields
- * @param {object[]} fields
- * @returns {object[]}
- */
-export function groupFields(group, fields) {
-  return fields.map((field) => ({ ...field, group }));
-}
-
-/**
  * @param {Array<{id: string}>} items - check boxes
  * @param {object} answers
  * @returns {object[]} the checked items
@@ -123,4 +118,22 @@ export function splitIntoGroups(fields) {
     else groups.push({ title: field.group, fields: [field] });
   }
   return groups;
+}
+
+/**
+ * @param {object} field - a `number` field
+ * @param {object} answers
+ * @returns {number|null} null when the answer is blank or invalid
+ */
+export function readValidNumber(field, answers) {
+  return validateValue(field, answers[field.id]) ? null : readNumber(answers[field.id]);
+}
+
+/**
+ * @param {object} field - a `choice` field
+ * @param {object} answers
+ * @returns {object|null} the chosen option
+ */
+export function findChosenOption(field, answers) {
+  return field.options.find((option) => option.value === answers[field.id]) ?? null;
 }

@@ -29,7 +29,7 @@ export function formatNumber(value, maxDecimalCount = 3) {
  * @param {string} unit
  * @returns {string} such as 8.25 ft
  */
-export function formatMeasurement(value, unit) {
+export function formatWithUnit(value, unit) {
   return Number.isFinite(value) ? `${formatNumber(value, 2)} ${unit}` : NO_VALUE;
 }
 

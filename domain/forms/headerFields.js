@@ -1,5 +1,5 @@
 import { keyBy } from 'es-toolkit';
-import { groupFields } from './fields.js';
+import { groupFields } from './fieldBuilders.js';
 import { createSiteSection } from './regional/siteSection.js';
 
 /**

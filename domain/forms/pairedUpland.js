@@ -1,11 +1,12 @@
 import { intersectionBy } from 'es-toolkit';
 import { calculateDistanceM } from '../calc/geometry.js';
 import { normalizeLabel } from '../labels.js';
+import { UPLAND_OUTCOME } from './outcomes.js';
 
 export const UNPAIRED_WETLAND_MESSAGE = 'This wetland point has no paired upland point yet.';
 
 const MAX_PAIR_DISTANCE_M = 100;
-// Over 110 m. An export checks every pair of points, and this spares it most of the distances.
+// Over 110 m. An export checks every pair of points, and this limit skips most distance calculations.
 const MAX_PAIR_LATITUDE_DEG = 0.001;
 
 function isPair(first, second) {
@@ -25,6 +26,6 @@ function isPair(first, second) {
 export function hasPairedUpland(samplePoint, samplePoints) {
   return samplePoints
     .filter((other) => other.id !== samplePoint.id)
-    .filter((other) => other.datasheets.some((datasheet) => datasheet.outcome?.label === 'Upland'))
+    .filter((other) => other.datasheets.some((datasheet) => datasheet.outcome?.label === UPLAND_OUTCOME.label))
     .some((other) => isPair(samplePoint, other));
 }

@@ -1,29 +1,21 @@
 /** Finds what a tap selects. Only clusters, and the markers and shapes that have a `target`, can be selected. */
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { clamp, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import { unwrapCoordinates } from '../calc/geometryPositions.js';
 import { calculateSpanDeg, hasOverlap } from '../calc/geometryBounds.js';
+import { calculateSegmentDistance } from '../calc/segmentDistance.js';
 import { isOnLabel } from './markerLayout.js';
 import { calculateViewportBounds, createProjection } from './viewport.js';
 
 const MARKER_HIT_RADIUS_PX = 24;
 const EDGE_HIT_RADIUS_PX = 16;
 
-function calculateSegmentDistancePx(pixel, start, end) {
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
-  const lengthSquared = deltaX ** 2 + deltaY ** 2;
-  const dotProduct = (pixel.x - start.x) * deltaX + (pixel.y - start.y) * deltaY;
-  const fraction = lengthSquared === 0 ? 0 : clamp(dotProduct / lengthSquared, 0, 1);
-  return Math.hypot(pixel.x - start.x - fraction * deltaX, pixel.y - start.y - fraction * deltaY);
-}
-
-function calculateEdgeDistancePx(pixel, shape, project) {
+function calculateEdgeDistancePx(pixel, shape, projectPosition) {
   let distancePx = Infinity;
   for (const path of shape.paths) {
-    const pixels = path.map(project);
+    const pixels = path.map(projectPosition);
     for (let index = 1; index < pixels.length; index += 1) {
-      distancePx = Math.min(distancePx, calculateSegmentDistancePx(pixel, pixels[index - 1], pixels[index]));
+      distancePx = Math.min(distancePx, calculateSegmentDistance(pixel, pixels[index - 1], pixels[index]));
     }
   }
   return distancePx;
@@ -50,9 +42,11 @@ function containsPosition(shape, position) {
   return booleanPointInPolygon(position, { type: 'Polygon', coordinates });
 }
 
-function findShape(position, shapes, project) {
-  const pixel = project(position);
-  const edgeShape = findNearest(shapes, EDGE_HIT_RADIUS_PX, (shape) => calculateEdgeDistancePx(pixel, shape, project));
+function findShape(position, shapes, projectPosition) {
+  const pixel = projectPosition(position);
+  const edgeShape = findNearest(shapes, EDGE_HIT_RADIUS_PX, (shape) =>
+    calculateEdgeDistancePx(pixel, shape, projectPosition),
+  );
   if (edgeShape) return edgeShape;
 
   const enclosingShapes = shapes.filter((shape) => containsPosition(shape, position));
@@ -65,12 +59,12 @@ function findShape(position, shapes, project) {
  * @returns {object|null} the nearest marker, else the shape with the nearest edge, else the smallest enclosing polygon
  */
 export function findTappedItem(position, { markers, shapes, viewport }) {
-  const project = createProjection(viewport);
-  const tappedMarker = findMarker(project(position), markers);
+  const projectPosition = createProjection(viewport);
+  const tappedMarker = findMarker(projectPosition(position), markers);
   if (tappedMarker) return tappedMarker;
 
   const tapViewport = { center: position, zoom: viewport.zoom, width: 0, height: 0 };
   const tapBounds = calculateViewportBounds(tapViewport, EDGE_HIT_RADIUS_PX);
   const nearShapes = shapes.filter((shape) => shape.target && hasOverlap(shape.bounds, tapBounds));
-  return findShape(position, nearShapes, project);
+  return findShape(position, nearShapes, projectPosition);
 }

@@ -6,7 +6,7 @@ import { degreesToRadians, radiansToDegrees } from '@turf/helpers';
 import { clamp } from 'es-toolkit';
 import { unwrapLongitude, wrapPosition } from '../calc/geometryPositions.js';
 
-export const TILE_SIZE_PX = 256;
+const TILE_SIZE_PX = 256;
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;
 

@@ -3,7 +3,7 @@
  * of a datasheet, so that two edits to different answers never overlap. A null answer clears its entry.
  */
 
-export const ANSWER_PATH_PREFIX = 'answers.';
+const ANSWER_PATH_PREFIX = 'answers.';
 
 /**
  * Converts fields to a change set, with one path for each entry of `answers`.

@@ -4,12 +4,11 @@ import { FEATURE_KIND_LABELS } from '../features/kinds.js';
 import { formatMeasurement, measureFeature } from '../features/measureFeature.js';
 import { describeAnswer } from '../forms/describeAnswer.js';
 import { findFieldOwner } from '../forms/fields.js';
+import { formatYesNo } from '../forms/formatValues.js';
 import { getTemplate } from '../forms/registry.js';
 import { formatCount, joinDetails } from '../text.js';
 import { getAnswerFieldId } from './changes.js';
 import { DATASHEET_STATUS_LABELS } from './displayNames.js';
-
-const formatYesNo = (value) => (value ? 'Yes' : 'No');
 
 function formatShape(shape) {
   return joinDetails([

@@ -12,6 +12,9 @@ export const MAX_ANSWERS_LENGTH = 1_000_000;
 /** Vertices in one feature, with its inclusions. */
 export const MAX_VERTEX_COUNT = 10_000;
 
+/** Characters in the model name of a GNSS receiver. */
+export const MAX_RECEIVER_MODEL_LENGTH = 80;
+
 export const MAX_PUSH_ITEM_COUNT = 500;
 
 /** Bytes in a JSON request body, after decompression. */

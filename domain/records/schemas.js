@@ -6,16 +6,16 @@ import { inRange } from 'es-toolkit';
 import { z } from 'zod';
 import { REGION_CODES } from '../regions.js';
 import { findStateCode, STATE_CODES } from '../states.js';
-import { MAX_TEXT_LENGTH, MAX_VERTEX_COUNT } from './limits.js';
+import { MAX_RECEIVER_MODEL_LENGTH, MAX_TEXT_LENGTH, MAX_VERTEX_COUNT } from './limits.js';
 
 export const FORM_TYPES = ['wetland_regional', 'wetland_state', 'ohwm', 'stream'];
-export const DATASHEET_STATUSES = ['draft', 'complete', 'synced_locked'];
-export const FEATURE_KINDS = ['wetland_boundary', 'stream_centerline', 'ohwm_line', 'other'];
-export const GEOMETRY_TYPES = ['polygon', 'line'];
-export const FIX_SOURCES = ['phone', 'gnss'];
+const DATASHEET_STATUSES = ['draft', 'complete', 'synced_locked'];
+const FEATURE_KINDS = ['wetland_boundary', 'stream_centerline', 'ohwm_line', 'other'];
+const GEOMETRY_TYPES = ['polygon', 'line'];
+const FIX_SOURCES = ['phone', 'gnss'];
 export const FIX_QUALITIES = ['none', 'autonomous', 'dgps', 'rtk_float', 'rtk_fixed'];
-export const OBSERVATION_TYPES = ['culvert', 'photo_station', 'other'];
-export const MAP_LAYER_KINDS = ['vector', 'imagery'];
+const OBSERVATION_TYPES = ['culvert', 'photo_station', 'other'];
+const MAP_LAYER_KINDS = ['vector', 'imagery'];
 
 const defineText = (maxLength) => z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 const defineOptional = (schema) => schema.nullable().default(null);
@@ -46,12 +46,18 @@ const fixMetadata = {
   accuracyMethod: defineOptional(z.enum(['phone', 'gst', 'hdop_estimate'])),
   satellites: defineOptional(z.int().min(0).max(255)),
   mocked: z.boolean().default(false),
-  receiverModel: defineOptional(defineText(80)),
+  receiverModel: defineOptional(defineText(MAX_RECEIVER_MODEL_LENGTH)),
 };
 
 /** A sample point's position, and all that describes it. */
 export const POSITION_FIELDS = [
-  ...['lat', 'lon', 'capturedAt', 'fixSource', 'fixQuality', 'averagedFixCount', 'overrideReason'],
+  'lat',
+  'lon',
+  'capturedAt',
+  'fixSource',
+  'fixQuality',
+  'averagedFixCount',
+  'overrideReason',
   ...Object.keys(fixMetadata),
 ];
 

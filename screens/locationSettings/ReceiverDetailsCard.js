@@ -1,8 +1,9 @@
+import { MAX_RECEIVER_MODEL_LENGTH } from '@sedgeline/domain/records/limits.js';
 import { useState } from 'react';
 import Card from '../../components/ui/Card.js';
 import SelectField from '../../components/ui/SelectField.js';
 import TextField from '../../components/ui/TextField.js';
-import { CORRECTION_DATUMS, MAX_RECEIVER_MODEL_LENGTH } from '../../location/locationSettings.js';
+import { CORRECTION_DATUMS } from '../../location/locationSettings.js';
 
 const DATUM_OPTIONS = [
   { value: null, label: 'No corrections, or WAAS only' },

@@ -1,5 +1,5 @@
 /** The 46 indicators of Field Indicators of Hydric Soils in the United States, version 9.3 (NRCS, February 2026). */
-import { difference } from 'es-toolkit';
+import { difference, keyBy } from 'es-toolkit';
 import { ALASKA_LRRS, ALL_LRRS } from './areas.js';
 
 export const FIELD_INDICATORS_VERSION = '9.3';
@@ -360,3 +360,5 @@ export const SOIL_INDICATORS = [
     observationKeys: ['bedrockDepth', 'isFrequentlyInundated'],
   },
 ];
+
+export const SOIL_INDICATORS_BY_CODE = keyBy(SOIL_INDICATORS, (indicator) => indicator.code);

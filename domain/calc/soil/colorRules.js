@@ -6,7 +6,7 @@
 import { HUES } from './munsell.js';
 
 /** Depleted matrix colors, of any hue; the first matching row applies. Concentrations must be 2 percent or more. */
-export const DEPLETED_MATRIX_TABLE = [
+const DEPLETED_MATRIX_TABLE = [
   { minValue: 6, maxChroma: 2, needsConcentrations: false },
   { minValue: 5, maxChroma: 1, needsConcentrations: false },
   { minValue: 4, maxChroma: 2, needsConcentrations: true },

@@ -2,10 +2,10 @@ import { capitalize, sortBy } from 'es-toolkit';
 import { INDICATOR_POSITIONS, summarizeOhwmEvidence } from '../../calc/ohwm.js';
 import { formatCount } from '../../text.js';
 import { readText } from '../answerTypes.js';
-import { defineTemplate } from '../defineTemplate.js';
-import { listMessages, readValidNumber } from '../fieldBuilders.js';
-import { listCheckedItems } from '../fields.js';
-import { formatMeasurement, NO_VALUE } from '../formatValues.js';
+import { defineTemplate, listMessages } from '../defineTemplate.js';
+import { listCheckedItems, readValidNumber } from '../fields.js';
+import { formatWithUnit, NO_VALUE } from '../formatValues.js';
+import { UNDETERMINED_OUTCOME } from '../outcomes.js';
 import { INDICATOR_GROUPS } from './indicators.js';
 import { BASIS, DEPTH_FIELD, INDICATORS_NOTICE, PHOTO_LOG_FIELD, SECTIONS, WIDTH_FIELD } from './sections.js';
 
@@ -34,7 +34,7 @@ function calculateResults(answers) {
   return {
     outcome: isLocated
       ? { label: `OHWM, ${formatCount(evidence.indicatorCount, 'indicator')}`, tone: 'positive' }
-      : { label: 'Undetermined', tone: 'undetermined' },
+      : UNDETERMINED_OUTCOME,
     indicators,
     ...evidence,
     rationale,
@@ -46,8 +46,8 @@ function calculateResults(answers) {
 function listResultTiles({ indicatorCount, widthFt, depthFt }) {
   return [
     { label: 'Indicators', value: String(indicatorCount), isEmphasized: indicatorCount > 0 },
-    { label: 'Width', value: formatMeasurement(widthFt, 'ft') },
-    { label: 'Depth', value: formatMeasurement(depthFt, 'ft') },
+    { label: 'Width', value: formatWithUnit(widthFt, 'ft') },
+    { label: 'Depth', value: formatWithUnit(depthFt, 'ft') },
   ];
 }
 

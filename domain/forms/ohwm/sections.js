@@ -1,6 +1,5 @@
 import { EXPLANATIONS_FIELD } from '../explanations.js';
-import { createNoticeField, createRemarksField } from '../fieldBuilders.js';
-import { groupFields } from '../fields.js';
+import { createNoticeField, createRemarksField, groupFields } from '../fieldBuilders.js';
 import { createHeaderFields } from '../headerFields.js';
 import { INDICATOR_GROUPS } from './indicators.js';
 

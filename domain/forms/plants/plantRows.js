@@ -4,7 +4,7 @@
  * plant list never changes a stored result.
  */
 import { groupBy, sumBy, uniq } from 'es-toolkit';
-import { COVER_UNITS_PER_PERCENT } from '../../calc/vegetationDominants.js';
+import { convertCoverToPercent, convertPercentToCover } from '../../calc/cover.js';
 import { readText } from '../answerTypes.js';
 import { validateValue } from '../fields.js';
 import { readNumber } from '../parseNumber.js';
@@ -51,8 +51,8 @@ export function readPlants(answers, strata) {
  * @returns {number} total absolute cover in percent, without floating-point error
  */
 export function sumCoverPercent(plants) {
-  const cover = sumBy(plants, (plant) => Math.round((plant.coverPercent ?? 0) * COVER_UNITS_PER_PERCENT));
-  return cover / COVER_UNITS_PER_PERCENT;
+  const cover = sumBy(plants, (plant) => convertPercentToCover(plant.coverPercent ?? 0));
+  return convertCoverToPercent(cover);
 }
 
 /**

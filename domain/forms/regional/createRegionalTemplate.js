@@ -1,3 +1,4 @@
+import { FIELD_INDICATORS_VERSION } from '../../calc/soil/catalog.js';
 import { REGION_NAMES } from '../../regions.js';
 import { defineTemplate } from '../defineTemplate.js';
 import { validateSoilAnswers } from '../soil/index.js';
@@ -22,7 +23,7 @@ const SECTION_BUILDERS = {
 function describeBasis({ formEdition, supplementReport }) {
   return formEdition
     ? `Follows ${formEdition}, and regional supplement ${supplementReport}.`
-    : `Follows regional supplement ${supplementReport}, with NRCS hydric soil indicators version 9.3.`;
+    : `Follows regional supplement ${supplementReport}, with NRCS hydric soil indicators version ${FIELD_INDICATORS_VERSION}.`;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { suggestHydrologyIndicators } from '../../calc/hydrology.js';
-import { groupFields } from '../fields.js';
+import { createRemarksField, groupFields } from '../fieldBuilders.js';
 import { createVerdictField } from '../verdictField.js';
 import { HYDROLOGY_INDICATORS } from './hydrologyIndicators.js';
 import { readHydrologyObservations, WATER_OBSERVATIONS } from './hydrologyObservations.js';
@@ -96,7 +96,7 @@ export function createHydrologySection(sheet) {
           hint: 'Stream gauge, monitoring well, aerial photos or previous inspections.',
           isMultiline: true,
         },
-        { id: 'hydrologyRemarks', type: 'text', label: 'Hydrology remarks', isMultiline: true },
+        createRemarksField('hydrologyRemarks', 'Hydrology remarks'),
       ]),
     ],
   };

@@ -1,4 +1,5 @@
-import { findFieldOwner, listCheckedItems, listFields } from '../fields.js';
+import { findFieldOwner, listCheckedItems } from '../fields.js';
+import { findPlantTable } from '../plants/plantRatings.js';
 import { findStratum, hasStatusOverride, PLANT_ROW_PREFIX } from '../plants/plantRows.js';
 import { listTableRows } from '../tableRows.js';
 
@@ -7,8 +8,8 @@ function listSectionBoxes(template, sectionId) {
   return fields.flatMap((field) => field.items ?? []);
 }
 
-// A status that the user set against the list is a judgment about the plant, and stays. One that only filled a gap in
-// the old region's list gives way to the new region's rating.
+// An override of a listed status is kept. A status for a plant that the old region does not rate is replaced when the
+// new region rates it.
 function rerateRow(row, listedPlant) {
   const listedStatus = listedPlant?.indicatorStatus ?? null;
   const keepsOwnStatus = hasStatusOverride(row) && (Boolean(row.listedStatus) || listedStatus === null);
@@ -19,8 +20,7 @@ function rerateRow(row, listedPlant) {
 }
 
 function planPlants(answers, template, listedPlants) {
-  const plantTable = listFields(template).find((field) => field.rowPrefix === PLANT_ROW_PREFIX);
-  const strata = plantTable.listStrata(answers);
+  const strata = findPlantTable(template).listStrata(answers);
   const plan = { answerChanges: {}, reratedPlants: [], speciesWithoutStratum: [] };
 
   for (const { fieldId, ...row } of listTableRows(answers, PLANT_ROW_PREFIX)) {
@@ -54,8 +54,8 @@ function planBoxes(answers, oldTemplate, newTemplate) {
 }
 
 /**
- * Works out what moving a sheet to another region changes. No observation is deleted: a box that the new sheet lacks
- * keeps its answer, and counts again if the sheet moves back.
+ * Calculates the changes that move a sheet to another region. No observation is deleted: a box that the new sheet
+ * lacks keeps its answer, and counts again if the sheet moves back.
  *
  * @param {object} options
  * @param {object} options.answers

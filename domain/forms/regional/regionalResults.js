@@ -1,10 +1,11 @@
 import { mapValues } from 'es-toolkit';
 import { CONDITION, determineWetland, EVIDENCE } from '../../calc/determination.js';
 import { calculateVegetation } from '../../calc/vegetation.js';
+import { describeWetlandOutcome } from '../outcomes.js';
 import { readPlants, readSparseStrataOptions } from '../plants/plantRows.js';
 import { assessHydrology } from './hydrologyFinding.js';
 import { isFactorAtypical } from './siteSection.js';
-import { assessSoil } from './soilFinding.js';
+import { assessSoil, needsPrimaryHydrology } from './soilFinding.js';
 import { assessVegetation } from './vegetationFinding.js';
 
 const NEEDED_FACTORS = {
@@ -12,7 +13,7 @@ const NEEDED_FACTORS = {
   soil: 'hydrophytic vegetation and wetland hydrology',
 };
 
-function calculatePlants({ plantTable }, answers) {
+function calculateSheetVegetation({ plantTable }, answers) {
   const strata = plantTable.listStrata(answers);
   const plants = readPlants(answers, strata)
     .filter((plant) => plant.stratum !== null)
@@ -28,9 +29,8 @@ function calculatePlants({ plantTable }, answers) {
 // Alaska does not accept secondary hydrology indicators as support for a problematic soil indicator.
 function assessRegionalSoil(sheet, answers, hydrology) {
   const soil = assessSoil(sheet.soilBoxes, answers);
-  const needsPrimaryIndicator = sheet.problematicSoilNeedsPrimaryHydrology && !isFactorAtypical(answers, 'hydrology');
   const hasOnlySecondaryIndicators = hydrology.evidence === EVIDENCE.present && hydrology.counts.primaryCount === 0;
-  if (soil.evidence === EVIDENCE.conditional && needsPrimaryIndicator && hasOnlySecondaryIndicators) {
+  if (soil.evidence === EVIDENCE.conditional && needsPrimaryHydrology(sheet, answers) && hasOnlySecondaryIndicators) {
     return { evidence: EVIDENCE.absent, reason: `The ${soil.basis} counts only with a primary hydrology indicator.` };
   }
   return soil;
@@ -44,22 +44,13 @@ function describeFinding(factor, { evidence, reason, basis }, condition) {
 }
 
 /**
- * @param {boolean|null} isWetland
- * @returns {{label: string, tone: string}}
- */
-export function describeWetlandOutcome(isWetland) {
-  if (isWetland === null) return { label: 'Undetermined', tone: 'undetermined' };
-  return isWetland ? { label: 'Wetland', tone: 'positive' } : { label: 'Upland', tone: 'negative' };
-}
-
-/**
  * @param {object} sheet - an entry of REGIONAL_SHEETS, with its plant table and boxes
  * @param {object} answers
  * @returns {{outcome: object, isWetland: boolean|null, verdicts: object, vegetation: object, hydrology: object}} each
  *   verdict is `{ value, calculatedValue, condition, reason }`
  */
 export function calculateRegionalResults(sheet, answers) {
-  const vegetation = calculatePlants(sheet, answers);
+  const vegetation = calculateSheetVegetation(sheet, answers);
   const hydrology = assessHydrology(sheet, answers, vegetation);
   const findings = {
     vegetation: assessVegetation(sheet.vegetationIndicators, answers, vegetation),

@@ -8,8 +8,8 @@ import { listPlantWarnings } from '../plants/plantWarnings.js';
 import { listSoilWarnings } from '../soil/index.js';
 import { listHydrologyWarnings } from './hydrologyWarnings.js';
 import { appliesAtSite, lacksRemark } from './indicatorBoxes.js';
-import { isFactorAtypical } from './siteSection.js';
 import { listSiteWarnings } from './siteWarnings.js';
+import { needsPrimaryHydrology } from './soilFinding.js';
 import { JUDGMENT_BOXES } from './vegetationSection.js';
 
 function describeBoxProblem(box, answers) {
@@ -51,8 +51,7 @@ function listProblematicSoilWarnings(sheet, answers, { verdicts, hydrology }) {
   if (verdicts.soil.condition === CONDITION.failed) {
     return [{ fieldId, message: `${label} counts only with hydrophytic vegetation and wetland hydrology.` }];
   }
-  const needsPrimaryIndicator = sheet.problematicSoilNeedsPrimaryHydrology && !isFactorAtypical(answers, 'hydrology');
-  if (needsPrimaryIndicator && hydrology.primaryCount === 0) {
+  if (needsPrimaryHydrology(sheet, answers) && hydrology.primaryCount === 0) {
     return [{ fieldId, message: `In this region, ${label} needs a primary hydrology indicator.` }];
   }
   return [];

@@ -1,8 +1,9 @@
+import { union } from 'es-toolkit';
 import { ALL_LRRS } from '../../calc/soil/areas.js';
 import { listRegionLrrs } from '../../regions.js';
 import { STATE_NAMES } from '../../states.js';
 import { EXPLANATIONS_FIELD } from '../explanations.js';
-import { groupFields } from '../fields.js';
+import { createOptions, createRemarksField, groupFields } from '../fieldBuilders.js';
 
 const FACTOR_LABELS = { vegetation: 'Vegetation', soil: 'Soil', hydrology: 'Hydrology' };
 
@@ -29,11 +30,7 @@ const LANDSCAPE_FIELDS = [
     type: 'choice',
     label: 'Local relief',
     required: true,
-    options: [
-      { value: 'concave', label: 'Concave' },
-      { value: 'convex', label: 'Convex' },
-      { value: 'none', label: 'None' },
-    ],
+    options: createOptions({ concave: 'Concave', convex: 'Convex', none: 'None' }),
   },
   {
     id: 'slopePercent',
@@ -90,17 +87,23 @@ const CONDITION_FIELDS = [
 
 const SUMMARY_FIELDS = [
   { id: 'wetlandSiteId', type: 'text', label: 'Wetland site ID', offersRecentValues: true, isPointSpecific: true },
-  { id: 'siteRemarks', type: 'text', label: 'Site remarks', isMultiline: true, isPointSpecific: true },
+  createRemarksField('siteRemarks', 'Site remarks', { isPointSpecific: true }),
 ];
+
+// "MLRA 072-a" becomes "72A".
+function normalizeMlra(text) {
+  const symbol = text.toUpperCase().replace(/MLRA|[\s-]/g, '');
+  return symbol.replace(/^0+(?=\d)/, '');
+}
 
 function createLocationFields({
   region,
   countyLabel = 'City/County',
-  placeFields = [{ id: 'sectionTownshipRange', label: 'Section, Township, Range' }],
+  localityFields = [{ id: 'sectionTownshipRange', label: 'Section, Township, Range' }],
 }) {
   const lrrs = listRegionLrrs(region);
   // Near a boundary the supplement is chosen by site conditions, so every LRR is offered, the region's own first.
-  const lrrCodes = [...new Set([...lrrs, ...ALL_LRRS])];
+  const lrrCodes = union(lrrs, ALL_LRRS);
   return [
     { id: 'position', type: 'position', label: 'Coordinates' },
     { id: 'county', type: 'text', label: countyLabel, required: true, offersRecentValues: true },
@@ -109,9 +112,9 @@ function createLocationFields({
       type: 'choice',
       label: 'State',
       required: true,
-      options: Object.entries(STATE_NAMES).map(([value, label]) => ({ value, label })),
+      options: createOptions(STATE_NAMES),
     },
-    ...placeFields.map((field) => ({ ...field, type: 'text', offersRecentValues: true })),
+    ...localityFields.map((field) => ({ ...field, type: 'text', offersRecentValues: true })),
     {
       id: 'lrr',
       type: 'choice',
@@ -125,11 +128,7 @@ function createLocationFields({
       type: 'text',
       label: 'Major land resource area (MLRA)',
       offersRecentValues: true,
-      normalize: (text) =>
-        text
-          .toUpperCase()
-          .replace(/MLRA|[\s-]/g, '')
-          .replace(/^0+(?=\d)/, ''),
+      normalize: normalizeMlra,
       pattern: /^\d{1,3}[A-Z]?$/,
       patternMessage: 'Enter one MLRA symbol, such as 144A.',
     },

@@ -2,6 +2,7 @@ import { EVIDENCE } from '../../calc/determination.js';
 import { readSoilLayers } from '../soil/index.js';
 import { listSupportedSoilBoxes } from '../soil/soilBoxes.js';
 import { formatBoxCodes, listCountedBoxes } from './indicatorBoxes.js';
+import { isFactorAtypical } from './siteSection.js';
 
 /**
  * Only checked boxes make a soil hydric. A profile that supports an unchecked one is unanswered, not No.
@@ -26,4 +27,13 @@ export function assessSoil(soilBoxes, answers) {
   return supportedBoxes.length > 0
     ? { evidence: EVIDENCE.unanswered, reason: `Check what the profile supports (${formatBoxCodes(supportedBoxes)}).` }
     : { evidence: EVIDENCE.absent, reason: 'No hydric soil indicator is checked.' };
+}
+
+/**
+ * @param {object} sheet - an entry of REGIONAL_SHEETS
+ * @param {object} answers
+ * @returns {boolean} whether a problematic soil indicator needs a primary hydrology indicator, as in Alaska
+ */
+export function needsPrimaryHydrology(sheet, answers) {
+  return Boolean(sheet.problematicSoilNeedsPrimaryHydrology) && !isFactorAtypical(answers, 'hydrology');
 }

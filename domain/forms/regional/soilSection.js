@@ -1,13 +1,12 @@
-import { keyBy } from 'es-toolkit';
-import { SOIL_INDICATORS } from '../../calc/soil/catalog.js';
-import { groupFields } from '../fields.js';
+import { SOIL_INDICATORS_BY_CODE } from '../../calc/soil/catalog.js';
+import { createRemarksField, groupFields } from '../fieldBuilders.js';
 import { createSoilFields } from '../soil/index.js';
 import { createVerdictField } from '../verdictField.js';
 import { createIndicatorBoxes, createOtherBox } from './indicatorBoxes.js';
 
 // The sheets have their own names for A1 and F19, and print three test indicators that the evaluator does not cover.
 const SOIL_CATALOG = {
-  ...keyBy(SOIL_INDICATORS, (indicator) => indicator.code),
+  ...SOIL_INDICATORS_BY_CODE,
   A1: { name: 'Histosol' },
   F19: { name: 'Piedmont Floodplain Soils' },
   TA4: { name: 'Alaska Color Change' },
@@ -53,7 +52,7 @@ export function createSoilSection(sheet) {
       ]),
       ...groupFields('Finding', [
         createVerdictField('soil', 'Hydric soil present?'),
-        { id: 'soilRemarks', type: 'text', label: 'Soil remarks', isMultiline: true },
+        createRemarksField('soilRemarks', 'Soil remarks'),
       ]),
     ],
   };

@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit';
-import { groupFields } from '../fields.js';
+import { createRemarksField, groupFields } from '../fieldBuilders.js';
 import { createPlantTableField } from '../plants/plantTableField.js';
 import { createVerdictField } from '../verdictField.js';
 import { FIVE_STRATA } from './strata.js';
@@ -78,7 +78,7 @@ export function createVegetationSection(sheet) {
       ...groupFields('Finding', [
         createVerdictField('vegetation', 'Hydrophytic vegetation present?'),
         ...JUDGMENT_BOXES.filter((box) => sheet.vegetationIndicators.includes(box.id)),
-        { id: 'vegetationRemarks', type: 'text', label: 'Vegetation remarks', isMultiline: true },
+        createRemarksField('vegetationRemarks', 'Vegetation remarks'),
       ]),
     ],
   };

@@ -5,7 +5,7 @@ import { INDICATORS_FIELD_ID, LAYER_ROW_PREFIX, PROFILE_FIELD_ID } from './soilA
 
 export { describeSoilLayer, formatSoilLayer } from './describeSoil.js';
 export { evaluateSoilAnswers, readSoilLayers } from './soilAnswers.js';
-export { evaluateSoilBoxes, listCheckedSoilBoxes } from './soilBoxes.js';
+export { evaluateSoilBoxes } from './soilBoxes.js';
 export { listSoilWarnings } from './soilWarnings.js';
 export { validateSoilAnswers } from './validateSoil.js';
 

@@ -4,13 +4,11 @@
  */
 import { groupBy, keyBy } from 'es-toolkit';
 import { describeArea, isInArea, readLocation } from '../../calc/soil/areas.js';
-import { SOIL_INDICATORS } from '../../calc/soil/catalog.js';
+import { SOIL_INDICATORS_BY_CODE } from '../../calc/soil/catalog.js';
 import { isIndicatorMet } from '../../calc/soil/index.js';
 import { evaluateSoilAnswers, listProblematicCodes } from './soilAnswers.js';
 
-const INDICATORS_BY_CODE = keyBy(SOIL_INDICATORS, (indicator) => indicator.code);
-
-const rejectBox = (reason) => ({ status: 'not_applicable', reason });
+const createNotApplicableResult = (reason) => ({ status: 'not_applicable', reason });
 
 function createBoxContext(answers, boxes) {
   const location = readLocation(answers);
@@ -23,15 +21,15 @@ function createBoxContext(answers, boxes) {
 
 function evaluateBox(box, { location, resultsByCode, problematicCodes }) {
   if (box.appliesTo && isInArea(location, box.appliesTo) === false) {
-    return rejectBox(`This box is for ${describeArea(box.appliesTo)}.`);
+    return createNotApplicableResult(`This box is for ${describeArea(box.appliesTo)}.`);
   }
 
-  const indicator = INDICATORS_BY_CODE[box.code];
+  const indicator = SOIL_INDICATORS_BY_CODE[box.code];
   if (!indicator) return { status: null, reason: 'Your judgment. Describe the evidence in the remarks.' };
 
   const isApproved = isInArea(location, indicator.approvedIn);
   if (!box.isProblematic && !isApproved && problematicCodes.includes(box.code)) {
-    return rejectBox(
+    return createNotApplicableResult(
       `Approved in ${describeArea(indicator.approvedIn)}. Elsewhere, use its box for problematic soils.`,
     );
   }
@@ -47,7 +45,7 @@ function evaluateBox(box, { location, resultsByCode, problematicCodes }) {
 export function evaluateSoilBoxes(answers, boxes) {
   const context = createBoxContext(answers, boxes);
   return boxes.map((box) => {
-    const { criteria, observationKeys } = INDICATORS_BY_CODE[box.code] ?? {};
+    const { criteria, observationKeys } = SOIL_INDICATORS_BY_CODE[box.code] ?? {};
     return { ...box, ...evaluateBox(box, context), criteria, observationKeys, isChecked: answers[box.id] === true };
   });
 }
@@ -78,22 +76,13 @@ export function groupSoilBoxes(evaluatedBoxes, { hasLayers }) {
 
 /**
  * @param {object[]} evaluatedBoxes - from evaluateSoilBoxes
- * @returns {string[]} each thing that the profile lacks, such as depth, once, with the indicators that wait for it
+ * @returns {string[]} each missing input, such as a deeper pit, with the codes of the indicators that need it
  */
 export function listProfileRequests(evaluatedBoxes) {
-  const waitingBoxes = evaluatedBoxes.filter(
+  const undeterminedBoxes = evaluatedBoxes.filter(
     (box) => box.status === 'undetermined' && !box.question && !box.isProblematic,
   );
-  return Object.entries(groupBy(waitingBoxes, (box) => box.request)).map(
+  return Object.entries(groupBy(undeterminedBoxes, (box) => box.request)).map(
     ([request, boxes]) => `${request} Undetermined: ${boxes.map((box) => box.code).join(', ')}.`,
   );
-}
-
-/**
- * @param {object} answers
- * @param {object[]} boxes
- * @returns {object[]} the boxes that the user has checked
- */
-export function listCheckedSoilBoxes(answers, boxes) {
-  return boxes.filter((box) => answers[box.id] === true);
 }

@@ -1,14 +1,11 @@
 /** What the state forms share. A finding is `{ value, reason }`, and its value is null while it is undecided. */
 import { mapValues } from 'es-toolkit';
-import { EVIDENCE } from '../../calc/determination.js';
-import { createRemarksField } from '../fieldBuilders.js';
-import { groupFields } from '../fields.js';
+import { EVIDENCE, VERDICTS_BY_EVIDENCE } from '../../calc/determination.js';
+import { createRemarksField, groupFields } from '../fieldBuilders.js';
 import { formatYesNo } from '../formatValues.js';
 import { readPlants } from '../plants/plantRows.js';
 import { assessSoil } from '../regional/soilFinding.js';
 import { createVerdictField } from '../verdictField.js';
-
-const VALUES_BY_EVIDENCE = { present: true, absent: false, unanswered: null };
 
 /**
  * @param {string} factor - `vegetation`, `soil` or `hydrology`
@@ -42,7 +39,7 @@ export function readStatePlants(answers, strata) {
 export function assessSoilBoxes(soilBoxes, answers) {
   const { evidence, reason, basis } = assessSoil(soilBoxes, answers);
   if (evidence === EVIDENCE.conditional) return { value: null, reason: `Only a ${basis} is checked. Decide yourself.` };
-  return { value: VALUES_BY_EVIDENCE[evidence], reason };
+  return { value: VERDICTS_BY_EVIDENCE[evidence], reason };
 }
 
 /**

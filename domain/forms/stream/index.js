@@ -1,10 +1,10 @@
 import { round, sum } from 'es-toolkit';
 import { calculateChannelSize, calculateStreamCondition, MAX_SCORE, NOT_APPLICABLE } from '../../calc/stream.js';
 import { formatAcres, SQUARE_METERS_PER_ACRE } from '../../calc/units.js';
-import { defineTemplate } from '../defineTemplate.js';
-import { findChosenOption, listMessages, readValidNumber } from '../fieldBuilders.js';
-import { validateFields } from '../fields.js';
-import { formatMeasurement, NO_VALUE } from '../formatValues.js';
+import { defineTemplate, listMessages } from '../defineTemplate.js';
+import { findChosenOption, readValidNumber, validateFields } from '../fields.js';
+import { formatWithUnit, NO_VALUE } from '../formatValues.js';
+import { UNDETERMINED_OUTCOME } from '../outcomes.js';
 import { CONDITION_CLASSES, SCORE_FIELDS } from './metrics.js';
 import {
   BASIS,
@@ -32,7 +32,7 @@ function calculateResults(answers) {
   // The tone says that the point is an assessed aquatic resource. A stream in poor condition is still one.
   const outcome = condition.conditionClass
     ? { label: `${condition.conditionClass} ${formatIndex(condition.conditionIndex)}`, tone: 'positive' }
-    : { label: 'Undetermined', tone: 'undetermined' };
+    : UNDETERMINED_OUTCOME;
   return { outcome, ...condition, ...channelSize };
 }
 
@@ -49,8 +49,8 @@ function listResultTiles(results, sectionId) {
 
 function listSizeRows({ meanWidthFt, meanDepthFt, areaAcres }) {
   return [
-    ['Mean width', formatMeasurement(meanWidthFt, 'ft')],
-    ['Mean depth', formatMeasurement(meanDepthFt, 'ft')],
+    ['Mean width', formatWithUnit(meanWidthFt, 'ft')],
+    ['Mean depth', formatWithUnit(meanDepthFt, 'ft')],
     ['Area', areaAcres === null ? NO_VALUE : formatAcres(areaAcres * SQUARE_METERS_PER_ACRE)],
   ];
 }

@@ -1,7 +1,6 @@
 import { COWARDIN_CLASSES } from '../../features/classifications.js';
 import { EXPLANATIONS_FIELD } from '../explanations.js';
-import { createNoticeField, createOptions, createRemarksField } from '../fieldBuilders.js';
-import { groupFields } from '../fields.js';
+import { createNoticeField, createOptions, createRemarksField, groupFields } from '../fieldBuilders.js';
 import { createHeaderFields } from '../headerFields.js';
 import { METRIC_FIELDS } from './metrics.js';
 

@@ -11,7 +11,7 @@ export const FRAME_PAINT = { stroke: BLACK, lineWidth: 1 };
 const CORNER_LABEL = { width: 112, height: 11, size: 6 };
 
 /** Draws the `outlines` of a Figure. */
-export function drawOutlines(canvas, outlines) {
+function drawOutlines(canvas, outlines) {
   for (const { symbolId, paths } of outlines) {
     const { type, paint } = SYMBOLS[symbolId];
     if (type === 'area') canvas.drawPolygon(paths, paint);

@@ -1,5 +1,6 @@
 /** Turns a project's records into what the figures draw. */
 import { calculateBounds, calculateContentBounds } from '@sedgeline/domain/calc/geometryBounds.js';
+import { listPolygons } from '@sedgeline/domain/calc/geometryPositions.js';
 import { listFlags } from '@sedgeline/domain/features/flags.js';
 import { listResources } from '@sedgeline/domain/resources.js';
 import { pointOnFeature } from '@turf/point-on-feature';
@@ -42,8 +43,7 @@ function createShape(acreageRow, studyArea) {
 
 function listStudyAreaParts(studyArea) {
   if (!studyArea) return [];
-  const polygons = studyArea.type === 'Polygon' ? [studyArea.coordinates] : studyArea.coordinates;
-  return polygons.map((rings) => ({ paths: rings, bounds: calculateBounds(rings[0]) }));
+  return listPolygons(studyArea).map((rings) => ({ paths: rings, bounds: calculateBounds(rings[0]) }));
 }
 
 function listMappedResources(shapes, points) {

@@ -1,3 +1,4 @@
+import { listPolygons } from '@sedgeline/domain/calc/geometryPositions.js';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { STATE_NAMES } from '@sedgeline/domain/states.js';
@@ -8,6 +9,8 @@ import { encodeRing } from '../../../reference/areaIndex.js';
 import { findAgencyFile } from '../agencyFiles.js';
 import { readMlraArchive } from './readMlraArchive.js';
 
+// A county's FIPS code starts with that of its state.
+const STATE_FIPS_LENGTH = 2;
 const STATE_CODES_BY_NAME = {
   ...invert(STATE_NAMES),
   'Commonwealth of the Northern Mariana Islands': 'MP',
@@ -23,7 +26,7 @@ async function readCounties(rootDirectory) {
 
   return feature(topology, topology.objects.counties).features.map((county) => ({
     geometry: county.geometry,
-    properties: { name: county.properties.name, state: stateCodesByFips.get(county.id.slice(0, 2)) },
+    properties: { name: county.properties.name, state: stateCodesByFips.get(county.id.slice(0, STATE_FIPS_LENGTH)) },
   }));
 }
 
@@ -33,8 +36,7 @@ async function readMlras(agencyDirectory) {
 }
 
 function convertToAreas({ geometry, properties }) {
-  const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-  return polygons.map((rings) => {
+  return listPolygons(geometry).map((rings) => {
     const [west, south, east, north] = bbox({ type: 'Polygon', coordinates: rings });
     return { properties, bbox: { west, south, east, north }, rings: rings.map(encodeRing) };
   });

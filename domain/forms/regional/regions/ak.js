@@ -7,7 +7,7 @@ export const AK = {
   strata: ALASKA_STRATA,
   canMergeSparseStrata: true,
   countyLabel: 'Borough/City',
-  placeFields: [{ id: 'subregionName', label: 'Subregion' }],
+  localityFields: [{ id: 'subregionName', label: 'Subregion' }],
   groundCoverFields: [
     { id: 'bareGroundPercent', label: 'Bare ground' },
     { id: 'wetlandBryophytePercent', label: 'Cover of wetland bryophytes' },

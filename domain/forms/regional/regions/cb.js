@@ -6,7 +6,7 @@ export const CB = {
   sectionOrder: ['vegetation', 'soil', 'hydrology'],
   strata: FOUR_STRATA,
   countyLabel: 'Municipality/Town',
-  placeFields: [{ id: 'wardEstate', label: 'Ward/Estate' }],
+  localityFields: [{ id: 'wardEstate', label: 'Ward/Estate' }],
   vegetationIndicators: ['rapidTest', 'dominanceTest', 'prevalenceIndex', 'problematicVegetation'],
   primaryHydrology: [
     'A1',

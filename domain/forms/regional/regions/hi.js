@@ -6,7 +6,7 @@ export const HI = {
   sectionOrder: ['vegetation', 'soil', 'hydrology'],
   strata: FOUR_STRATA,
   countyLabel: 'City',
-  placeFields: [
+  localityFields: [
     { id: 'island', label: 'Island' },
     { id: 'parcel', label: 'TMK/Parcel' },
   ],

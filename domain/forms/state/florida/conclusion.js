@@ -1,5 +1,4 @@
-import { createRemarksField } from '../../fieldBuilders.js';
-import { groupFields } from '../../fields.js';
+import { createRemarksField, groupFields } from '../../fieldBuilders.js';
 
 export const METHOD_FIELD = {
   id: 'determinationMethod',

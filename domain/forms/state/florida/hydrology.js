@@ -1,5 +1,5 @@
-import { createOptions, createRemarksField } from '../../fieldBuilders.js';
-import { groupFields, listCheckedItems } from '../../fields.js';
+import { createOptions, createRemarksField, groupFields } from '../../fieldBuilders.js';
+import { listCheckedItems } from '../../fields.js';
 import { createIndicatorListField } from '../../indicatorList.js';
 import { formatBoxCodes } from '../../regional/indicatorBoxes.js';
 import { listStandAloneBoxes } from './soil.js';

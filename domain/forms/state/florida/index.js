@@ -1,6 +1,6 @@
-import { defineTemplate } from '../../defineTemplate.js';
+import { defineTemplate, listMessages } from '../../defineTemplate.js';
 import { EXPLANATIONS_FIELD } from '../../explanations.js';
-import { createNoticeField, createOptions, listMessages } from '../../fieldBuilders.js';
+import { createNoticeField, createOptions } from '../../fieldBuilders.js';
 import { isFieldVisible, listCheckedItems } from '../../fields.js';
 import { createHeaderFields } from '../../headerFields.js';
 import { readNumber } from '../../parseNumber.js';

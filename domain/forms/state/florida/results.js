@@ -1,13 +1,13 @@
 import { combineAlternatives } from '../../../calc/determination.js';
 import { runFloridaTests } from '../../../calc/florida.js';
-import { findChosenOption } from '../../fieldBuilders.js';
+import { findChosenOption } from '../../fields.js';
 import { formatNumber, formatYesNo, NO_VALUE } from '../../formatValues.js';
-import { describeWetlandOutcome } from '../../regional/regionalResults.js';
+import { describeWetlandOutcome } from '../../outcomes.js';
 import { applyOverrides, assessSoilBoxes } from '../findings.js';
 import { isDecidedByJudgment, METHOD_FIELD } from './conclusion.js';
 import { assessHydrology } from './hydrology.js';
 import { assessTestC, OTHER_SUPPORT_FIELD, SOIL_BOXES } from './soil.js';
-import { calculatePlants, createCoverWorksheet, formatWetlandPlantPercent } from './vegetation.js';
+import { calculateSheetVegetation, createCoverWorksheet, formatWetlandPlantPercent } from './vegetation.js';
 
 export const TEST_DESCRIPTIONS = {
   A: 'OBL cover is greater than Upland cover, with support',
@@ -34,7 +34,7 @@ function assessFactors(answers, vegetation) {
  * @returns {{outcome: object, isWetland: ?boolean, tests: object, verdicts: object, vegetation: object}}
  */
 export function calculateResults(answers) {
-  const vegetation = calculatePlants(answers);
+  const vegetation = calculateSheetVegetation(answers);
   const verdicts = assessFactors(answers, vegetation);
   const testResults = runFloridaTests({
     passesTestA: vegetation.passesTestA,

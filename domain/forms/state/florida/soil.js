@@ -1,8 +1,7 @@
-import { keyBy } from 'es-toolkit';
 import { STAND_ALONE_SOIL_CODES } from '../../../calc/florida.js';
-import { SOIL_INDICATORS } from '../../../calc/soil/catalog.js';
-import { createOptions, createRemarksField, findChosenOption, readValidNumber } from '../../fieldBuilders.js';
-import { groupFields, listCheckedItems } from '../../fields.js';
+import { SOIL_INDICATORS_BY_CODE } from '../../../calc/soil/catalog.js';
+import { createOptions, createRemarksField, groupFields } from '../../fieldBuilders.js';
+import { findChosenOption, listCheckedItems, readValidNumber } from '../../fields.js';
 import { createIndicatorBoxes } from '../../regional/indicatorBoxes.js';
 import { createSoilFields } from '../../soil/index.js';
 import { createVerdictField } from '../../verdictField.js';
@@ -38,11 +37,10 @@ const INDICATOR_CODES = [
   'F22',
 ];
 
-export const SOIL_BOXES = createIndicatorBoxes(
-  'soil',
-  INDICATOR_CODES,
-  keyBy(SOIL_INDICATORS, (indicator) => indicator.code),
-).map((box) => ({ ...box, isProblematic: false }));
+export const SOIL_BOXES = createIndicatorBoxes('soil', INDICATOR_CODES, SOIL_INDICATORS_BY_CODE).map((box) => ({
+  ...box,
+  isProblematic: false,
+}));
 
 function createDepthFields(box) {
   const depthField = { type: 'number', unit: 'in', required: true, isVisible: (answers) => answers[box.id] === true };

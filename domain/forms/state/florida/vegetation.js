@@ -1,6 +1,6 @@
 import { calculateFloridaVegetation, suggestFloridaStratum } from '../../../calc/florida.js';
-import { createRemarksField, findChosenOption } from '../../fieldBuilders.js';
-import { groupFields } from '../../fields.js';
+import { createRemarksField, groupFields } from '../../fieldBuilders.js';
+import { findChosenOption } from '../../fields.js';
 import { formatNumber, formatPercent, formatYesNo, NO_VALUE } from '../../formatValues.js';
 import { findStratum, readPlants } from '../../plants/plantRows.js';
 import { createPlantTableField, defineStratum } from '../../plants/plantTableField.js';
@@ -96,7 +96,7 @@ function isFinished({ stratum, indicatorStatus, coverPercent }) {
  * @returns {object} the result of calculateFloridaVegetation, and `stratumLabel`. Both tests are null without a
  *   stratum, when evaluation is impossible, or while a plant lacks its stratum, cover or Florida status.
  */
-export function calculatePlants(answers) {
+export function calculateSheetVegetation(answers) {
   const plants = readPlants(answers, STRATA);
   const stratum = chooseStratum(answers, plants);
   const testedPlants = plants.filter((plant) => plant.stratum === stratum?.value && isFinished(plant));
@@ -120,7 +120,7 @@ export function validateTestedStratum(answers) {
 }
 
 /**
- * @param {object} vegetation - from calculatePlants
+ * @param {object} vegetation - from calculateSheetVegetation
  * @returns {string} test B's percent, rounded down so that a failing one never reads 80%
  */
 export function formatWetlandPlantPercent({ wetlandPlantPercent }) {
@@ -128,7 +128,7 @@ export function formatWetlandPlantPercent({ wetlandPlantPercent }) {
 }
 
 /**
- * @param {object} vegetation - from calculatePlants
+ * @param {object} vegetation - from calculateSheetVegetation
  * @returns {object} a worksheet
  */
 export function createCoverWorksheet(vegetation) {

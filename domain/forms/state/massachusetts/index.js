@@ -1,10 +1,10 @@
 import { mapValues, pick } from 'es-toolkit';
 import { determineMassachusettsWetland } from '../../../calc/massachusetts.js';
-import { defineTemplate } from '../../defineTemplate.js';
-import { findChosenOption, listMessages } from '../../fieldBuilders.js';
+import { defineTemplate, listMessages } from '../../defineTemplate.js';
+import { findChosenOption } from '../../fields.js';
+import { describeWetlandOutcome } from '../../outcomes.js';
 import { listPlantWarnings } from '../../plants/plantWarnings.js';
 import { createPrevalenceWorksheet } from '../../plants/vegetationWorksheets.js';
-import { describeWetlandOutcome } from '../../regional/regionalResults.js';
 import { listRegionalTiles } from '../../regional/regionalWorksheets.js';
 import { listUnexplainedConditionWarnings } from '../../regional/siteWarnings.js';
 import { listSoilWarnings, validateSoilAnswers } from '../../soil/index.js';
@@ -12,14 +12,19 @@ import { listUndecidedVerdicts } from '../../verdictField.js';
 import { applyOverrides, assessSoilBoxes, createFindingsWorksheet } from '../findings.js';
 import { assessHydrology } from './hydrology.js';
 import { BASIS, SECTIONS, SOIL_BOXES, VEGETATION_ALONE_FIELD, VERDICT_LABELS } from './sections.js';
-import { assessVegetation, calculatePlants, createIndicatorPlantWorksheet, PLANT_TABLE } from './vegetation.js';
+import {
+  assessVegetation,
+  calculateSheetVegetation,
+  createIndicatorPlantWorksheet,
+  PLANT_TABLE,
+} from './vegetation.js';
 
 function isBasisContradicted(answers, vegetation) {
   return answers[VEGETATION_ALONE_FIELD.id] === 'abrupt_boundary' && !vegetation.passesRapidTest;
 }
 
 function calculateResults(answers) {
-  const vegetation = calculatePlants(answers);
+  const vegetation = calculateSheetVegetation(answers);
   const findings = {
     vegetation: assessVegetation(vegetation),
     soil: assessSoilBoxes(SOIL_BOXES, answers),

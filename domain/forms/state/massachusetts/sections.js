@@ -1,6 +1,5 @@
 import { EXPLANATIONS_FIELD } from '../../explanations.js';
-import { createNoticeField, createRemarksField } from '../../fieldBuilders.js';
-import { groupFields } from '../../fields.js';
+import { createNoticeField, createRemarksField, groupFields } from '../../fieldBuilders.js';
 import { createHeaderFields } from '../../headerFields.js';
 import { WATER_OBSERVATION_FIELDS } from '../../regional/hydrologySection.js';
 import { createSoilBoxes, createSoilSection } from '../../regional/soilSection.js';

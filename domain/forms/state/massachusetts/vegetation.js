@@ -32,7 +32,7 @@ export const PLANT_TABLE = createPlantTableField({
  * @param {object} answers
  * @returns {object} the result of calculateMassachusettsVegetation
  */
-export function calculatePlants(answers) {
+export function calculateSheetVegetation(answers) {
   const plants = readStatePlants(answers, STRATA).map((plant) => ({
     ...plant,
     isWetlandIndicator: readRowFlag(INDICATOR_FLAG, plant).value,
@@ -41,7 +41,7 @@ export function calculatePlants(answers) {
 }
 
 /**
- * @param {object} vegetation - from calculatePlants
+ * @param {object} vegetation - from calculateSheetVegetation
  * @returns {{value: ?boolean, reason: string}}
  */
 export function assessVegetation(vegetation) {
@@ -58,7 +58,7 @@ export function assessVegetation(vegetation) {
 }
 
 /**
- * @param {object} vegetation - from calculatePlants
+ * @param {object} vegetation - from calculateSheetVegetation
  * @returns {object} a worksheet
  */
 export function createIndicatorPlantWorksheet(vegetation) {

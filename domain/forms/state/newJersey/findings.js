@@ -3,7 +3,7 @@ import { hasHydricColor } from '../../../calc/newJersey.js';
 import { readLayer } from '../../../calc/soil/layers.js';
 import { hasTexture, ORGANIC, SANDY } from '../../../calc/soil/textures.js';
 import { isAnswered } from '../../answerTypes.js';
-import { readValidNumber } from '../../fieldBuilders.js';
+import { readValidNumber } from '../../fields.js';
 import { formatPercent } from '../../formatValues.js';
 import { UNRATED_DOMINANTS_REASON } from '../../regional/vegetationFinding.js';
 import { readSoilLayers } from '../../soil/index.js';

@@ -1,13 +1,13 @@
 import { combineVerdicts } from '../../../calc/determination.js';
 import { calculateNewJerseyVegetation } from '../../../calc/newJersey.js';
 import { defineTemplate } from '../../defineTemplate.js';
-import { readValidNumber } from '../../fieldBuilders.js';
+import { readValidNumber } from '../../fields.js';
 import { formatYesNo, NO_VALUE } from '../../formatValues.js';
+import { describeWetlandOutcome } from '../../outcomes.js';
 import { readSparseStrataOptions } from '../../plants/plantRows.js';
 import { createPlantTableField } from '../../plants/plantTableField.js';
 import { listPlantRowWarnings } from '../../plants/plantWarnings.js';
 import { createDominanceWorksheet } from '../../plants/vegetationWorksheets.js';
-import { describeWetlandOutcome } from '../../regional/regionalResults.js';
 import { listRegionalTiles } from '../../regional/regionalWorksheets.js';
 import { listUnexplainedConditionWarnings } from '../../regional/siteWarnings.js';
 import { validateSoilAnswers } from '../../soil/index.js';

@@ -1,8 +1,7 @@
 import { REGION_NAMES } from '../../../regions.js';
 import { isAnswered } from '../../answerTypes.js';
 import { EXPLANATIONS_FIELD } from '../../explanations.js';
-import { createNoticeField, createOptions, createRemarksField } from '../../fieldBuilders.js';
-import { groupFields } from '../../fields.js';
+import { createNoticeField, createOptions, createRemarksField, groupFields } from '../../fieldBuilders.js';
 import { createHeaderFields } from '../../headerFields.js';
 import { defineStratum } from '../../plants/plantTableField.js';
 import { createSoilFields } from '../../soil/index.js';
