@@ -14,9 +14,15 @@ const BOTTOM_OFFSET = 156;
 
 /** Shows the notice that useSnackbar set, above the keyboard if that is open. */
 export default function NoticeSnackbar() {
-  const { notice, noticeCount, dismissNotice } = useStore(use(SnackbarContext));
+  const snackbarStore = use(SnackbarContext);
+  const { notice, noticeCount, dismissNotice } = useStore(snackbarStore);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   if (!notice) return null;
+
+  // This notice's timer can fire after the next notice is set and before it has rendered.
+  function dismissIfCurrent() {
+    if (snackbarStore.getState().notice === notice) dismissNotice();
+  }
 
   const { message, actionLabel, onAction } = notice;
   const bottom = Math.max(BOTTOM_OFFSET, keyboardHeight + sizes.keyboardToolbar);
@@ -24,7 +30,7 @@ export default function NoticeSnackbar() {
     <Snackbar
       key={noticeCount}
       visible
-      onDismiss={dismissNotice}
+      onDismiss={dismissIfCurrent}
       duration={actionLabel ? DURATION_WITH_ACTION_MS : DURATION_MS}
       action={actionLabel ? { label: actionLabel, onPress: () => onAction(), contentStyle: styles.action } : undefined}
       wrapperStyle={[styles.wrapper, { bottom }]}

@@ -2,6 +2,13 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+// From @react-navigation/stack and @gorhom/bottom-sheet, in every test file that loads them.
+const LIBRARY_WARNING_PATTERN = /^(InteractionManager has been deprecated|Couldn't find the scrollable node)/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNING_PATTERN.test(message)) printWarning(message, ...details);
+};
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
