@@ -1,5 +1,5 @@
 /**
- * Averages fixes that were taken at one spot, each weighted by 1 / accuracy².
+ * Averages fixes that were taken at one position, each weighted by 1 / accuracy².
  *
  * GNSS errors are correlated over minutes, so the accuracy is not divided by √n. It is the weighted mean of the
  * reported accuracies, or the RMS scatter of the positions when that is larger.
@@ -9,7 +9,7 @@ import { FIX_QUALITIES } from '@sedgeline/domain/records/schemas.js';
 import { minBy, sumBy } from 'es-toolkit';
 import { isSameSource, MAX_ACCURACY_M } from './fixRules.js';
 
-/** Five minutes at one fix a second. Older fixes leave the average. */
+/** Five minutes at one fix a second. Older fixes are dropped. */
 export const MAX_AVERAGED_FIX_COUNT = 300;
 // After a longer gap the user may be standing somewhere else.
 const MAX_GAP_MS = 30_000;

@@ -1,5 +1,5 @@
 const DEGREES_PER_RADIAN = 180 / Math.PI;
-// Nearer to vertical than this, a slight tilt of the hand swings the bearing right around.
+// Above this pitch, a small tilt changes the bearing by up to 180°.
 const MAX_PITCH_DEG = 75;
 
 function normalizeVector({ x, y, z }) {
@@ -16,7 +16,7 @@ function calculateCrossProduct(first, second) {
 }
 
 /**
- * Calculates where the back camera points. The system's heading cannot serve: it follows the phone's top edge, which
+ * Calculates where the back camera points. The system's heading is not used: it follows the phone's top edge, which
  * is 90° off in landscape and on Android reverses as an upright phone tilts back.
  *
  * @param {{up: object, magneticField: object|null, declinationDeg: number|null}} reading - from the compass service

@@ -1,5 +1,6 @@
 /** User-facing text for a fix, or for a sample point or flag that stores one. */
 import { convertMetersToFeet, formatFeet } from '@sedgeline/domain/calc/units.js';
+import { joinDetails } from '@sedgeline/domain/text.js';
 
 export const FIX_SOURCE_LABELS = { phone: 'Phone', gnss: 'Receiver' };
 
@@ -14,7 +15,7 @@ export const FIX_QUALITY_LABELS = {
 // About 0.1 m.
 const COORDINATE_DECIMAL_COUNT = 6;
 
-/** Formats a position as decimal degrees, such as "42.652600, -73.910700". */
+/** Formats `lat` and `lon` (degrees) as decimals, such as "42.652600, -73.910700". */
 export function formatCoordinates({ lat, lon }) {
   return `${lat.toFixed(COORDINATE_DECIMAL_COUNT)}, ${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`;
 }
@@ -44,7 +45,5 @@ function describeAccuracy({ accuracyM, accuracyMethod }) {
 /** Summarizes how `fix` was measured, such as "Receiver · DGPS · ±1.6 ft · 21 sats". */
 export function describeFix(fix) {
   if (fix.fixQuality === 'none') return 'Typed coordinates';
-  return [describeSource(fix), describeAccuracy(fix), fix.satellites && `${fix.satellites} sats`]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([describeSource(fix), describeAccuracy(fix), fix.satellites && `${fix.satellites} sats`]);
 }

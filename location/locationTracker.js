@@ -5,8 +5,8 @@
 import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_SETTINGS, loadLocationSettings, saveLocationSettings } from './locationSettings.js';
-import { createPhoneSource } from './phoneSource.js';
-import { createReceiverSource } from './receiverSource.js';
+import { createPhoneSource } from './phone/phoneSource.js';
+import { createReceiverSource } from './receiver/receiverSource.js';
 import { selectLocation } from './selectLocation.js';
 
 /**

@@ -1,6 +1,6 @@
 /** Groups NMEA sentences into epochs. An epoch is one GGA and the GST, GSA and GNS sentences that belong to it. */
-import { createNmeaFramer } from './nmeaFramer.js';
-import { parseSentence } from './nmeaSentences.js';
+import { createNmeaFramer } from './nmea/framer.js';
+import { parseSentence } from './nmea/sentences.js';
 
 // Some receivers report quality 1 with no satellites while they start.
 const MIN_SATELLITE_COUNT = 3;

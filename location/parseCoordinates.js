@@ -1,13 +1,15 @@
 /** Reads a latitude and longitude as people type or paste them. Text with two readings is an error, never a guess. */
 import { isEqual, range } from 'es-toolkit';
-import { parseAngle } from './coordinateAngle.js';
-import { countPossibleDecimalCommas, tokenizeCoordinates } from './coordinateTokens.js';
+import { parseAngle } from './coordinates/angle.js';
+import { countPossibleDecimalCommas, tokenizeCoordinates } from './coordinates/tokens.js';
 
 // Long enough for a map link.
 const MAX_INPUT_LENGTH = 1000;
 // Two angles of three numbers, a hemisphere and a label each.
 const MAX_TOKEN_COUNT = 10;
+// "42,65" is either one decimal number or two integers.
 const SINGLE_DECIMAL_COMMA = /^\s*-?\d+,\d{2,}\s*$/;
+// Two numbers of five or more digits, such as "589289.2, 4722812.7".
 const PROJECTED_PAIR = /(?:^|[^\d.,])[1-9]\d{4,}(?:\.\d+)?[^\d.]+\d{5,}/;
 
 const EXAMPLE = '42.6526, -73.9107';
@@ -25,13 +27,14 @@ const MESSAGES = {
   lon: 'Both values are marked east or west. Mark the latitude N or S.',
 };
 
-const hasOneNotation = ([first, second]) => isEqual(first.notation, second.notation);
+const hasSameNotation = ([first, second]) => isEqual(first.notation, second.notation);
 
-/** Without a separator, "42 39.156" is one latitude and not a pair, so something else must show the boundary. */
-function hasVisibleBoundary([first, second]) {
+// Without a separator,  "42 39.156" is one latitude and not a pair.
+// A split therefore needs two axes, a sign or equal notations.
+function isUnambiguousSplit([first, second]) {
   if (first.axis && second.axis) return true;
   if (second.axis === 'lat' || first.axis === 'lon') return false;
-  return second.isSigned || hasOneNotation([first, second]);
+  return second.isSigned || hasSameNotation([first, second]);
 }
 
 /** Lists each way to split `tokens` into two angles. */
@@ -56,11 +59,11 @@ function findPair(groups) {
     return pair.every(Boolean) ? pair : null;
   }
   // Extra commas can separate degrees from minutes, but then both angles have them.
-  const pairs = listPairs(groups.flat()).filter(groups.length > 2 ? hasOneNotation : hasVisibleBoundary);
+  const pairs = listPairs(groups.flat()).filter(groups.length > 2 ? hasSameNotation : isUnambiguousSplit);
   return pairs.length === 1 ? pairs[0] : null;
 }
 
-function explainMissingPair(groups) {
+function describeMissingPair(groups) {
   const tokens = groups.flat();
   if (parseAngle(tokens)) return MESSAGES.oneValue;
   if (groups.length > 2) return MESSAGES.tooManyValues;
@@ -87,7 +90,7 @@ function parseText(text) {
   const groups = splitAtSeparators(tokens);
   if (groups.flat().length > MAX_TOKEN_COUNT) return { error: MESSAGES.tooManyValues };
   const pair = findPair(groups);
-  return pair ? buildCoordinates(pair) : { error: explainMissingPair(groups) };
+  return pair ? buildCoordinates(pair) : { error: describeMissingPair(groups) };
 }
 
 /**

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { SERIAL_PROFILES } from '../../location/serialProfiles.js';
+import { SERIAL_PROFILES } from '../../location/receiver/serialProfiles.js';
 import { buildEpochSentences, encodeSentences } from './nmeaSentences.js';
 
 export const FAKE_RECEIVER = { id: 'C4:7F:51:0A:3E:21', name: 'RTK Rover 3E21' };

@@ -1,5 +1,5 @@
 /** Writes the NMEA sentences that the fake receiver and the tests send. */
-import { calculateChecksum } from '../../location/nmeaFramer.js';
+import { calculateChecksum } from '../../location/nmea/framer.js';
 
 const QUALITY_CODES = { none: 0, autonomous: 1, dgps: 2, rtk_fixed: 4, rtk_float: 5 };
 const MINUTE_DECIMALS = 7;

@@ -12,7 +12,7 @@ function startTrackerWithPermission(permission, promptAnswer) {
   return startTracker(services);
 }
 
-async function leaveAndReturn(appState) {
+async function suspendAndResumeApp(appState) {
   appState.setActive(false);
   appState.setActive(true);
   await advanceTime(0);
@@ -28,7 +28,7 @@ describe('the location permission', () => {
   it('is not requested again after the user refuses', async () => {
     const { appState, phoneLocation } = await startTrackerWithPermission('undetermined', 'denied');
 
-    await leaveAndReturn(appState);
+    await suspendAndResumeApp(appState);
 
     expect(phoneLocation.callCounts.requestPermission).toBe(1);
   });
@@ -37,7 +37,7 @@ describe('the location permission', () => {
     const { appState, phoneLocation, getState } = await startTrackerWithPermission('undetermined', 'granted');
     phoneLocation.setPermission('undetermined', 'granted');
 
-    await leaveAndReturn(appState);
+    await suspendAndResumeApp(appState);
 
     expect(getState().permission).toBe('granted');
   });
@@ -55,7 +55,7 @@ describe('the location permission', () => {
     const { appState, phoneLocation, getState } = await startTrackerWithPermission('denied');
     phoneLocation.setPermission('granted');
 
-    await leaveAndReturn(appState);
+    await suspendAndResumeApp(appState);
 
     expect(getState()).toMatchObject({ phoneProblem: null, fix: { fixSource: 'phone' } });
   });

@@ -1,7 +1,7 @@
 import { FAKE_RECEIVER } from '../../dev/fakes/bluetooth.js';
 import { FALLBACK_DELAY_MS, MAX_FIX_AGE_MS } from '../fixRules.js';
-import { RETRY_DELAY_MS } from '../receiverConnection.js';
-import { SERIAL_PROFILES } from '../serialProfiles.js';
+import { RETRY_DELAY_MS } from '../receiver/receiverConnection.js';
+import { SERIAL_PROFILES } from '../receiver/serialProfiles.js';
 import {
   advanceTime,
   createServices,
@@ -61,7 +61,8 @@ describe('a paired receiver', () => {
     await tracker.updateSettings({ receiver: null });
     await advanceTime(3000);
 
-    expect([bluetooth.isConnected(), bluetooth.getMonitorCount()]).toEqual([false, 0]);
+    expect(bluetooth.isConnected()).toBe(false);
+    expect(bluetooth.getMonitorCount()).toBe(0);
   });
 
   it('leaves no timer running after the tracker stops', async () => {
@@ -215,6 +216,7 @@ describe('going to the background', () => {
     for (const isActive of [false, true, false, true, false, true]) appState.setActive(isActive);
     await advanceTime(FIRST_EPOCH_DELAY_MS);
 
-    expect([bluetooth.getMonitorCount(), phoneLocation.getWatchCount()]).toEqual([1, 1]);
+    expect(bluetooth.getMonitorCount()).toBe(1);
+    expect(phoneLocation.getWatchCount()).toBe(1);
   });
 });

@@ -6,7 +6,7 @@ import ListRow from '../../components/ui/ListRow.js';
 import ProgressBar from '../../components/ui/ProgressBar.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import { useServices } from '../../hooks/useServices.js';
-import { createReceiverScan } from '../../location/receiverScan.js';
+import { createReceiverScan } from '../../location/receiver/receiverScan.js';
 import BluetoothProblemBanner from './BluetoothProblemBanner.js';
 
 /**

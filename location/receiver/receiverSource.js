@@ -1,7 +1,7 @@
 /** The Bluetooth receiver as a position source: its current epoch, and whether it has been silent for too long. */
 import { debounce } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { FALLBACK_DELAY_MS, MAX_FIX_AGE_MS } from './fixRules.js';
+import { FALLBACK_DELAY_MS, MAX_FIX_AGE_MS } from '../fixRules.js';
 import { createReceiverConnection } from './receiverConnection.js';
 import { createEpochReader } from './receiverEpochs.js';
 

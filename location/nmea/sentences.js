@@ -5,6 +5,7 @@
  * sentence must therefore also have the expected field count and formats.
  */
 
+// Field formats. Each also accepts an empty field.
 const ANY = /^/;
 const TIME = /^(\d{6}(\.\d*)?)?$/;
 const LATITUDE = /^(\d{2}[0-5]\d(\.\d+)?)?$/;
@@ -19,11 +20,15 @@ const POSITION_FORMATS = [LATITUDE, /^[NS]?$/, LONGITUDE, /^[EW]?$/];
 const FIX_QUALITY_BY_CODE = { 1: 'autonomous', 2: 'dgps', 3: 'autonomous', 4: 'rtk_fixed', 5: 'rtk_float', 9: 'dgps' };
 // Receivers send 0, 99.00 or 99.99 for an unknown HDOP.
 const UNKNOWN_HDOP = 99;
+const GST_LAT_SIGMA_INDEX = 5;
+const GST_LON_SIGMA_INDEX = 6;
+const GNS_SATELLITE_COUNT_INDEX = 6;
 const GSA_SATELLITE_RANGE = [2, 14];
 const GSA_SYSTEM_ID_INDEX = 17;
 
 const readNumber = (field) => (field === '' ? null : Number(field));
 
+/** Converts `hhmmss.sss` to `hh:mm:ss.sss`. */
 function readTime(field) {
   if (field === '') return null;
   const milliseconds = field.slice(7, 10).padEnd(3, '0');
@@ -58,13 +63,14 @@ function readGga([time, lat, northSouth, lon, eastWest, quality, satellites, hdo
 }
 
 function readGst(fields) {
-  const [latSigmaM, lonSigmaM] = fields.slice(5).map(Number);
+  const latSigmaM = Number(fields[GST_LAT_SIGMA_INDEX]);
+  const lonSigmaM = Number(fields[GST_LON_SIGMA_INDEX]);
   const hasSigmas = latSigmaM > 0 && lonSigmaM > 0;
   return { time: readTime(fields[0]), accuracyM: hasSigmas ? Math.hypot(latSigmaM, lonSigmaM) : null };
 }
 
 function readGns(fields) {
-  return { time: readTime(fields[0]), satellites: readNumber(fields[6]) };
+  return { time: readTime(fields[0]), satellites: readNumber(fields[GNS_SATELLITE_COUNT_INDEX]) };
 }
 
 function readGsa(fields, talker) {

@@ -1,4 +1,4 @@
-import { MAX_FIX_AGE_MS } from './fixRules.js';
+import { MAX_FIX_AGE_MS } from '../fixRules.js';
 
 const MAX_DELIVERY_JITTER_MS = 2000;
 

@@ -1,4 +1,4 @@
-import { buildEpochSentences, encodeSentences } from '../../dev/fakes/nmeaSentences.js';
+import { buildEpochSentences, encodeSentences } from '../../../dev/fakes/nmeaSentences.js';
 import { createEpochReader } from '../receiverEpochs.js';
 
 const EPOCH_WITHOUT_GST = { lat: 42, lon: -73, fixQuality: 'rtk_fixed', satellites: 20, accuracyM: null };
@@ -33,7 +33,7 @@ describe('createEpochReader', () => {
     expect(epochs[1].accuracyM).toBeNull();
   });
 
-  it('thins 3 s of a 10 Hz stream to 5 epochs', () => {
+  it('throttles 3 s of a 10 Hz stream to 5 epochs', () => {
     expect(readEpochs(Array(30).fill({}), 100)).toHaveLength(5);
   });
 

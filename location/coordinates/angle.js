@@ -1,4 +1,4 @@
-/** Reads one half of a coordinate pair from the tokens of coordinateTokens.js. */
+/** Reads one half of a coordinate pair from the tokens of tokens.js. */
 
 const UNITS = ['°', "'", '"'];
 const AXIS_BY_MARKER = { LAT: 'lat', N: 'lat', S: 'lat', LON: 'lon', E: 'lon', W: 'lon' };
@@ -29,7 +29,7 @@ function unpackAngle(numbers) {
   return match ? match.slice(1).filter(Boolean) : numbers;
 }
 
-function findError({ minutes, seconds, hasMinusSign, hemisphere }) {
+function findAngleError({ minutes, seconds, hasMinusSign, hemisphere }) {
   if (minutes >= 60) return `Minutes must be below 60, but this has ${minutes}.`;
   if (seconds >= 60) return `Seconds must be below 60, but this has ${seconds}.`;
   if (hasMinusSign && hemisphere && !NEGATIVE_HEMISPHERES.includes(hemisphere)) {
@@ -63,6 +63,6 @@ export function parseAngle(tokens) {
       hasDecimalDegrees: numbers[0].includes('.'),
       hasDegreeMark: numbers[0].endsWith('°'),
     },
-    error: findError({ minutes, seconds, hasMinusSign, hemisphere }),
+    error: findAngleError({ minutes, seconds, hasMinusSign, hemisphere }),
   };
 }

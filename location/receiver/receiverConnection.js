@@ -1,7 +1,7 @@
 /** Keeps one Bluetooth link to the paired receiver open, and reopens it when it ends or goes silent. */
 import { Mutex } from 'async-mutex';
 import { debounce, noop } from 'es-toolkit';
-import { FALLBACK_DELAY_MS } from './fixRules.js';
+import { FALLBACK_DELAY_MS } from '../fixRules.js';
 import { findSerialProfile } from './serialProfiles.js';
 
 export const RETRY_DELAY_MS = 2000;

@@ -1,12 +1,12 @@
 /** Turns the bytes of one Bluetooth link into at most two epochs a second. */
 import { debounce } from 'es-toolkit';
-import { createNmeaParser } from './nmeaParser.js';
+import { createNmeaParser } from '../nmeaParser.js';
 
 // A pause this long ends an epoch's burst of sentences. Waiting for the next GGA would delay each fix by an interval.
 const BURST_END_MS = 400;
 // Some receivers send GGA five times a second and GST once.
 const MAX_GST_AGE_MS = 2000;
-// Screens render each epoch, so a 10 Hz stream is thinned. The margin below 1 s allows for jitter at 1 Hz.
+// Screens render each epoch, so a 10 Hz stream is throttled. The margin below 1 s allows for jitter at 1 Hz.
 const MIN_INTERVAL_MS = 500;
 
 /**

@@ -1,6 +1,6 @@
-import { FAKE_RECEIVER } from '../../dev/fakes/bluetooth.js';
+import { FAKE_RECEIVER } from '../../../dev/fakes/bluetooth.js';
 import { createReceiverScan, SCAN_DURATION_MS } from '../receiverScan.js';
-import { advanceTime, createServices } from './startTracker.js';
+import { advanceTime, createServices } from '../../__tests__/startTracker.js';
 
 let bluetooth;
 let scan;
@@ -20,11 +20,20 @@ describe('createReceiverScan', () => {
     expect(scan.store.getState().devices.map((device) => device.name)).toEqual([FAKE_RECEIVER.name, 'Truck radio']);
   });
 
-  it('stops by itself', async () => {
+  it('finishes after the scan duration', async () => {
     await scan.start();
+
     await advanceTime(SCAN_DURATION_MS);
 
-    expect([scan.store.getState().status, jest.getTimerCount()]).toEqual(['finished', 0]);
+    expect(scan.store.getState().status).toBe('finished');
+  });
+
+  it('leaves no timer running after it finishes', async () => {
+    await scan.start();
+
+    await advanceTime(SCAN_DURATION_MS);
+
+    expect(jest.getTimerCount()).toBe(0);
   });
 
   it('reports a refused permission', async () => {

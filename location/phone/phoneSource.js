@@ -1,9 +1,9 @@
 /** The system location as a position source: its permission, its current position and its mock provider. */
 import { debounce, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { FALLBACK_DELAY_MS, MAX_FIX_AGE_MS } from './fixRules.js';
+import { FALLBACK_DELAY_MS, MAX_FIX_AGE_MS } from '../fixRules.js';
 import { createAgeEstimator } from './positionAge.js';
-import { makeCancelable } from './subscriptions.js';
+import { makeCancelable } from '../subscriptions.js';
 
 const RETRY_DELAY_MS = 3000;
 const WATCHABLE_PERMISSIONS = ['granted', 'approximate'];
