@@ -18,7 +18,7 @@ import { groupBy, sortBy } from 'es-toolkit';
  * @property {Map<string, object>} [acreageRows] - results of createAcreageRow by feature id, to avoid clipping again
  */
 
-const isLive = (record) => !record.deleted;
+const isNotDeleted = (record) => !record.deleted;
 
 function joinSheets(datasheets = []) {
   const sortedSheets = sortBy(datasheets, [({ formType }) => FORM_TYPES.indexOf(formType), 'id']);
@@ -33,14 +33,14 @@ function joinSheets(datasheets = []) {
  *   has `template`, null when unknown. Each feature has `linkedPoint`, null when missing.
  */
 export function joinExportRecords({ samplePoints, datasheets, features }) {
-  const datasheetsByPointId = groupBy(datasheets.filter(isLive), (datasheet) => datasheet.samplePointId);
-  const points = sortByLabel(samplePoints.filter(isLive), (point) => point.label).map((point) => ({
+  const datasheetsByPointId = groupBy(datasheets.filter(isNotDeleted), (datasheet) => datasheet.samplePointId);
+  const points = sortByLabel(samplePoints.filter(isNotDeleted), (point) => point.label).map((point) => ({
     ...point,
     sheets: joinSheets(datasheetsByPointId[point.id]),
   }));
 
   const pointsById = new Map(points.map((point) => [point.id, point]));
-  const linkedFeatures = sortByLabel(features.filter(isLive), (feature) => feature.name).map((feature) => ({
+  const linkedFeatures = sortByLabel(features.filter(isNotDeleted), (feature) => feature.name).map((feature) => ({
     ...feature,
     linkedPoint: pointsById.get(feature.samplePointId) ?? null,
   }));

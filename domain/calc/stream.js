@@ -11,7 +11,7 @@ export const MAX_SCORE = 10;
 /** The score of a metric that is left out of both sums. */
 export const NOT_APPLICABLE = 'not_applicable';
 
-// Integer arithmetic: in floating point, 0.695 × 100 is just under 69.5.
+// floor(100 × dividend / divisor + 1/2) over one denominator: in floating point, 0.695 × 100 is just under 69.5.
 function divideToHundredths(dividend, divisor) {
   return Math.floor((200 * dividend + divisor) / (2 * divisor)) / 100;
 }

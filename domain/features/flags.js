@@ -4,7 +4,7 @@
 const PREFIX_RULES = [
   { pattern: /^wetland[\s#-]*(?=\d)/i, replacement: 'W' },
   { pattern: /^stream[\s#-]*(?=\d)/i, replacement: 'S' },
-  // "SP" is excluded because SP-1 is a sample point.
+  // One or two letters, as in "Wetland A" or "Wetland B2 north". "SP" is excluded because SP-1 is a sample point.
   { pattern: /^wetland[\s-]+(?!SP\b)(?=[A-Z]{1,2}\d*(?:$|[\s-]))/i, replacement: '' },
 ];
 

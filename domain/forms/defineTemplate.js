@@ -21,7 +21,7 @@ export function defineTemplate({ findErrors = () => [], findWarnings = () => [],
 
   return {
     ...template,
-    // A caller that already has the results of `answers` passes them, which saves calculating them again.
+    // A caller that already has the results of `answers` passes them to avoid a second calculation.
     validateAnswers: (answers, results = template.calculateResults(answers)) =>
       sortMessages([...validateFields(template.sections, answers), ...findErrors(answers, results)]),
     listWarnings: (answers, context = {}) =>

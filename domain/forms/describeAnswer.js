@@ -14,7 +14,7 @@ function describeValue(definition, value) {
 }
 
 /**
- * Puts one answer into the user's words, for the conflict review and exports.
+ * Formats one answer as user-facing text, for the conflict review and exports.
  *
  * @param {object|null} template - null when the sheet's template version is unknown
  * @param {string} fieldId - a key of `answers`

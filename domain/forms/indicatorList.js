@@ -40,7 +40,7 @@ export function createIndicatorListField(field) {
  * @returns {boolean} whether to ask for the item's details. A checked sub-item is asked in place of its parent, unless
  *   the parent already has details of its own.
  */
-export function asksForDetails(field, item, answers) {
+export function shouldShowDetails(field, item, answers) {
   if (answers[item.id] !== true) return false;
   const hasCheckedSubItem = field.items.some(({ id, parentId }) => parentId === item.id && answers[id] === true);
   return !hasCheckedSubItem || item.details.some((detail) => isAnswered(answers[detail.id]));

@@ -10,15 +10,21 @@ const UNIT_SUFFIXES = {
 const DECIMAL = /^[+-]?(\d+[.,]?|\d*[.,]\d+)$/;
 // "1,250" is 1250 in the United States and 1.25 on a keypad that has only a comma.
 const AMBIGUOUS_COMMA = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+// "1/2", "1 1/2", "1-1/2"
 const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?[/⁄] ?([1-9]\d*)$/;
+// "5-10", "5 to 10"
 const RANGE = /^[\d.,]+ ?(-|to) ?[\d.,]+$/;
+// "<1", "~5", "20+", "trace"
 const ESTIMATE = /^([<>≤≥~].*|.*\+|t|tr|trace)$/;
+// "30 cm" in a field of another unit
 const NUMBER_WITH_SUFFIX = /^[\d.,]+ ?[a-z%"'”’′]+\.?$/;
+const FRACTION_CHARACTER = /[¼-¾⅐-⅞]/g;
 const MAX_NUMBER_LENGTH = 24;
 
 function normalizeText(text, unit) {
+  // Without the inserted space, NFKC turns "1½" into "11⁄2".
   const normalizedText = text
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .replace(FRACTION_CHARACTER, ' $&')
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[−–—]/g, '-')

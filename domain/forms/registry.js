@@ -7,7 +7,7 @@ import { STREAM_TEMPLATE } from './stream/index.js';
 
 const REGIONAL_TEMPLATES = REGIONAL_SHEETS.map(createRegionalTemplate);
 
-// A released version stays in this list for good, so that old sheets open under the fields they were filled in with.
+// A released version is never removed, so that old sheets open under the fields they were filled in with.
 const TEMPLATES = [...REGIONAL_TEMPLATES, ...STATE_TEMPLATES, OHWM_TEMPLATE, STREAM_TEMPLATE];
 
 const TEMPLATES_BY_VERSION = new Map(TEMPLATES.map((template) => [template.templateVersion, template]));

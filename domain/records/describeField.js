@@ -1,4 +1,4 @@
-/** Puts the fields of a datasheet or a feature into the user's words, for the conflict review. */
+/** Formats the fields of a datasheet or a feature as user-facing text, for the conflict review. */
 import { sortBy } from 'es-toolkit';
 import { FEATURE_KIND_LABELS } from '../features/kinds.js';
 import { formatMeasurement, measureFeature } from '../features/measureFeature.js';

@@ -61,7 +61,7 @@ export function mergeEdit(entry, edit) {
     const concurrentStamps = compact(paths.map((path) => stampsByPath[path]));
     if (concurrentStamps.some((stamp) => stamp.updatedAt > updatedAt)) continue;
 
-    // A client that resends a value it did not touch must not outrank a real edit that arrives later.
+    // An unchanged value gets no new stamp, so that it cannot override an edit that arrives later.
     const isUnchanged = editedPaths.every((path) => isEqual(edit.changes[path], getFieldValue(record, path)));
     if (isUnchanged && concurrentStamps.length === 0) continue;
 

@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
 import { noop } from 'es-toolkit';
 import { buildFileName, buildProjectFileName } from '../fileNames.js';
+import { createZipWriter } from '../zipWriter.js';
 import { EXPORT_CONTENTS, getExportFormat } from './contents.js';
 import { CONTENT_WRITERS } from './contentWriters.js';
 import { NOTES_FILE_NAME, writeExportNotes } from './exportNotes.js';
 import { listFindings } from './findings.js';
 import { listSheets } from './sheets.js';
-import { createZipWriter } from '../zipWriter.js';
 
 class EmptyExportError extends Error {
   userMessage = 'There is nothing to export yet for the contents you chose.';

@@ -4,6 +4,14 @@
  *
  * Lengths are in points. The origin is the page's top left corner, and y grows downward. A color is '#rrggbb'.
  *
+ * An operator follows its operands (ISO 32000-1, annex A):
+ *
+ * - State: `q` save, `Q` restore, `cm` transform, `gs` opacity, `rg` fill color, `RG` stroke color.
+ * - Lines: `w` width, `d` dash, `j` join.
+ * - Paths: `m` move, `l` line, `c` curve, `re` rectangle, `h` close.
+ * - Painting: `S` stroke, `f*` fill, `B*` both, `W n` clip, `Do` image.
+ * - Text: `BT` begin, `Td` position, `Tf` font, `Tj` show, `ET` end.
+ *
  * @typedef {{x: number, y: number, width: number, height: number}} Box
  * @typedef {{fill?: string, fillOpacity?: number, stroke?: string, lineWidth?: number, dash?: number[]}} Paint
  */
@@ -23,11 +31,11 @@ export const ALIGN_SHIFTS = { left: 0, center: 0.5, right: 1 };
 // The control point distance at which four Bézier curves approximate a unit circle.
 const CIRCLE_KAPPA = 0.5523;
 
-const round = (value) => Math.round(value * 100) / 100;
+const roundOperand = (value) => Math.round(value * 100) / 100;
 
 const formatColor = memoize((color) => {
   const channels = color.slice(1).match(/../g);
-  return channels.map((channel) => round(parseInt(channel, 16) / 255)).join(' ');
+  return channels.map((channel) => roundOperand(parseInt(channel, 16) / 255)).join(' ');
 });
 
 function getPaintOperator({ fill, stroke }) {
@@ -45,15 +53,16 @@ export function createCanvas(pageSize, typefaces) {
   const answerOperators = [`${formatColor(ANSWER_COLOR)} rg`];
   const images = {};
   const opacities = {};
-  const formatPoint = (x, y) => `${round(x)} ${round(pageSize.height - y)}`;
-  const formatBox = ({ x, y, width, height }) => `${formatPoint(x, y + height)} ${round(width)} ${round(height)} re`;
+  const formatPoint = (x, y) => `${roundOperand(x)} ${roundOperand(pageSize.height - y)}`;
+  const formatBox = ({ x, y, width, height }) =>
+    `${formatPoint(x, y + height)} ${roundOperand(width)} ${roundOperand(height)} re`;
 
   function paintPath(path, paint) {
     const { fill, fillOpacity, stroke, lineWidth, dash } = paint;
     operators.push('q');
     if (fill) operators.push(`${formatColor(fill)} rg`);
     if (stroke) operators.push(`${formatColor(stroke)} RG`);
-    if (lineWidth) operators.push(`${round(lineWidth)} w`);
+    if (lineWidth) operators.push(`${roundOperand(lineWidth)} w`);
     if (dash) operators.push(`[${dash.join(' ')}] 0 d`);
     if (fillOpacity !== undefined) {
       const name = `opacity${Math.round(fillOpacity * 100)}`;
@@ -113,7 +122,9 @@ export function createCanvas(pageSize, typefaces) {
     drawImage(image, { x, y, width, height }) {
       const name = `image${image.ref.objectNumber}`;
       images[name] = image.ref;
-      operators.push(`q ${round(width)} 0 0 ${round(height)} ${formatPoint(x, y + height)} cm /${name} Do Q`);
+      operators.push(
+        `q ${roundOperand(width)} 0 0 ${roundOperand(height)} ${formatPoint(x, y + height)} cm /${name} Do Q`,
+      );
     },
 
     /** Calls `draw`, and hides what it draws outside `box`. */

@@ -38,8 +38,9 @@ function checkApproval({ approvedIn, testedIn }, location) {
   }
 
   const approval = `Approved in ${describeArea(approvedIn)}.`;
-  if (isApproved === null)
+  if (isApproved === null) {
     return createUnknown(`Enter the ${describeMissingLocation(location, approvedIn)}. ${approval}`);
+  }
 
   const isTested = testedIn && isInArea(location, testedIn);
   return createFailure(
@@ -65,8 +66,9 @@ function applyCombination(result, combinations) {
   if (!combination) return result;
 
   const { codes, finding } = combination;
-  if (finding.outcome === 'pass')
+  if (finding.outcome === 'pass') {
     return { ...createResult(result.code, 'met_by_combination', finding), combinedCodes: codes };
+  }
   if (result.status !== 'not_met') return result;
 
   const text = `${result.reason} ${finding.text}`;

@@ -43,8 +43,9 @@ function normalizeText(text) {
 
 function createColor({ hue, value, chroma, plusSign = '' }) {
   const isNeutral = hue === NEUTRAL_HUE;
-  if (!isNeutral && !HUES.includes(hue))
+  if (!isNeutral && !HUES.includes(hue)) {
     return { error: `${hue} is not a Munsell hue. Enter one such as 10YR or 2.5Y.` };
+  }
   if (value < MIN_VALUE || value > MAX_VALUE) {
     return { error: `The value, before the slash, must be from ${MIN_VALUE} to ${MAX_VALUE}.` };
   }

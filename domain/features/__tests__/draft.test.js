@@ -20,7 +20,7 @@ import {
   createFlagPoint,
   createMapPoint,
   getNextFlagNumber,
-  hasWalkedFarEnough,
+  hasMinWalkSpacing,
   validateInsertion,
 } from '../drawing/draftPoints.js';
 import { listFlags } from '../flags.js';
@@ -90,7 +90,7 @@ describe('spacing', () => {
     [4.4, 3, false],
     [4.6, 3, true],
   ])('after %f m at an accuracy of %f m, adding a walked point is %s', (distanceM, accuracyM, expected) => {
-    expect(hasWalkedFarEnough(ring, { ...buildLocation([distanceM, 0]), accuracyM })).toBe(expected);
+    expect(hasMinWalkSpacing(ring, { ...buildLocation([distanceM, 0]), accuracyM })).toBe(expected);
   });
 
   it('refuses a point on top of its neighbor', () => {

@@ -37,7 +37,7 @@ export function getNextFlagNumber(rings) {
 }
 
 /** Returns whether `fix` is at least max(1 m, 1.5 × its accuracy) from the last point of `ring`. */
-export function hasWalkedFarEnough(ring, fix) {
+export function hasMinWalkSpacing(ring, fix) {
   if (ring.length === 0) return true;
 
   const spacingM = Math.max(MIN_WALK_SPACING_M, WALK_SPACING_PER_ACCURACY * (fix.accuracyM ?? 0));

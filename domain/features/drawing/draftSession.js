@@ -33,22 +33,22 @@ export function createDraftSession(store, { target, initialDraft, storedDraft, o
   const writeDraft = createDraftWriter(store, getDraftKey(target), storedDraft);
   let draft = initialDraft;
   // Set once the draft is being removed, so that a second tap or a late fix neither saves it twice nor stores it again.
-  let closing = null;
+  let pendingClose = null;
 
   async function closeSession(task) {
     try {
-      closing ??= writeDraft(null, task);
-      await closing;
+      pendingClose ??= writeDraft(null, task);
+      await pendingClose;
       onWrite(null);
     } catch (error) {
-      closing = null;
+      pendingClose = null;
       throw error;
     }
   }
 
   return {
     async updateDraft(update) {
-      if (closing) return;
+      if (pendingClose) return;
       draft = update(draft);
       onChange(draft);
       await writeDraft(hasUnsavedWork(draft) ? draft : null).then(() => onWrite(null), onWrite);

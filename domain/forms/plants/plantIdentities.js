@@ -14,6 +14,7 @@ const UNRATED = {
 
 // "Carex", "Carex spp.", or a working name with a number or letter, such as "Carex sp. 1".
 const GENUS_ONLY_NAME = /^([a-z]{3,})(?: spp?\.?| species)?(?: ?#?(\d+)| ([a-z]))?$/i;
+// "Unknown grass", "unk. sedge", "unidentified forb"
 const UNKNOWN_NAME = /^(unk|unid)/i;
 
 // Rows with one name are summed as one species, so each unidentified plant needs a name of its own.

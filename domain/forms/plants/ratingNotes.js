@@ -1,4 +1,4 @@
-/** User-facing cautions about what the bundled plant list cannot settle. */
+/** User-facing cautions about what the bundled plant list does not determine. */
 
 // The Corps' workbook has no subregional ratings. These two are from the 2016 Wisconsin list.
 const GREAT_LAKES_FAC_SPECIES = ['Populus tremuloides', 'Rubus idaeus'];

@@ -36,7 +36,7 @@ function describeVerdicts({ outcome, verdicts }) {
 }
 
 /**
- * Works out what identifying a plant changes on one sheet. Its rows keep their stratum and cover.
+ * Calculates what identifying a plant changes on one sheet. Its rows keep their stratum and cover.
  *
  * @param {{template: object, answers: object}} sheet
  * @param {string} unknownName

@@ -4,8 +4,8 @@ import { listCheckedItems } from '../fields.js';
 import { readHydrologyObservations, WATER_OBSERVATIONS } from './hydrologyObservations.js';
 import { listSupportedBoxes } from './hydrologySection.js';
 
-/** What the rest of the sheet must show for a checked indicator, by code. */
-const REQUIRED_DATA = {
+/** By code, the user-facing reason that the sheet does not support a checked indicator. */
+const MISSING_DATA_TEXTS = {
   A1: 'surface water is not recorded as present',
   A2: 'no water table is recorded within 12 in',
   A3: 'no saturation is recorded within 12 in',
@@ -18,7 +18,7 @@ function describeMissingData(box, observations) {
   if (box.code === 'A3' && isSaturated && !hasSaturationSource(observations)) {
     return 'there is no water table below it and no restrictive layer within 12 in';
   }
-  return REQUIRED_DATA[box.code];
+  return MISSING_DATA_TEXTS[box.code];
 }
 
 function listDepthWarnings(answers, { saturationDepthIn, waterTableDepthIn }) {
@@ -52,7 +52,7 @@ export function listHydrologyWarnings(sheet, answers, results) {
   const supportedBoxes = listSupportedBoxes(sheet, boxes, answers, results.vegetation);
 
   const unsupportedWarnings = listCheckedItems(boxes, answers)
-    .filter((box) => box.code in REQUIRED_DATA && !supportedBoxes.some(({ id }) => id === box.id))
+    .filter((box) => box.code in MISSING_DATA_TEXTS && !supportedBoxes.some(({ id }) => id === box.id))
     .map((box) => ({
       fieldId: box.id,
       message: `${box.label} is checked, but ${describeMissingData(box, observations)}.`,

@@ -18,7 +18,7 @@ export const REDOX_LOCATIONS = [
 ];
 
 const toText = (answer) => (typeof answer === 'string' || typeof answer === 'number' ? String(answer).trim() : '');
-const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
+const joinNonEmpty = (parts, separator) => parts.filter(Boolean).join(separator);
 const findCode = (options, value) => options.find((option) => option.value === value)?.code ?? '';
 const formatColor = (color) => readMunsellColor(color)?.notation ?? toText(color);
 
@@ -72,7 +72,7 @@ export function formatSoilLayer(row) {
       contrast: layer.features[index].contrast ?? '',
     })),
     texture: formatTexture(row),
-    remarks: joinPresent([toText(row.horizon), ...listObservationNotes(row), toText(row.remarks)], '; '),
+    remarks: joinNonEmpty([toText(row.horizon), ...listObservationNotes(row), toText(row.remarks)], '; '),
   };
 }
 
@@ -81,7 +81,7 @@ export function formatSoilLayer(row) {
  * @returns {string} such as "10% · C, M"
  */
 export function describeFeatureDetails({ percent, type, location }) {
-  return joinPresent([percent && `${percent}%`, joinPresent([type, location], ', ')], ' · ');
+  return joinNonEmpty([percent && `${percent}%`, joinNonEmpty([type, location], ', ')], ' · ');
 }
 
 /**
@@ -89,7 +89,7 @@ export function describeFeatureDetails({ percent, type, location }) {
  * @returns {string} such as "7.5YR 4/6 · 10% · C, M"
  */
 export function describeRedoxFeature(feature) {
-  return joinPresent([feature.color || 'No color', describeFeatureDetails(feature)], ' · ');
+  return joinNonEmpty([feature.color || 'No color', describeFeatureDetails(feature)], ' · ');
 }
 
 /**
@@ -98,7 +98,7 @@ export function describeRedoxFeature(feature) {
  */
 export function describeSoilLayer(row) {
   const { depth, matrixColors, redoxFeatures, texture, remarks } = formatSoilLayer(row);
-  const matrixTexts = matrixColors.map(({ color, percent }) => joinPresent([color, percent && `${percent}%`], ' '));
+  const matrixTexts = matrixColors.map(({ color, percent }) => joinNonEmpty([color, percent && `${percent}%`], ' '));
   const featureTexts = redoxFeatures.map((feature) => `redox ${describeRedoxFeature(feature)}`);
-  return joinPresent([`${depth} in`, ...matrixTexts, ...featureTexts, texture, remarks], '; ');
+  return joinNonEmpty([`${depth} in`, ...matrixTexts, ...featureTexts, texture, remarks], '; ');
 }

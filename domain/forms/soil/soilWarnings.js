@@ -10,39 +10,41 @@ import { evaluateSoilBoxes } from './soilBoxes.js';
 
 const USUAL_PIT_DEPTH_IN = 20;
 
-function findGap(layer, previousLayer) {
+function describeGap(layer, previousLayer) {
   const expectedTop = previousLayer ? previousLayer.bottom : 0;
-  return expectedTop !== null && layer.top > expectedTop && `No layer describes ${expectedTop} to ${layer.top} in.`;
+  if (expectedTop === null || layer.top <= expectedTop) return null;
+  return `No layer describes ${expectedTop} to ${layer.top} in.`;
 }
 
-function findWrongTotal({ matrixColors, features, statedPercent }) {
+function describeInvalidTotal({ matrixColors, features, statedPercent }) {
   const hasEveryPercent =
     matrixColors.length > 0 && [...matrixColors, ...features].every(({ percent }) => percent !== null);
-  const isWrong = statedPercent > 100 || (hasEveryPercent && statedPercent < 100);
-  return isWrong && `Matrix and redox percents total ${statedPercent}%, not 100%.`;
+  const isInvalid = statedPercent > 100 || (hasEveryPercent && statedPercent < 100);
+  return isInvalid ? `Matrix and redox percents total ${statedPercent}%, not 100%.` : null;
 }
 
-function findIncompleteFeature({ features }) {
+function describeIncompleteFeature({ features }) {
   const missingKeys = ['percent', 'type', 'location'].filter((key) =>
     features.some((feature) => feature[key] === null),
   );
-  return missingKeys.length > 0 && `A redox feature has no ${missingKeys.join(' or ')}.`;
+  return missingKeys.length > 0 ? `A redox feature has no ${missingKeys.join(' or ')}.` : null;
 }
 
-function findBrightDepletion({ features, dominantColor }) {
+function describeBrightDepletion({ features, dominantColor }) {
   const isBright = (color) => color && dominantColor && color.chroma > dominantColor.chroma && !DEPLETED.matches(color);
   const depletion = features.find(({ type, color }) => type === 'depletion' && isBright(color));
-  return depletion && `${depletion.color.notation} is brighter than the matrix but is recorded as a depletion.`;
+  if (!depletion) return null;
+  return `${depletion.color.notation} is brighter than the matrix but is recorded as a depletion.`;
 }
 
 function listLayerWarnings(layer, previousLayer) {
   const unstatedMatrixColors = layer.matrixColors.filter(({ percent }) => percent === null);
   const messages = [
-    findGap(layer, previousLayer),
-    findWrongTotal(layer),
+    describeGap(layer, previousLayer),
+    describeInvalidTotal(layer),
     unstatedMatrixColors.length > 1 && 'The matrix colors have no percents.',
-    findIncompleteFeature(layer),
-    findBrightDepletion(layer),
+    describeIncompleteFeature(layer),
+    describeBrightDepletion(layer),
     !layer.textureClass && 'This layer has no texture.',
   ];
   return messages.filter(Boolean).map((message) => ({ fieldId: layer.id, message }));
@@ -52,14 +54,15 @@ function readRefusalDepth(answers) {
   return readNumber(getBedrockAnswer(answers)) ?? readNumber(answers.restrictiveLayerDepth) ?? Infinity;
 }
 
-function findPitWarning(answers, layers, evaluatedBoxes) {
+function describePitProblem(answers, layers, evaluatedBoxes) {
   if (layers.length === 0) return 'No soil profile is described. If no pit could be dug, say why in the remarks.';
 
   const pitDepth = layers.at(-1).bottom;
   const bedrockDepth = readNumber(getBedrockAnswer(answers));
   if (pitDepth === null) return null;
-  if (bedrockDepth !== null && bedrockDepth < pitDepth)
+  if (bedrockDepth !== null && bedrockDepth < pitDepth) {
     return `The profile continues below the bedrock at ${bedrockDepth} in.`;
+  }
 
   const refusalDepth = readRefusalDepth(answers);
   if (pitDepth >= Math.min(USUAL_PIT_DEPTH_IN, refusalDepth) || evaluatedBoxes.some(isIndicatorMet)) return null;
@@ -78,16 +81,18 @@ function listUndecidedWarnings(answers, layers, evaluatedBoxes) {
     .map(({ id, label, request }) => ({ fieldId: id, message: `${label} is not ruled out. ${request}` }));
 }
 
-function findBoxWarning(box, location) {
+function describeBoxProblem(box, location) {
   if (!box.isChecked) {
-    return isIndicatorMet(box) && !box.isProblematic && `The profile supports ${box.label}, which is not checked.`;
+    const isSupported = isIndicatorMet(box) && !box.isProblematic;
+    return isSupported ? `The profile supports ${box.label}, which is not checked.` : null;
   }
   if (box.status === 'not_met') return `The profile does not support ${box.label}. ${box.reason}`;
   if (box.status === 'undetermined') return `The profile does not yet show ${box.label}. ${box.reason}`;
 
   // The sheet has its own warning for a box that is checked outside its printed restriction.
   const isOutsideRestriction = isInArea(location, box.appliesTo ?? {}) === false;
-  return box.status === 'not_applicable' && !isOutsideRestriction && `${box.label} does not apply here. ${box.reason}`;
+  if (box.status !== 'not_applicable' || isOutsideRestriction) return null;
+  return `${box.label} does not apply here. ${box.reason}`;
 }
 
 /**
@@ -101,11 +106,11 @@ export function listSoilWarnings(answers, boxes = []) {
   const evaluatedBoxes = evaluateSoilBoxes(answers, boxes);
 
   const profileWarnings = [
-    { fieldId: PROFILE_FIELD_ID, message: findPitWarning(answers, layers, evaluatedBoxes) },
+    { fieldId: PROFILE_FIELD_ID, message: describePitProblem(answers, layers, evaluatedBoxes) },
     ...layers.flatMap((layer, index) => listLayerWarnings(layer, layers[index - 1])),
   ].filter((warning) => warning.message);
   const boxWarnings = evaluatedBoxes
-    .map((box) => ({ fieldId: box.id, message: findBoxWarning(box, location) }))
+    .map((box) => ({ fieldId: box.id, message: describeBoxProblem(box, location) }))
     .filter((warning) => warning.message);
 
   // An incomplete profile leaves many indicators undecided, and its own warnings name the cause.

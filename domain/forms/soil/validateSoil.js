@@ -46,10 +46,14 @@ export function findColorError(answer) {
 function findLayerDepthError({ topDepth, bottomDepth }, previousRow) {
   if (!isAnswered(topDepth)) return 'Enter the top depth.';
   if (!isAnswered(bottomDepth)) return 'Enter the bottom depth.';
-  if (findDepthError(topDepth)) return `Top depth: ${findDepthError(topDepth)}`;
-  if (findDepthError(bottomDepth)) return `Bottom depth: ${findDepthError(bottomDepth)}`;
-  if (bottomDepth <= topDepth)
+
+  const topError = findDepthError(topDepth);
+  const bottomError = findDepthError(bottomDepth);
+  if (topError) return `Top depth: ${topError}`;
+  if (bottomError) return `Bottom depth: ${bottomError}`;
+  if (bottomDepth <= topDepth) {
     return `Depths must increase down the profile. Enter a bottom deeper than ${topDepth} in.`;
+  }
 
   const previousBottom = readNumber(previousRow?.bottomDepth);
   if (previousBottom !== null && topDepth < previousBottom) {
@@ -85,11 +89,11 @@ export function listLayerErrors(row, previousRow) {
 
 function listObservationErrors(answers) {
   return Object.entries(SITE_OBSERVATIONS)
-    .filter(([key, { type }]) => type === 'depth' && answers[key] !== NOT_FOUND && findDepthError(answers[key]))
-    .map(([key, { label }]) => ({
-      fieldId: INDICATORS_FIELD_ID,
-      message: `${label}: ${findDepthError(answers[key])}`,
-    }));
+    .filter(([key, { type }]) => type === 'depth' && answers[key] !== NOT_FOUND)
+    .flatMap(([key, { label }]) => {
+      const error = findDepthError(answers[key]);
+      return error ? [{ fieldId: INDICATORS_FIELD_ID, message: `${label}: ${error}` }] : [];
+    });
 }
 
 /**

@@ -101,8 +101,8 @@ function listWorksheets(answers) {
 function listTotalWarnings(subject, percentFields, answers) {
   const percents = readNumbers(percentFields, answers);
   const total = round(sum(percents), 1);
-  const isWrong = percents.length > 0 && total !== 100;
-  return listMessages({ [percentFields.at(-1).id]: isWrong && `${subject} total ${total}%, not 100%.` });
+  const isInvalid = percents.length > 0 && total !== 100;
+  return listMessages({ [percentFields.at(-1).id]: isInvalid && `${subject} total ${total}%, not 100%.` });
 }
 
 function findWarnings(answers) {

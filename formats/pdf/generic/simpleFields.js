@@ -6,7 +6,7 @@ import { isAnswered } from '@sedgeline/domain/forms/answerTypes.js';
 import { BLOCK_PADDING, INNER_WIDTH, layOutLabel, layOutLabeledText, layOutParagraphs } from '../sheets/blocks.js';
 import { createSpacer } from '../layout/rows.js';
 import { layOutCheckColumns } from '../sheets/checkColumns.js';
-import { createCheckCell, createYesNoCells, layOutCheckBox, layOutLine, measureCells } from '../sheets/formLines.js';
+import { createCheckCell, createYesNoCells, layOutCheckbox, layOutLine, measureCells } from '../sheets/formLines.js';
 import { createPositionCells } from '../sheets/positionCells.js';
 import { describeOverride } from '../sheets/remarks.js';
 
@@ -46,7 +46,7 @@ export function layOutYesNo(sheet, { id, label }) {
 
 /** Lays out one check box. */
 export function layOutCheckboxField(sheet, { id, label }) {
-  return { rows: layOutCheckBox(sheet, { label, isChecked: sheet.answers[id] === true }, INNER_WIDTH) };
+  return { rows: layOutCheckbox(sheet, { label, isChecked: sheet.answers[id] === true }, INNER_WIDTH) };
 }
 
 function layOutOptions(sheet, field, boxes) {
@@ -58,7 +58,7 @@ function layOutOptions(sheet, field, boxes) {
   ]);
   const cells = [{ label }, ...boxCells];
   if (measureCells(sheet, cells) <= INNER_WIDTH) return { cells };
-  return { rows: [...layOutLabel(sheet, label), ...boxes.flatMap((box) => layOutCheckBox(sheet, box, INNER_WIDTH))] };
+  return { rows: [...layOutLabel(sheet, label), ...boxes.flatMap((box) => layOutCheckbox(sheet, box, INNER_WIDTH))] };
 }
 
 /** Lays out a few options as check boxes, and only the chosen one of many. */

@@ -12,7 +12,7 @@ const EMPTY_FRAME_COLOR = '#f0f0f0';
 const LABEL_COLOR = '#555555';
 const NOT_RECORDED = 'Not recorded';
 
-function drawPicture(canvas, image, frame) {
+function drawFittedImage(canvas, image, frame) {
   const scale = Math.min(frame.width / image.width, frame.height / image.height);
   const width = image.width * scale;
   canvas.drawImage(image, { x: frame.x + (frame.width - width) / 2, y: frame.y, width, height: image.height * scale });
@@ -55,7 +55,7 @@ export function layOutPhotoEntry(pdf, { photo, image, height }) {
   const imageRow = {
     height: frameSize.height,
     draw(canvas, x, y) {
-      if (image) drawPicture(canvas, image, { x, y, ...frameSize });
+      if (image) drawFittedImage(canvas, image, { x, y, ...frameSize });
       else drawEmptyFrame(canvas, { x, y, ...frameSize });
     },
   };

@@ -17,6 +17,7 @@ const PRIMARY_HEADING_LINES = [
   [{ label: 'Primary Indicators (minimum of one is required; check all that apply)', isUnderlined: true, width: 345 }],
 ];
 const SECONDARY_HEADING_LINES = [[{ label: 'Secondary Indicators (minimum of two required)', isUnderlined: true }]];
+const FINDING_DIVIDER_X = 305;
 
 function layOutIndicators(sheet, lineHeight) {
   const layOutList = (headingLines, fieldId, columnWidths) => [
@@ -52,7 +53,7 @@ function layOutObservations(sheet) {
     { label: 'Wetland Hydrology Present?', style: 'bold', width: 138 },
     ...createYesNoCells(sheet.results.verdicts.hydrology.value, 'bold'),
   ];
-  return layOutDividedBlock(sheet, observationLines, 305, [[], [], [], verdictLine]);
+  return layOutDividedBlock(sheet, observationLines, FINDING_DIVIDER_X, [[], [], [], verdictLine]);
 }
 
 function describeFacNeutralTest({ answers, results }) {

@@ -1,11 +1,12 @@
 import { formatNumber } from '@sedgeline/domain/forms/formatValues.js';
 import { range, upperFirst } from 'es-toolkit';
 import { keepWithNext, repeatOnContinuation } from '../layout/rows.js';
-import { COMPACT_LINE_HEIGHT, layOutLine, layOutLines } from '../sheets/formLines.js';
+import { COMPACT_LINE_HEIGHT, layOutLine, layOutLines, measureCells } from '../sheets/formLines.js';
 
 const SPECIES_WIDTH = 192;
 const NUMBER_WIDTH = 46;
 const THRESHOLD_WIDTH = 120;
+const PARENTHESIS_WIDTH = 6;
 
 const createHeadingCell = (label, isUnderlined) => ({ label, isUnderlined, width: NUMBER_WIDTH, align: 'center' });
 const UPPER_HEADING_CELLS = ['Absolute', 'Dominant', 'Indicator'].map((label) => createHeadingCell(label, false));
@@ -41,18 +42,18 @@ function createThresholdLine(group) {
 
 function createTitleLine(sheet, { stratum, plotSize }) {
   const label = formatStratumTitle(stratum);
-  const titleWidth = sheet.pdf.measureText(label) + 5;
-  const closingWidth = 6;
+  const titleWidth = measureCells(sheet, [{ label }]);
+
   return [
     { label, isUnderlined: true, width: titleWidth },
     {
       label: '(Plot size:',
       name: `${stratum.label} plot size:`,
       value: plotSize,
-      width: SPECIES_WIDTH - titleWidth - closingWidth,
+      width: SPECIES_WIDTH - titleWidth - PARENTHESIS_WIDTH,
       align: 'center',
     },
-    { label: ')', width: closingWidth },
+    { label: ')', width: PARENTHESIS_WIDTH },
   ];
 }
 

@@ -14,6 +14,8 @@ const REMARKS_LABEL = 'Remarks: (Explain alternative procedures here or in a sep
 // The header fields that only some regions have. They share the end of the investigators' line.
 const REGIONAL_FIELD_IDS = ['sectionTownshipRange', 'subregionName', 'wardEstate', 'island', 'parcel', 'samplingTime'];
 const REGIONAL_FIELDS_WIDTH = 273;
+const FACTOR_CHECK_WIDTH = 24;
+const FINDING_DIVIDER_X = 265;
 
 function createRegionalCells(sheet) {
   const fields = compact(REGIONAL_FIELD_IDS.map(sheet.getField));
@@ -55,7 +57,7 @@ function listIdentityLines(sheet) {
 
 function createFactorCells({ answers, getField }, fieldId, question) {
   const [vegetation, soil, hydrology] = getField(fieldId).items.map(({ id }) =>
-    createCheckCell(answers[id] === true, 24),
+    createCheckCell(answers[id] === true, FACTOR_CHECK_WIDTH),
   );
   return [
     { label: 'Are Vegetation' },
@@ -100,7 +102,7 @@ function layOutFindings(sheet) {
     [{ label: 'within a Wetland?', style: 'bold', width: 113 }, ...createYesNoCells(isWetland, 'bold')],
     [createAnswerCell(sheet, 'If yes, optional Wetland Site ID:', 'wetlandSiteId', 265)],
   ];
-  return layOutDividedBlock(sheet, factorLines, 265, wetlandLines);
+  return layOutDividedBlock(sheet, factorLines, FINDING_DIVIDER_X, wetlandLines);
 }
 
 /**

@@ -24,6 +24,7 @@ const PRIMARY_HYDROLOGY_FOOTNOTE =
   '³One indicator of hydrophytic vegetation, one primary indicator of wetland hydrology, and an appropriate landscape position must be present, unless disturbed or problematic.';
 const HYDRIC_COLUMN_WIDTHS = [158, 187];
 const PROBLEMATIC_COLUMN = { x: 345, width: 188 };
+const FINDING_DIVIDER_X = 315;
 
 function layOutIndicators(sheet, items, { indicatorLineHeight: lineHeight, problematicSoilNeedsPrimaryHydrology }) {
   const [problematicItems, hydricItems] = partition(items, (item) => item.isProblematic);
@@ -55,7 +56,7 @@ function layOutFinding(sheet) {
     { label: 'Hydric Soil Present?', style: 'bold', width: 128 },
     ...createYesNoCells(sheet.results.verdicts.soil.value, 'bold'),
   ];
-  return layOutDividedBlock(sheet, restrictiveLayerLines, 315, [[], [], verdictLine]);
+  return layOutDividedBlock(sheet, restrictiveLayerLines, FINDING_DIVIDER_X, [[], [], verdictLine]);
 }
 
 function listRemarks(sheet, indicatorsField) {

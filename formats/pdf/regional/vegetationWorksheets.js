@@ -7,7 +7,7 @@ import { BLOCK_PADDING } from '../sheets/blocks.js';
 import {
   COMPACT_LINE_HEIGHT,
   createYesNoCells,
-  layOutCheckBox,
+  layOutCheckbox,
   layOutLine,
   layOutLines,
   layOutSubheading,
@@ -93,7 +93,7 @@ function layOutIndicators(sheet, { vegetationIndicators, worksheetLineHeight }) 
   }));
   return [
     layOutSubheading(sheet, 'Hydrophytic Vegetation Indicators:'),
-    ...boxes.flatMap((box) => layOutCheckBox(sheet, box, WORKSHEET_WIDTH, worksheetLineHeight)),
+    ...boxes.flatMap((box) => layOutCheckbox(sheet, box, WORKSHEET_WIDTH, worksheetLineHeight)),
     ...layOutParagraph(sheet, INDICATOR_FOOTNOTE),
   ];
 }

@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 import { joinColumns } from '../layout/columns.js';
-import { layOutCheckBox } from './formLines.js';
+import { layOutCheckbox } from './formLines.js';
 
 /**
  * Lays out a field's check boxes down the first column and then down the next.
@@ -21,7 +21,7 @@ export function layOutCheckColumns(sheet, items, columnWidths, lineHeight) {
       restriction,
       isChecked: sheet.answers[id] === true,
     }));
-    return { x, rows: boxes.flatMap((box) => layOutCheckBox(sheet, box, columnWidths[index], lineHeight)) };
+    return { x, rows: boxes.flatMap((box) => layOutCheckbox(sheet, box, columnWidths[index], lineHeight)) };
   });
   return joinColumns(columns);
 }

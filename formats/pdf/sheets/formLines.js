@@ -158,7 +158,7 @@ export function createYesNoCells(answer, style) {
  * @param {number} [lineHeight]
  * @returns {object[]} rows
  */
-export function layOutCheckBox(sheet, { label, isChecked, restriction }, width, lineHeight = COMPACT_LINE_HEIGHT) {
+export function layOutCheckbox(sheet, { label, isChecked, restriction }, width, lineHeight = COMPACT_LINE_HEIGHT) {
   const { pdf } = sheet;
   const textWidth = width - CHECK_WIDTH;
   const wrapLabel = (text, style) => pdf.wrapText(text, textWidth, { style }).map((line) => [{ label: line, style }]);

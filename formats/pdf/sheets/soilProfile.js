@@ -57,9 +57,12 @@ export function layOutSoilProfile(sheet, { lineCount, lineHeight }) {
   const lines = listTableRows(sheet.answers, LAYER_ROW_PREFIX).flatMap(listLayerLines);
   const headerRows = layOutLines(sheet, HEADER_LINES, COMPACT_LINE_HEIGHT);
   const lineRows = range(Math.max(lineCount, lines.length)).map((index) => {
-    const cells = COLUMNS.map(({ key, label, width, align = 'center' }) => {
-      return { name: `Soil profile, line ${index + 1}, ${label}:`, value: lines[index]?.[key] ?? '', width, align };
-    });
+    const cells = COLUMNS.map(({ key, label, width, align = 'center' }) => ({
+      name: `Soil profile, line ${index + 1}, ${label}:`,
+      value: lines[index]?.[key] ?? '',
+      width,
+      align,
+    }));
     return { ...layOutLine(sheet, cells, lineHeight, MAX_CELL_LINE_COUNT), continuationRows: headerRows };
   });
   return [...headerRows, ...lineRows, layOutLine(sheet, FOOTNOTE_CELLS)];

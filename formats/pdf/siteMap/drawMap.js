@@ -43,7 +43,7 @@ function drawCornerLabel(canvas, { text, box }) {
  * @param {object} pdf - from createPdf
  * @param {object} canvas
  * @param {import('./figures.js').Figure} figure
- * @returns {number} how many labels, other than optional ones, had no room
+ * @returns {number} the number of required labels that do not fit
  */
 export function drawMap(pdf, canvas, { view, outlines, markers, labels }) {
   canvas.clipTo(view.frame, () => {

@@ -154,7 +154,7 @@ export function createResourceFigure(site, resource, frame) {
         ...createTextLabel('flag', label, point),
         preferredDirection: outwardDirection,
       })),
-      // These come after the flags because their long leaders can reach free room.
+      // These come after the flags because their long leaders can reach free space.
       ...resource.shapes.map((shape) => createFeatureLabel(shape, view.projectPosition(shape.labelPosition))),
       ...listNeighborLabels(difference(shapes, resource.shapes), view),
     ],

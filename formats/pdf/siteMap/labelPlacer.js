@@ -2,7 +2,7 @@
 import { clamp, sortBy } from 'es-toolkit';
 
 const CELL_SIZE = 2;
-// What a cell holds. A leader may cross all but text, and a label may cover a line only when it has no other room.
+// What a cell holds. A leader may cross all but text. A label covers a line only when no free cells fit it.
 const OCCUPANCY = { free: 0, line: 1, marker: 2, text: 3 };
 const DIAGONAL = Math.SQRT1_2;
 // In the cartographer's order of preference, upper right first.
@@ -18,10 +18,18 @@ const DIRECTIONS = [
 ];
 const MIN_LEADER_LENGTH = 10;
 
+// Returns where a label of `size` starts on one axis: before `origin`, after it, or centered on it without an `offset`.
+function alignLabel(origin, offset, size) {
+  if (offset === 0) return origin - size / 2;
+  return offset < 0 ? origin - size : origin;
+}
+
 function createCandidate({ anchor, width, height }, direction, distance) {
-  const leaderEnd = [anchor[0] + direction[0] * distance, anchor[1] + direction[1] * distance];
-  const x = leaderEnd[0] + ((Math.sign(direction[0] * distance) - 1) * width) / 2;
-  const y = leaderEnd[1] + ((Math.sign(direction[1] * distance) - 1) * height) / 2;
+  const offsetX = direction[0] * distance;
+  const offsetY = direction[1] * distance;
+  const leaderEnd = [anchor[0] + offsetX, anchor[1] + offsetY];
+  const x = alignLabel(leaderEnd[0], offsetX, width);
+  const y = alignLabel(leaderEnd[1], offsetY, height);
   return { box: { x, y, width, height }, leader: distance < MIN_LEADER_LENGTH ? null : [anchor, leaderEnd] };
 }
 
@@ -32,7 +40,7 @@ function sortDirections(preferred) {
 
 /**
  * @param {{x: number, y: number, width: number, height: number}} frame - labels stay inside it; lengths are in points
- * @returns {object} reserve the room of all that is drawn, then call `placeLabel` in order of importance
+ * @returns {object} reserve the cells of everything drawn, then call `placeLabel` in order of importance
  */
 export function createLabelPlacer(frame) {
   const columnCount = Math.ceil(frame.width / CELL_SIZE);
@@ -42,7 +50,9 @@ export function createLabelPlacer(frame) {
   const getRow = (y) => clamp(Math.floor((y - frame.y) / CELL_SIZE), 0, rowCount - 1);
 
   function fillBox({ x, y, width, height }, occupancy) {
-    const [firstColumn, lastColumn, lastRow] = [getColumn(x), getColumn(x + width), getRow(y + height)];
+    const firstColumn = getColumn(x);
+    const lastColumn = getColumn(x + width);
+    const lastRow = getRow(y + height);
     for (let row = getRow(y); row <= lastRow; row += 1) {
       cells.fill(occupancy, row * columnCount + firstColumn, row * columnCount + lastColumn + 1);
     }
@@ -106,7 +116,7 @@ export function createLabelPlacer(frame) {
     /**
      * @param {object} label - `{ anchor, width, height, distances, preferredDirection? }`. `distances` from `anchor`
      *   are tried in order, and 0 centers the label on it.
-     * @returns {{box: object, leader: number[][]|null}|null} null when there is no room
+     * @returns {{box: object, leader: number[][]|null}|null} null when the label does not fit
      */
     placeLabel(label) {
       const placement = findPlacement(label, OCCUPANCY.free) ?? findPlacement(label, OCCUPANCY.line);

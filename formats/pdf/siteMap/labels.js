@@ -49,7 +49,7 @@ function listLines(pdf, { title, details, size, titleStyle }) {
 /**
  * @param {{pdf: object, canvas: object, placer: object}} context
  * @param {object} label
- * @returns {boolean} false when there is no room for `label`, which is then not drawn
+ * @returns {boolean} false when `label` does not fit and is not drawn
  */
 export function drawLabel({ pdf, canvas, placer }, label) {
   const { size, color = BLACK } = label;

@@ -9,7 +9,7 @@ export const POINTS_PER_INCH = 72;
 // A scale in feet per inch is one of these times a power of ten.
 const SCALE_MULTIPLIERS = [1, 1.2, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 const MIN_FEET_PER_INCH = 20;
-// The rest of the frame is room for labels.
+// The rest of the frame is left for labels.
 const CONTENT_FRACTION = 0.88;
 const SAMPLE_STEP_DEG = 0.001;
 // Paths are cut outside the frame, where the edges that the cut adds are hidden.
@@ -33,7 +33,8 @@ function roundScaleUp(feetPerInch) {
  * @returns {object} the view at the largest round scale that fits, with its `frame`, `feetPerInch` and own `bounds`
  */
 export function createMapView([west, south, east, north], frame) {
-  const [centerLon, centerLat] = [(west + east) / 2, (south + north) / 2];
+  const centerLon = (west + east) / 2;
+  const centerLat = (south + north) / 2;
   const feetPerDegree = calculateFeetPerDegree([centerLon, centerLat]);
   const minFeetPerPoint = Math.max(
     ((east - west) * feetPerDegree.east) / frame.width,
@@ -42,9 +43,12 @@ export function createMapView([west, south, east, north], frame) {
   const feetPerInch = roundScaleUp(Math.max(MIN_FEET_PER_INCH, (minFeetPerPoint * POINTS_PER_INCH) / CONTENT_FRACTION));
   const scaleX = (feetPerDegree.east * POINTS_PER_INCH) / feetPerInch;
   const scaleY = (feetPerDegree.north * POINTS_PER_INCH) / feetPerInch;
-  const [centerX, centerY] = [frame.x + frame.width / 2, frame.y + frame.height / 2];
-  const [right, bottom] = [frame.x + frame.width, frame.y + frame.height];
-  const [lonRadius, latRadius] = [frame.width / 2 / scaleX, frame.height / 2 / scaleY];
+  const centerX = frame.x + frame.width / 2;
+  const centerY = frame.y + frame.height / 2;
+  const right = frame.x + frame.width;
+  const bottom = frame.y + frame.height;
+  const lonRadius = frame.width / 2 / scaleX;
+  const latRadius = frame.height / 2 / scaleY;
   const clipBox = [frame.x - CLIP_MARGIN, frame.y - CLIP_MARGIN, right + CLIP_MARGIN, bottom + CLIP_MARGIN];
 
   function projectPosition(position) {

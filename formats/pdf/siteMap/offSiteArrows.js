@@ -29,7 +29,8 @@ function listEndArrows(line) {
 function listEdgeArrows(ring) {
   const edgeCount = ring.length - 1;
   return range(0, edgeCount, Math.ceil(edgeCount / MAX_TESTED_EDGE_COUNT)).map((index) => {
-    const [start, end] = [ring[index], ring[index + 1]];
+    const start = ring[index];
+    const end = ring[index + 1];
     const position = [(start[0] + end[0]) / 2, (start[1] + end[1]) / 2];
     return { position, bearingDeg: calculateBearingDeg(start, end) + 90 };
   });

@@ -12,7 +12,8 @@ export function formatSize({ areaM2, lengthM }, separator = ', ') {
  * @returns {string} the size, with "in study area" when the study area cuts it
  */
 export function describeSize({ total, inside }) {
-  const [totalText, insideText] = [formatSize(total), formatSize(inside)];
+  const totalText = formatSize(total);
+  const insideText = formatSize(inside);
   return insideText === '' || insideText === totalText ? totalText : `${insideText} in study area`;
 }
 

@@ -76,7 +76,8 @@ export function drawMarker(canvas, { symbolId, point: [x, y], rotationDeg = SYMB
   }
 
   const angleRad = (rotationDeg * Math.PI) / 180;
-  const [sine, cosine] = [Math.sin(angleRad), Math.cos(angleRad)];
+  const sine = Math.sin(angleRad);
+  const cosine = Math.cos(angleRad);
   const ring = outline.map(([right, down]) => [x + right * cosine - down * sine, y + right * sine + down * cosine]);
   canvas.drawPolygon([ring], paint);
 }

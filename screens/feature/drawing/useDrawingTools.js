@@ -5,7 +5,7 @@ import {
   createMapPoint,
   createWalkPoint,
   getNextFlagNumber,
-  hasWalkedFarEnough,
+  hasMinWalkSpacing,
   validateInsertion,
 } from '@sedgeline/domain/features/drawing/draftPoints.js';
 import { useState } from 'react';
@@ -67,7 +67,7 @@ export function useDrawingTools({ project, session, camera, fix }) {
 
   function recordWalkedFix(walkedFix) {
     const { rings, activeRingIndex } = session.getDraft();
-    if (!hasWalkedFarEnough(rings[activeRingIndex], walkedFix)) return true;
+    if (!hasMinWalkSpacing(rings[activeRingIndex], walkedFix)) return true;
 
     const point = createWalkPoint(walkedFix);
     camera.revealPosition(point.position);

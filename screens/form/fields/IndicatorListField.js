@@ -1,4 +1,4 @@
-import { asksForDetails, createCheckChanges } from '@sedgeline/domain/forms/indicatorList.js';
+import { shouldShowDetails, createCheckChanges } from '@sedgeline/domain/forms/indicatorList.js';
 import { StyleSheet, View } from 'react-native';
 import RowGroup from '../../../components/ui/RowGroup.js';
 import SectionLabel from '../../../components/ui/SectionLabel.js';
@@ -25,7 +25,7 @@ function ItemDetail({ detail }) {
 
 function IndicatorItem({ field, item }) {
   const setAnswers = useSetAnswers();
-  const showsDetails = useFormState(({ answers }) => asksForDetails(field, item, answers));
+  const showsDetails = useFormState(({ answers }) => shouldShowDetails(field, item, answers));
 
   return (
     <View style={item.parentId && styles.subItem}>

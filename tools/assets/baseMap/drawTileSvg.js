@@ -6,7 +6,7 @@ import { feature, mesh } from 'topojson-client';
 
 const require = createRequire(import.meta.url);
 
-const TILE_SIZE = 256;
+const TILE_SIZE_PX = 256;
 const COLORS = {
   water: '#CFE0EA',
   land: '#E9EDE0',
@@ -19,13 +19,14 @@ const MIN_COUNTY_ZOOM = 7;
 const MIN_LABEL_ZOOM = 5;
 const LABEL_FONT_SIZE = 13;
 const LABEL_CHARACTER_WIDTH = 7;
+// The ISO 3166-1 numeric codes of the United States and its five territories.
 const UNITED_STATES_COUNTRY_IDS = ['840', '630', '850', '316', '580', '016'];
 
 function createTileProjection({ zoom, x, y }) {
-  const worldSize = TILE_SIZE * 2 ** zoom;
+  const worldSize = TILE_SIZE_PX * 2 ** zoom;
   return geoMercator()
     .scale(worldSize / (2 * Math.PI))
-    .translate([worldSize / 2 - x * TILE_SIZE, worldSize / 2 - y * TILE_SIZE])
+    .translate([worldSize / 2 - x * TILE_SIZE_PX, worldSize / 2 - y * TILE_SIZE_PX])
     .precision(0);
 }
 
@@ -63,7 +64,7 @@ export function loadAtlas() {
 }
 
 function selectParts(parts, { zoom, x, y }) {
-  const span = TILE_SIZE / 2 ** zoom;
+  const span = TILE_SIZE_PX / 2 ** zoom;
   return parts.filter(({ bounds: [[left, top], [right, bottom]] }) => {
     return left <= (x + 1) * span && right >= x * span && top <= (y + 1) * span && bottom >= y * span;
   });
@@ -74,7 +75,7 @@ function drawPathData(parts, tile) {
   const margin = 4;
   const projection = createTileProjection(tile).clipExtent([
     [-margin, -margin],
-    [TILE_SIZE + margin, TILE_SIZE + margin],
+    [TILE_SIZE_PX + margin, TILE_SIZE_PX + margin],
   ]);
   const geometries = selectParts(parts, tile).map(({ geometry }) => geometry);
   return geoPath(projection).digits(1)({ type: 'GeometryCollection', geometries }) ?? '';
@@ -85,7 +86,7 @@ function drawLabel({ text, position, stateWidth }, tile) {
   if (tile.zoom < MIN_LABEL_ZOOM || textWidth > stateWidth * 2 ** tile.zoom) return '';
 
   const [x, y] = createTileProjection(tile)(position);
-  const reachesTile = [x, y].every((offset) => offset > -textWidth && offset < TILE_SIZE + textWidth);
+  const reachesTile = [x, y].every((offset) => offset > -textWidth && offset < TILE_SIZE_PX + textWidth);
   return reachesTile ? `<text x="${x}" y="${y}">${text}</text>` : '';
 }
 
@@ -107,7 +108,7 @@ export function drawTileSvg(atlas, tile) {
   const statePathData = drawPathData(atlas.stateParts, tile);
   const countyPathData = tile.zoom >= MIN_COUNTY_ZOOM ? drawPathData(atlas.countyLines, tile) : '';
 
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE}" height="${TILE_SIZE}" stroke-linejoin="round">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_PX}" height="${TILE_SIZE_PX}" stroke-linejoin="round">
     <rect width="100%" height="100%" fill="${COLORS.water}"/>
     <path d="${drawPathData(atlas.foreignParts, tile)}" fill="${COLORS.foreignLand}" stroke="${COLORS.foreignLand}"/>
     <path d="${statePathData}" fill="${COLORS.land}"/>

@@ -8,7 +8,7 @@ const CELL_COUNT = GRID_SIZE ** 2;
 const RANDOM_MULTIPLIER = 48271;
 const RANDOM_MODULUS = 2 ** 31 - 1;
 
-function pickCells(percent) {
+function selectRandomCells(percent) {
   const cells = new Set();
   let state = percent;
   while (cells.size < (percent * CELL_COUNT) / 100) {
@@ -19,7 +19,9 @@ function pickCells(percent) {
 }
 
 function renderCoverChart(percent) {
-  const squares = pickCells(percent).map((cell) => `M${cell % GRID_SIZE} ${Math.floor(cell / GRID_SIZE)}h1v1h-1z`);
+  const squares = selectRandomCells(percent).map(
+    (cell) => `M${cell % GRID_SIZE} ${Math.floor(cell / GRID_SIZE)}h1v1h-1z`,
+  );
   const attributes = `viewBox="0 0 ${GRID_SIZE} ${GRID_SIZE}" role="img" aria-label="${percent} percent cover"`;
   return `<figure><svg ${attributes}><path d="${squares.join('')}"/></svg><figcaption>${percent}%</figcaption></figure>`;
 }

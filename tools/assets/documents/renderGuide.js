@@ -22,6 +22,11 @@ import { marked } from 'marked';
  * @property {Section[]} sections
  */
 
+const UNINDEXED_ELEMENT = /<(aside|figure|thead)\b.*?<\/\1>/g;
+const INLINE_TAG = /<\/?(a|em|strong)\b[^>]*>/g;
+const ITEM_BOUNDARY = /<\/tr><tr>|<\/li><li>/g;
+const ANY_TAG = /<[^>]+>/g;
+
 /** Keeps "2 in" and "≤ 3" on one line. */
 function addNoBreakSpaces(text) {
   return text.replace(/(?<=\d) (?=(?:in|cm|ft|m)\b)|(?<=[≤≥]) /g, '\u00a0');
@@ -34,10 +39,10 @@ function renderBody(blocks) {
 
 function extractText(html) {
   const text = html
-    .replace(/<(aside|figure|thead)\b.*?<\/\1>/g, '')
-    .replace(/<\/?(a|em|strong)\b[^>]*>/g, '')
-    .replace(/<\/tr><tr>|<\/li><li>/g, '; ')
-    .replace(/<[^>]+>/g, ' ');
+    .replace(UNINDEXED_ELEMENT, '')
+    .replace(INLINE_TAG, '')
+    .replace(ITEM_BOUNDARY, '; ')
+    .replace(ANY_TAG, ' ');
   return unescape(text).replace(/\s+/g, ' ').trim();
 }
 

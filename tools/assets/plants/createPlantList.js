@@ -32,7 +32,7 @@ function createSynonymName(synonym, options) {
 
 function createPlant({ scientificName, commonNames, symbol, ratings, synonyms, isCommon }) {
   const isListed = Object.keys(ratings).length > 0;
-  // Shorthands of rarely used names would only crowd out the likely plant.
+  // Shorthands of rarely used names would displace likelier plants from the results.
   const names = [
     createScientificName(
       NAME_KINDS.scientific,

@@ -48,7 +48,7 @@ function linkListedPlants(listedPlants, records) {
   });
 }
 
-function describeLinks(links) {
+function summarizeLinks(links) {
   return {
     names: links.map((link) => link.plant.scientificName),
     isCertain: !links.some((link) => link.record.isMisapplied),
@@ -63,14 +63,14 @@ function createResolver(links, mergedSpecies) {
 
   return function resolveTaxon(accepted) {
     const ownLinks = linksByTaxon.get(getTaxonName(accepted));
-    if (ownLinks) return describeLinks(ownLinks);
+    if (ownLinks) return summarizeLinks(ownLinks);
 
     // A variety that the list does not name takes the rating of its species.
     const speciesLinks = linksByTaxon.get(accepted.speciesName);
-    if (speciesLinks) return { ...describeLinks(speciesLinks), isInherited: true };
+    if (speciesLinks) return { ...summarizeLinks(speciesLinks), isInherited: true };
 
     const varietyLinks = linksBySpecies.get(accepted.speciesName) ?? [];
-    const names = [...describeLinks(varietyLinks).names, ...(mergedSpecies.get(accepted.speciesName) ?? [])];
+    const names = [...summarizeLinks(varietyLinks).names, ...(mergedSpecies.get(accepted.speciesName) ?? [])];
     if (names.length > 0) return { names, isCertain: false };
     return { names: [accepted.speciesName], isCertain: true, isUnlisted: true };
   };
@@ -99,7 +99,7 @@ function resolveName(homonyms, resolveTaxon, listedNames) {
   return { candidateNames, isAmbiguous: candidateNames.length > 1 || !isCertain };
 }
 
-/** Every taxonomy agrees on a species that keeps its epithet. Any other synonym is PLANTS' opinion, not the Corps'. */
+/** A species that keeps its epithet is the same in every taxonomy. The Corps may not accept any other synonym. */
 function isRenamedSpecies(record, candidateName) {
   const getEpithetKey = (name) => getSpellingKey(name).split(' ').at(-1);
   const taxonName = getTaxonName(record);

@@ -80,8 +80,9 @@ export function requireAny(findings) {
   let bestFinding = findings[0];
   for (const finding of findings) {
     if (finding.outcome === 'pass') return finding;
-    if (bestFinding.outcome === 'fail' && (finding.outcome === 'unknown' || finding.score > bestFinding.score))
+    if (bestFinding.outcome === 'fail' && (finding.outcome === 'unknown' || finding.score > bestFinding.score)) {
       bestFinding = finding;
+    }
   }
   return bestFinding;
 }

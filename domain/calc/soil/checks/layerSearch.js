@@ -161,8 +161,9 @@ function checkSpansFrom(profile, criteria, rows) {
 export function findLayer(profile, criteria) {
   const maxTop = criteria.startsWithin === undefined ? Infinity : getDepthLimit(profile, criteria.startsWithin);
   const layers = listLayersBetween(profile, profile.datum.depth, Infinity);
-  if (layers.length === 0)
+  if (layers.length === 0) {
     return createFailure(`No layer above bedrock can qualify. ${describeLimits(profile, criteria)}`);
+  }
 
   const rows = layers.map((layer) => ({
     top: layer.top,

@@ -62,8 +62,9 @@ function createMatrixFailure(layer, colorRule) {
  */
 export function checkMatrix(layer, colorRule) {
   if (!layer.dominantColor) return createMatrixRequest(layer);
-  if (layer.matrixColors.length === 1)
+  if (layer.matrixColors.length === 1) {
     return colorRule.matches(layer.dominantColor) ? PASS : createMatrixFailure(layer, colorRule);
+  }
 
   const matching = measureMatrix(layer, colorRule.matches);
   const other = measureMatrix(layer, (color) => !colorRule.matches(color));

@@ -38,8 +38,9 @@ function checkDarkMatrixWithFeatures(layer, featureRule, { percentAtChroma1, per
 
 function checkNoConcentrations(layer) {
   const features = layer.features.filter((feature) => feature.percent !== 0);
-  if (features.some(({ type }) => type === 'concentration'))
+  if (features.some(({ type }) => type === 'concentration')) {
     return createFailure(`${layer.label} has concentrations. Needs none.`);
+  }
   return features.every(({ type }) => type)
     ? PASS
     : createUnknown(`Enter the type of each redox feature in ${layer.label}.`);
