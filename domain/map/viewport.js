@@ -67,7 +67,11 @@ export function calculateCamera([west, south, east, north], { width, height }) {
   };
 }
 
-/** Returns the `{ center, zoom }` that shows `bounds` clear of the map's buttons, and no closer than SITE_ZOOM. */
+/**
+ * @param {number[]} bounds - `[west, south, east, north]` in degrees
+ * @param {{width: number, height: number}} size - of the map, in pixels
+ * @returns {{center: number[], zoom: number}} shows `bounds` clear of the map's buttons, at SITE_ZOOM or less
+ */
 export function fitCamera(bounds, { width, height }) {
   const subtractPadding = (sizePx) => Math.max(sizePx - 2 * FIT_PADDING_PX, sizePx / 2);
   const { center, zoom } = calculateCamera(bounds, { width: subtractPadding(width), height: subtractPadding(height) });

@@ -9,7 +9,12 @@ import { listVertices } from '../gis/featureGeometry.js';
 const createPointItem = ({ id, label }, detail) => ({ label, detail, link: { entity: 'samplePoint', id } });
 const createFeatureItem = ({ id, name }, detail) => ({ label: name, detail, link: { entity: 'feature', id } });
 
-/** Returns the item of `sheet`, an entry of listSheets, which links to its field `fieldId` if that is given. */
+/**
+ * @param {{title: string, datasheet: object}} sheet - an entry of listSheets
+ * @param {string} detail - user-facing
+ * @param {string} [fieldId] - the field that the link opens
+ * @returns {object} an item
+ */
 export function createSheetItem({ title, datasheet }, detail, fieldId) {
   return { label: title, detail, link: { entity: 'datasheet', id: datasheet.id, fieldId } };
 }

@@ -16,7 +16,7 @@ export function listSheets(projectData) {
   );
 }
 
-/** Returns the entries of listSheets that a PDF can be written for. */
+/** Returns the sheets of `projectData` whose template this release knows, as entries of listSheets. */
 export function listPrintableSheets(projectData) {
   return listSheets(projectData).filter(({ datasheet }) => datasheet.template);
 }

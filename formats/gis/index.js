@@ -38,7 +38,7 @@ async function listShapefileEntries(layer, declaredDatum, yieldToUi) {
   return Object.entries(bytesByExtension).map(([extension, bytes]) => [`${layer.name}.${extension}`, bytes]);
 }
 
-/** Builds one GeoJSON file for each layer of `projectData` */
+/** Builds one GeoJSON file for each layer of `projectData`. */
 export async function buildGeoJsonFiles(projectData, yieldToUi) {
   const { declaredDatum } = summarizeDatums(projectData);
   const buildFile = (layer) => ({
@@ -48,7 +48,7 @@ export async function buildGeoJsonFiles(projectData, yieldToUi) {
   return mapWithYields(await listGisLayers(projectData, yieldToUi), buildFile, yieldToUi);
 }
 
-/** Builds one KML file with every layer of `projectData` */
+/** Builds one KML file with every layer of `projectData`. */
 export async function buildKmlFiles(projectData, yieldToUi) {
   const { project } = projectData;
   const layers = await listGisLayers(projectData, yieldToUi);
@@ -61,7 +61,7 @@ export async function buildKmlFiles(projectData, yieldToUi) {
   return [{ fileName: buildProjectFileName(project, 'Delineation', 'kml'), bytes: strToU8(kml) }];
 }
 
-/** Builds one zip with a shapefile for each layer of `projectData` */
+/** Builds one zip with a shapefile for each layer of `projectData`. */
 export async function buildShapefileFiles(projectData, yieldToUi) {
   const { declaredDatum } = summarizeDatums(projectData);
   const entries = [];
@@ -74,7 +74,7 @@ export async function buildShapefileFiles(projectData, yieldToUi) {
   return [{ fileName: buildProjectFileName(projectData.project, 'Shapefiles', 'zip'), bytes }];
 }
 
-/** Builds the flags of `projectData` as one CSV for the surveyor */
+/** Builds the flags of `projectData` as one CSV for the surveyor. */
 export async function buildFlagCsvFiles(projectData, yieldToUi) {
   const layer = await createFlagLayer(joinExportRecords(projectData).features, yieldToUi);
   if (layer.rows.length === 0) return [];

@@ -37,7 +37,7 @@ export function getKindChanges(feature, kind, features) {
   return changes;
 }
 
-/** Returns text that is equal for two features exactly when their geometry types and positions are. */
+/** Returns JSON of the `geometryType`, `coordinates` and `inclusions` of a feature, for comparing two shapes. */
 export function serializeShape({ geometryType, coordinates, inclusions }) {
   return JSON.stringify([geometryType, coordinates, inclusions.map((inclusion) => inclusion.coordinates)]);
 }

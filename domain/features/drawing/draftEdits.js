@@ -33,40 +33,40 @@ export function undoEdit(draft) {
   return { ...draft, ...changes, activeRingIndex: splice.ringIndex ?? 0, undoStack: draft.undoStack.slice(0, -1) };
 }
 
-/** Inserts `point` so that it has `address`. */
+/** Inserts `point` into `draft` at `address`. */
 export function insertPoint(draft, { ringIndex, index }, point) {
   return applyEdit(draft, { ringIndex, index, removeCount: 0, items: [point] });
 }
 
-/** Returns the address that follows the last point of the active ring. */
+/** Returns the address that follows the last point of the active ring of `draft`. */
 export function getEndAddress({ rings, activeRingIndex }) {
   return { ringIndex: activeRingIndex, index: rings[activeRingIndex].length };
 }
 
-/** Replaces the position and source of the point at `address` with those of `point`. A flag keeps its number. */
+/** Gives the point at `address` of `draft` the position and source of `point`. A flag keeps its number. */
 export function movePoint(draft, { ringIndex, index }, point) {
   const flagNumber = draft.rings[ringIndex][index].vertex?.flagNumber ?? point.vertex.flagNumber;
   const movedPoint = { ...point, vertex: { ...point.vertex, flagNumber } };
   return applyEdit(draft, { ringIndex, index, removeCount: 1, items: [movedPoint] });
 }
 
-/** Deletes the point at `address`. Other flags keep their numbers, which are written on ribbons in the field. */
+/** Deletes the point at `address` of `draft`. Other flags keep their numbers, which are written on their ribbons. */
 export function deletePoint(draft, { ringIndex, index }) {
   return applyEdit(draft, { ringIndex, index, removeCount: 1, items: [] });
 }
 
-/** Adds an empty upland inclusion and makes it the active ring. */
+/** Adds an empty upland inclusion to `draft` and makes it the active ring. */
 export function startInclusion(draft) {
   const index = draft.rings.length;
   return { ...applyEdit(draft, { ringIndex: null, index, removeCount: 0, items: [[]] }), activeRingIndex: index };
 }
 
-/** Returns whether the active ring has enough points to close. */
+/** Returns whether the active ring of `draft` has at least 3 points. */
 export function canCloseActiveRing({ rings, activeRingIndex }) {
   return rings[activeRingIndex].length >= MIN_RING_VERTEX_COUNT;
 }
 
-/** Makes the boundary the active ring again, and removes the active inclusion if it cannot close. */
+/** Makes the boundary of `draft` the active ring, and removes the active inclusion if it cannot close. */
 export function finishInclusion(draft) {
   if (!canCloseActiveRing(draft)) return removeInclusion(draft, draft.activeRingIndex);
   return { ...draft, activeRingIndex: 0 };

@@ -12,7 +12,7 @@ const MIN_POINT_SPACING_M = 0.15;
 const DEGREE_DECIMALS = 8;
 const METER_DECIMALS = 3;
 
-/** Returns the point for a `[lon, lat]` that was chosen on the map, and so has no measured accuracy. */
+/** Returns the point for `position`, a `[lon, lat]` that was chosen on the map and has no measured accuracy. */
 export function createMapPoint(position) {
   return { position, vertex: { method: 'tap', flagNumber: null } };
 }

@@ -71,7 +71,15 @@ export function listPlantRowWarnings(field, answers, vegetation, { listedPlants 
   );
 }
 
-/** Takes the arguments of listPlantRowWarnings, and adds what a reviewer would question in the prevalence index. */
+/**
+ * Lists the warnings of listPlantRowWarnings, and any on the prevalence index.
+ *
+ * @param {object} field - from createPlantTableField
+ * @param {object} answers
+ * @param {object} vegetation - the result of calculateVegetation
+ * @param {object} context - as for listPlantRowWarnings
+ * @returns {Array<{fieldId: string, message: string}>}
+ */
 export function listPlantWarnings(field, answers, vegetation, context) {
   const rowWarnings = listPlantRowWarnings(field, answers, vegetation, context);
   const message = describeIndexProblem(vegetation);

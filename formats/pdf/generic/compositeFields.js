@@ -1,4 +1,7 @@
-/** The field types that own several answers. Each function takes the sheet and the field, and returns `rows`. */
+/**
+ * The field types that own several answers. Each function takes the `sheet` from createSheet and a template's `field`,
+ * and returns `{ rows }`. Widths and heights are in points.
+ */
 import { formatBearing, formatTakenAt } from '@sedgeline/domain/photos/photoLabels.js';
 import { sumBy } from 'es-toolkit';
 import { joinColumns } from '../layout/columns.js';

@@ -55,7 +55,11 @@ function fillColumns(sheet, cells) {
   };
 }
 
-/** Returns the rows of `fields`, in order, with the short ones side by side on a grid. */
+/**
+ * @param {object} sheet - from createSheet
+ * @param {object[]} fields
+ * @returns {object[]} the rows of `fields` in order, with the short fields side by side on a grid
+ */
 export function layOutFields(sheet, fields) {
   const parts = [];
   for (const field of fields) {

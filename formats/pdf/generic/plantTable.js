@@ -37,7 +37,11 @@ function layOutStratum(sheet, columns, { stratum, plotSize, totalCover, plants }
   return [...keepWithNext([titleRow]), ...repeatOnContinuation([titleRow], layOutAnswerTable(sheet, columns, records))];
 }
 
-/** Returns `{ rows }`: a table for each stratum of the plant table `field`, then the remarks on its plants. */
+/**
+ * @param {object} sheet - from createSheet
+ * @param {object} field - a plant table
+ * @returns {{rows: object[]}} a table for each stratum, then the remarks on the plants
+ */
 export function layOutPlantTable(sheet, field) {
   const columns = listColumns(sheet, field);
   const groups = listPlantGroups(sheet, field);

@@ -1,6 +1,7 @@
 /**
- * The field types with one answer or one list of boxes. Each function takes the sheet and the field, and returns either
- * `cells`, which can share a line with those of its neighbors, or `rows`.
+ * The field types with one answer or one list of boxes. Each function takes the `sheet` from createSheet and a
+ * template's `field`. It returns `{ cells }`, which can share a line with other fields, or `{ rows }`. Widths and
+ * heights are in points.
  */
 import { isAnswered } from '@sedgeline/domain/forms/answerTypes.js';
 import { BLOCK_PADDING, INNER_WIDTH, layOutLabel, layOutLabeledText, layOutParagraphs } from '../sheets/blocks.js';

@@ -10,7 +10,7 @@ const FOOTER_BOTTOM_MARGIN = 22;
 const FOOTER_GAP = 5;
 const PAGE_NUMBER_WIDTH = 70;
 
-/** Draws `rows` downward from `x`, `y`, and returns the y below them. */
+/** Draws `rows` on `canvas` downward from `x`, `y` (points), and returns the y below them. */
 export function drawRows(canvas, rows, x, y) {
   let top = y;
   for (const row of rows) {

@@ -1,6 +1,6 @@
 /**
  * Content is a list of rows, and a page can end after any of them. Long content is many short rows, so that none is
- * taller than a page.
+ * taller than a page. Every length and font size is in points.
  *
  * @typedef {object} Row
  * @property {number} height - in points
@@ -24,7 +24,7 @@ export function measureRows(rows) {
   return sumBy(rows, (row) => row.height);
 }
 
-/** Returns the distance from the top of a line to the baseline that centers capitals of `size` in it. */
+/** Returns the offset of the baseline that centers capitals of font `size` in a line of `lineHeight`. */
 export function getBaseline(lineHeight, size = DEFAULT_FONT_SIZE) {
   return (lineHeight + size * CAP_HEIGHT_EM) / 2;
 }

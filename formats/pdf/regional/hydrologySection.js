@@ -65,7 +65,11 @@ function describeFacNeutralTest({ answers, results }) {
   return `FAC-neutral test (${basis}): ${counts}.${passesFacNeutralTest ? '' : ' It fails, so D5 is not counted.'}`;
 }
 
-/** Returns the rows of the hydrology section. The parameters are those of layOutSiteSection. */
+/**
+ * @param {object} sheet - from createSheet
+ * @param {object} layout - as for layOutSiteSection
+ * @returns {object[]} the rows of the hydrology section
+ */
 export function layOutHydrologySection(sheet, { indicatorLineHeight }) {
   const remarks = [
     sheet.formatAnswer('hydrologyRemarks'),

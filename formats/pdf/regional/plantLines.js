@@ -81,7 +81,11 @@ function layOutUpperHeadings(sheet) {
   return layOutLine(sheet, [{ width: SPECIES_WIDTH }, ...UPPER_HEADING_CELLS], COMPACT_LINE_HEIGHT);
 }
 
-/** Returns the rows of the plants that layOutStrata has no line for. Each total is that of the whole stratum. */
+/**
+ * @param {object} sheet - from createSheet
+ * @param {object[]} groups - as for layOutStrata
+ * @returns {object[]} the rows of the plants past each `lineCount`, with the total of the whole stratum
+ */
 export function layOutExtraPlants(sheet, groups) {
   const overfullGroups = groups.filter((group) => group.plants.length > group.lineCount);
   return overfullGroups.flatMap((group) => {

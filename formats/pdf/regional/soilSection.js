@@ -71,7 +71,11 @@ function listRemarks(sheet, indicatorsField) {
   ];
 }
 
-/** Returns the rows of the soil section. The parameters are those of layOutSiteSection. */
+/**
+ * @param {object} sheet - from createSheet
+ * @param {object} layout - as for layOutSiteSection
+ * @returns {object[]} the rows of the soil section
+ */
 export function layOutSoilSection(sheet, layout) {
   const indicatorsField = sheet.getField(INDICATORS_FIELD_ID);
   const rows = [

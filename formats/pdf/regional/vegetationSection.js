@@ -68,7 +68,11 @@ function listRemarks(sheet, layout, groups) {
   ];
 }
 
-/** Returns the rows of the vegetation section. The parameters are those of layOutSiteSection. */
+/**
+ * @param {object} sheet - from createSheet
+ * @param {object} layout - as for layOutSiteSection
+ * @returns {object[]} the rows of the vegetation section
+ */
 export function layOutVegetationSection(sheet, layout) {
   const groups = listGroups(sheet, layout);
   const strataRows = [
@@ -84,7 +88,11 @@ export function layOutVegetationSection(sheet, layout) {
   return [...layOutPointHeading(sheet, `${TITLE} – ${INSTRUCTION}`), ...continueSection(sheet, TITLE, rows)];
 }
 
-/** Returns the rows of the page for the plants that the section has no line for, or none when they all fit. */
+/**
+ * @param {object} sheet - from createSheet
+ * @param {object} layout - as for layOutSiteSection
+ * @returns {object[]} the rows of the page for the plants past the section's last line; empty when all plants fit
+ */
 export function layOutVegetationContinuation(sheet, layout) {
   const rows = layOutExtraPlants(sheet, listGroups(sheet, layout));
   if (rows.length === 0) return [];

@@ -33,7 +33,13 @@ export function layOutBlock(rows) {
   return keepTogether(frameRows(attachRow(rows, createSpacer(BLOCK_PADDING)), CONTENT_WIDTH));
 }
 
-/** Returns a block of `leftLines` and `rightLines`, which are lists of cells, divided at `dividerX` points. */
+/**
+ * @param {object} sheet - from createSheet
+ * @param {object[][]} leftLines - the cells of each line
+ * @param {number} dividerX - the divider's offset from the left edge, in points
+ * @param {object[][]} rightLines
+ * @returns {object[]} the rows of a full-width frame with two columns
+ */
 export function layOutDividedBlock(sheet, leftLines, dividerX, rightLines) {
   const layOutSide = (lines) => [...layOutLines(sheet, lines, COMPACT_LINE_HEIGHT), createSpacer(BLOCK_PADDING)];
   return keepTogether(frameRows(divideColumns(layOutSide(leftLines), dividerX, layOutSide(rightLines)), CONTENT_WIDTH));
@@ -64,12 +70,12 @@ export function layOutTitle(sheet, titleLines) {
   return frameRows(divideColumns(titleRows, TITLE_WIDTH, statusRows), CONTENT_WIDTH);
 }
 
-/** Returns the rows of a section's `title`. */
+/** Returns the rows of a section's `title` on `sheet`, wrapped to `width` points. */
 export function layOutHeading({ pdf }, title, width = CONTENT_WIDTH) {
   return keepWithNext(layOutText(pdf, title, { ...HEADING_FONT, width }));
 }
 
-/** Returns the rows of a section's `title`, with the sampling point at the right. */
+/** Returns the rows of a section's `title`, with the sampling point of `sheet` at the right. */
 export function layOutPointHeading(sheet, title) {
   const value = sheet.point?.label ?? '';
   const width = POINT_CELL_MARGIN + clamp(sheet.pdf.measureText(value), MIN_POINT_LABEL_WIDTH, MAX_POINT_LABEL_WIDTH);
@@ -80,24 +86,24 @@ export function layOutPointHeading(sheet, title) {
   ]);
 }
 
-/** Returns `rows`, under "`title` Continued" on each further page that they reach. */
+/** Returns `rows`, under "`title` Continued" on each further page of `sheet` that they reach. */
 export function continueSection(sheet, title, rows) {
   return repeatOnContinuation(layOutPointHeading(sheet, `${title} Continued`), rows);
 }
 
-/** Returns the rows of the answered `paragraphs`, INNER_WIDTH wide. */
+/** Returns the rows of the non-empty `paragraphs` on `sheet`, INNER_WIDTH wide and in the color of answers. */
 export function layOutParagraphs({ pdf }, paragraphs) {
   return paragraphs
     .filter(Boolean)
     .flatMap((text) => layOutText(pdf, text, { width: INNER_WIDTH, color: ANSWER_COLOR }));
 }
 
-/** Returns the rows of a `label` that introduces the rows after it. */
+/** Returns the rows of a `label` on `sheet`, which stay on the page of the row after them. */
 export function layOutLabel({ pdf }, label) {
   return keepWithNext(layOutText(pdf, label, { width: INNER_WIDTH, lineHeight: LABEL_LINE_HEIGHT }));
 }
 
-/** Returns the rows of `label` and its `paragraphs`. The label repeats on each page that they reach. */
+/** Returns the rows of `label` and its `paragraphs`. The label repeats on each page of `sheet` that they reach. */
 export function layOutLabeledText(sheet, label, paragraphs) {
   const labelRows = layOutLabel(sheet, label);
   return [...labelRows, ...repeatOnContinuation(labelRows, layOutParagraphs(sheet, paragraphs))];

@@ -117,32 +117,32 @@ export function layOutLine(sheet, cells, minHeight = LINE_HEIGHT, maxLineCount =
   };
 }
 
-/** Returns a row of `height` for each list of cells in `lines`. */
+/** Returns a row of `sheet`, at least `height` points tall, for each list of cells in `lines`. */
 export function layOutLines(sheet, lines, height) {
   return lines.map((cells) => layOutLine(sheet, cells, height));
 }
 
-/** Returns the total width of `cells`, in points. */
+/** Returns the total width of `cells` in the fonts of `sheet`, in points. */
 export function measureCells({ pdf }, cells) {
   return sumBy(cells, (cell) => cell.width ?? pdf.measureText(cell.label, cell) + CELL_GAP);
 }
 
-/** Returns the row of a bold `label`. */
+/** Returns the row of a bold `label` on `sheet`. */
 export function layOutSubheading(sheet, label) {
   return layOutLine(sheet, [{ label, style: 'bold' }], COMPACT_LINE_HEIGHT);
 }
 
-/** Returns the cell, `width` points wide, of `label` and the answer to `fieldId`. */
+/** Returns the cell, `width` points wide, of `label` and the answer to `fieldId` on `sheet`. */
 export function createAnswerCell(sheet, label, fieldId, width) {
   return { label, value: sheet.formatAnswer(fieldId), width };
 }
 
-/** Returns the cell of a blank that holds an X when `isChecked`. */
+/** Returns the cell, `width` points wide, of a blank that holds an X when `isChecked`. */
 export function createCheckCell(isChecked, width = CHECK_WIDTH) {
   return { value: isChecked ? 'X' : '', width, align: 'center' };
 }
 
-/** Returns the cells "Yes __ No __", with neither checked unless `answer` is a boolean. */
+/** Returns the cells "Yes __ No __" in the font `style`, with neither checked unless `answer` is a boolean. */
 export function createYesNoCells(answer, style) {
   return [
     { ...createCheckCell(answer === true, YES_WIDTH), label: 'Yes', style },

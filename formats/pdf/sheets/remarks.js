@@ -1,4 +1,4 @@
-/** Sentences for the answers that a paper form has no blank for. */
+/** Sentences for the answers that a paper form has no blank for. `sheet` is from createSheet. */
 import { formatYesNo } from '@sedgeline/domain/forms/formatValues.js';
 import { readText } from '@sedgeline/domain/forms/answerTypes.js';
 import { NOT_FOUND } from '@sedgeline/domain/calc/soil/observations.js';
@@ -7,7 +7,7 @@ import { describeRowFlag, readRowFlag } from '@sedgeline/domain/forms/plants/pla
 import { hasStatusOverride, INCLUDE_SPARSE_STRATUM } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { listTableRows } from '@sedgeline/domain/forms/tableRows.js';
 
-/** Returns who decided the verdict `field` and why, or null when it is calculated. */
+/** Returns the override and its reason for the verdict `field` of `sheet`, or null when it is calculated. */
 export function describeOverride(sheet, field) {
   if (typeof sheet.answers[field.id] !== 'boolean') return null;
 

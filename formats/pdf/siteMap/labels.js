@@ -28,7 +28,7 @@ export function createResourceLabel({ name, figureNumber, shapes }, anchor) {
   return { ...STYLES.resource, anchor, title: name, details: [details] };
 }
 
-/** Returns the label of `shape` on its own figure. */
+/** Returns the label of `shape` on its own figure, at the page point `anchor`. */
 export function createFeatureLabel(shape, anchor) {
   const { name, cowardinClass, continuesOffSite } = shape.feature;
   const summary = joinDetails([cowardinClass, shape.exclusionReason === null && describeSize(shape)]);
@@ -36,7 +36,7 @@ export function createFeatureLabel(shape, anchor) {
   return { ...STYLES.feature, anchor, title: name, details, color: SYMBOLS[shape.symbolId].paint.stroke };
 }
 
-/** Returns a label of one line, `title`, in the style `styleName`, a key of STYLES. */
+/** Returns the one-line label `title` at the page point `anchor`. `styleName` is a key of STYLES. */
 export function createTextLabel(styleName, title, anchor) {
   return { ...STYLES[styleName], anchor, title, details: [] };
 }

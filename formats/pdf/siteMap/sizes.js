@@ -2,7 +2,7 @@
 import { formatAcres, formatFeet } from '@sedgeline/domain/calc/units.js';
 import { compact } from 'es-toolkit';
 
-/** Formats square meters and meters, either of which may be null, such as "0.304 ac, 420 ft". */
+/** Joins `areaM2` and `lengthM`, either of which may be null, with `separator`, such as "0.304 ac, 420 ft". */
 export function formatSize({ areaM2, lengthM }, separator = ', ') {
   return compact([areaM2 !== null && formatAcres(areaM2), lengthM !== null && formatFeet(lengthM)]).join(separator);
 }

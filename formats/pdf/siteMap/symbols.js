@@ -82,7 +82,7 @@ export function drawMarker(canvas, { symbolId, point: [x, y], rotationDeg = SYMB
   canvas.drawPolygon([ring], paint);
 }
 
-/** Draws the legend's sample of the symbol `symbolId` in `box`. */
+/** Draws the legend's sample of the symbol `symbolId` on `canvas`, in `box` (points). */
 export function drawSwatch(canvas, symbolId, box) {
   const { type, paint } = SYMBOLS[symbolId];
   const getMidlinePoint = (fraction) => [box.x + box.width * fraction, box.y + box.height / 2];
