@@ -12,7 +12,7 @@ describe.each(listTemplates())('$templateVersion', (template) => {
   it.each([
     ['a typical', { wordCount: 2, rowCount: 2 }],
     ['an overfull', { wordCount: 100, rowCount: 40 }],
-  ])('pdftotext finds every text and number of %s sheet', async (description, size) => {
+  ])('pdftotext finds every text and number of %s sheet', async (_description, size) => {
     const answers = createOverfullAnswers(template, size);
 
     const text = extractText(await writeTestSheet(answers, { templateVersion: template.templateVersion }));
@@ -24,7 +24,7 @@ describe.each(listTemplates())('$templateVersion', (template) => {
 it.each([
   ['a remark', { siteRemarks: SPECIAL_TEXT }],
   ['a species', createPlantAnswers([['tree', SPECIAL_TEXT, '', 'FAC', 40]])],
-])('pdftotext reads characters outside WinAnsi in %s', async (description, answers) => {
+])('pdftotext reads characters outside WinAnsi in %s', async (_description, answers) => {
   expect(extractText(await writeTestSheet(answers))).toContain(SPECIAL_TEXT);
 });
 

@@ -12,7 +12,7 @@ describe('getNextLabel', () => {
     ['follows the highest number', ['SP-2', 'SP-10', 'SP-9'], 'SP-11'],
     ['ignores other prefixes', ['FC-7', 'SPX-9'], 'SP-1'],
     ['reads a label in another case or with a suffix', ['sp-7U'], 'SP-8'],
-  ])('%s', (_name, labels, expectedLabel) => {
+  ])('%s', (_description, labels, expectedLabel) => {
     expect(getNextLabel('SP', labels)).toBe(expectedLabel);
   });
 });

@@ -27,7 +27,7 @@ describe('buildReceiverFix', () => {
     ['GST', {}, 0.02, 'gst'],
     ['HDOP when there is no GST, even with an RTK fix', { accuracyM: null }, 4, 'hdop_estimate'],
     ['nothing when HDOP is also missing', { accuracyM: null, hdop: null }, null, null],
-  ])('takes the accuracy from %s', (_, changes, accuracyM, accuracyMethod) => {
+  ])('takes the accuracy from %s', (_description, changes, accuracyM, accuracyMethod) => {
     expect(buildReceiverFix({ ...EPOCH, ...changes }, SETTINGS)).toMatchObject({ accuracyM, accuracyMethod });
   });
 
@@ -65,7 +65,7 @@ describe('buildPhoneFix', () => {
     ["an Android phone's own fix", false, 'phone', null],
     ['an iPhone that is the chosen source', null, 'phone', 'Arrow 100'],
     ['an iPhone that replaces a lost receiver', null, 'gnss', null],
-  ])('records the right receiver model for %s', (_, mocked, source, expected) => {
+  ])('records the right receiver model for %s', (_description, mocked, source, expected) => {
     const fix = buildPhoneFix({ ...POSITION, mocked }, { ...SETTINGS, source, receiverModel: 'Arrow 100' });
 
     expect(fix.receiverModel).toBe(expected);
@@ -79,7 +79,7 @@ describe('the surface that a height is measured from', () => {
     ['a mock provider', 'unknown', buildPhoneFix({ ...POSITION, mocked: true }, SETTINGS)],
     ['a receiver', 'mean_sea_level', buildReceiverFix(EPOCH, SETTINGS)],
     ['a receiver with no geoid', 'unknown', buildReceiverFix({ ...EPOCH, geoidSeparationM: null }, SETTINGS)],
-  ])('is stored for %s as %s', (_, expected, fix) => {
+  ])('is stored for %s as %s', (_description, expected, fix) => {
     expect(samplePointSchema.parse({ label: 'SP-1', ...fix }).elevationDatum).toBe(expected);
   });
 });

@@ -131,7 +131,7 @@ describe('losing the receiver', () => {
   it.each([
     ['disconnects', { isPowered: false }],
     ['goes silent with no disconnect event', { isSilent: true }],
-  ])('warns and falls back within 10 s when it %s', async (_, changes) => {
+  ])('warns and falls back within 10 s when it %s', async (_description, changes) => {
     const { bluetooth, getState } = await startTrackerWithReceiver();
 
     bluetooth.setReceiver(changes);

@@ -27,7 +27,7 @@ describe('findLikelyPosition', () => {
     ['a missing minus sign', { lat: 42.65, lon: 73.91 }],
     ['swapped values', { lat: -73.91, lon: 42.65 }],
     ['a minus sign on the latitude', { lat: -42.65, lon: 73.91 }],
-  ])('corrects %s', async (_, position) => {
+  ])('corrects %s', async (_description, position) => {
     expect(await findLikelyPosition(position, 'NY')).toEqual({ lat: 42.65, lon: -73.91 });
   });
 

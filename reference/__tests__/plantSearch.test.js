@@ -28,7 +28,7 @@ describe('searchPlants', () => {
     ['wrong letter', 'Juncus affusus', 'Juncus effusus'],
     ['pair of swapped letters', 'Tpyha latifolia', 'Typha latifolia'],
     ['missing space', 'acerrubrum', 'Acer rubrum'],
-  ])('finds the plant first given a %s', async (description, query, expectedName) => {
+  ])('finds the plant first given a %s', async (_description, query, expectedName) => {
     const names = await searchNames(query);
 
     expect(names[0]).toBe(expectedName);
@@ -78,6 +78,7 @@ describe('searchPlants', () => {
   it('ranks a plant rated in the region above one that is not', async () => {
     const names = await searchNames('abies', { region: 'WMVC' });
 
+    expect(names).toContain('Abies grandis');
     expect(names.indexOf('Abies grandis')).toBeLessThan(names.indexOf('Abies balsamea'));
   });
 
@@ -100,7 +101,7 @@ describe('searchPlants', () => {
   });
 
   it.each(['zzqqxx', '(*[\\', '🌿', 'constructor', 'q'.repeat(100_000)])(
-    'finds nothing for nonsense (%#)',
+    'finds nothing for text that is no plant name (%#)',
     async (query) => {
       expect(await searchNames(query)).toEqual([]);
     },
@@ -124,13 +125,15 @@ describe('listRegionPlants', () => {
   it('lists only plants rated in the region', async () => {
     const plants = await listRegionPlants('HI');
 
+    expect(plants).not.toEqual([]);
     expect(plants.filter((plant) => plant.indicatorStatus === null)).toEqual([]);
   });
 
   it('lists plants alphabetically', async () => {
     const plants = await listRegionPlants('NCNE');
 
-    expect([plants[0].scientificName, plants.at(-1).scientificName[0]]).toEqual(['Abies balsamea', 'Z']);
+    expect(plants[0].scientificName).toBe('Abies balsamea');
+    expect(plants.at(-1).scientificName).toMatch(/^Z/);
   });
 });
 

@@ -16,7 +16,7 @@ describe('calculateFloridaVegetation', () => {
     ['79.6% fails test B', { FACW: 39, UPL: 10 }, false, false],
     ['only FAC plants meet neither test', { FAC: 90 }, false, false],
     ['decimal covers reach exactly 80%', { OBL: 0.1, FACW: 0.7, UPL: 0.2 }, false, true],
-  ])('finds that %s', (description, coverByStatus, passesTestA, passesTestB) => {
+  ])('finds that %s', (_description, coverByStatus, passesTestA, passesTestB) => {
     expect(calculateFloridaVegetation(createPlants(coverByStatus))).toMatchObject({ passesTestA, passesTestB });
   });
 

@@ -30,7 +30,7 @@ describe('suggestHydrologyIndicators', () => {
     ['C7 for 1 in of surface muck', { surfaceMuckThicknessIn: 1 }, ['C7']],
     ['nothing for thicker muck', { surfaceMuckThicknessIn: 1.5 }, []],
     ['D5 for a passed FAC-neutral test', { passesFacNeutralTest: true }, ['D5']],
-  ])('suggests %s', (name, observations, expectedCodes) => {
+  ])('suggests %s', (_description, observations, expectedCodes) => {
     expect(suggestHydrologyIndicators(observations).map(({ code }) => code)).toEqual(expectedCodes);
   });
 

@@ -38,7 +38,7 @@ describe('calculateAreaInsideM2', () => {
     ['surrounds the study area', buildSquare([-50, -50], 300), 10_000],
     ['equals the study area', buildSquare([0, 0], 100), 10_000],
     ['touches the study area from outside', buildSquare([100, 0], 100), 0],
-  ])('measures a polygon that %s', (_name, coordinates, expectedAreaM2) => {
+  ])('measures a polygon that %s', (_description, coordinates, expectedAreaM2) => {
     expect(calculateAreaInsideM2({ coordinates }, STUDY_AREA)).toBeCloseTo(expectedAreaM2, 1);
   });
 
@@ -63,7 +63,7 @@ describe('calculateAreaInsideM2', () => {
   it.each([
     ['touch', 100],
     ['overlap', 95],
-  ])('counts the area once where two parcels %s', (_name, secondWestM) => {
+  ])('counts the area once where two parcels %s', (_description, secondWestM) => {
     const studyArea = buildMultiPolygon(buildSquare([0, 0], 100), buildSquare([secondWestM, 0], 100));
 
     expect(calculateAreaInsideM2({ coordinates: buildSquare([90, 10], 20) }, studyArea)).toBeCloseTo(400, 1);
@@ -95,7 +95,7 @@ describe('calculateLengthInsideM', () => {
     ['is wholly outside', '-50,50 -10,50', 0],
     ['follows an edge between its corners', '0,0 100,0', 100],
     ['touches a corner from outside', '-30,40 0,0 40,-30', 0],
-  ])('measures a line that %s', (_name, path, expectedLengthM) => {
+  ])('measures a line that %s', (_description, path, expectedLengthM) => {
     expect(calculateLengthInsideM(buildPath(path), STUDY_AREA)).toBeCloseTo(expectedLengthM, 2);
   });
 

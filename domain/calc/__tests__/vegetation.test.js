@@ -20,7 +20,7 @@ describe('the 50/20 rule', () => {
     ['leaves out a species just under 20 percent', [55, 19.9, 15.1, 10], 1],
     ['never splits a tie', [40, 15, 15, 15, 15], 5],
     ['is exact where a floating-point sum would exceed half', [0.2, 0.1, 0.09, 0.08, 0.07, 0.06], 3],
-  ])('%s', (name, covers, expectedCount) => {
+  ])('%s', (_description, covers, expectedCount) => {
     const plants = buildStratum('herb', ...covers.map((cover) => ['FAC', cover]));
 
     expect(calculateVegetation(plants).dominantCount).toBe(expectedCount);
@@ -149,13 +149,14 @@ describe('morphological adaptations', () => {
   const buildAdaptedPlants = (status) =>
     buildStratum('tree', [status, 60]).map((plant) => ({ ...plant, hasAdaptations: true }));
 
-  it('repeats the tests with an adapted FACU plant as FAC, and keeps the original results', () => {
-    const result = calculateVegetation(buildAdaptedPlants('FACU'));
+  it('repeats the tests with an adapted FACU plant as FAC', () => {
+    const { withAdaptations } = calculateVegetation(buildAdaptedPlants('FACU'));
 
-    expect(result).toMatchObject({
-      prevalenceIndex: 4,
-      withAdaptations: { prevalenceIndex: 3, passesDominanceTest: true },
-    });
+    expect(withAdaptations).toMatchObject({ prevalenceIndex: 3, passesDominanceTest: true });
+  });
+
+  it('keeps the results with the original status', () => {
+    expect(calculateVegetation(buildAdaptedPlants('FACU')).prevalenceIndex).toBe(4);
   });
 
   it('never re-rates a UPL plant', () => {

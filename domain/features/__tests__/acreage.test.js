@@ -34,7 +34,7 @@ it.each([
   ['an OHWM line', { ...LINE, kind: 'ohwm_line' }],
   ['an open wetland boundary', LINE],
   ['an Other feature without a Cowardin class', { kind: 'other' }],
-])('does not count %s', (_name, fields) => {
+])('does not count %s', (_description, fields) => {
   expect(sumAcreageRows(createRows([fields], { studyAreaId: 'site' })).featureCount).toBe(0);
 });
 

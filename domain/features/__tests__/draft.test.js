@@ -57,7 +57,7 @@ describe('editing a draft', () => {
     ['a move', (draft) => movePoint(draft, SECOND_POINT, MAP_POINT)],
     ['a deletion', (draft) => deletePoint(draft, SECOND_POINT)],
     ['the start of an inclusion', startInclusion],
-  ])('undoes %s', (_name, edit) => {
+  ])('undoes %s', (_description, edit) => {
     const draft = buildFlaggedDraft();
 
     expect(undoEdit(edit(draft))).toEqual(draft);

@@ -32,7 +32,7 @@ async function openSession({ featureId, onWrite = jest.fn() } = {}) {
 }
 
 /** Adds `pointCount` points along a circle of 1,000 points. */
-async function walkPoints(session, pointCount) {
+async function addWalkPoints(session, pointCount) {
   for (let count = 0; count < pointCount; count += 1) {
     await session.updateDraft((draft) => {
       const angleRad = (draft.rings[0].length / 1000) * 2 * Math.PI;
@@ -48,7 +48,7 @@ const listFeatures = () => phone.store.listRecords('feature', { projectId: proje
 describe('a new drawing', () => {
   it.each([40, 250])('resumes with its %i walked vertices after the app is killed', async (pointCount) => {
     const session = await openSession();
-    await walkPoints(session, pointCount);
+    await addWalkPoints(session, pointCount);
 
     await phone.restartApp();
 
@@ -56,7 +56,7 @@ describe('a new drawing', () => {
   });
 
   it('can undo after it is resumed', async () => {
-    await walkPoints(await openSession(), 3);
+    await addWalkPoints(await openSession(), 3);
     const session = await openSession();
 
     await session.updateDraft(undoEdit);
@@ -66,10 +66,10 @@ describe('a new drawing', () => {
 
   it('writes only its header and last page for a new vertex', async () => {
     const session = await openSession();
-    await walkPoints(session, 350);
+    await addWalkPoints(session, 350);
     const write = jest.spyOn(phone.disk, 'shouldFailWrite');
 
-    await walkPoints(session, 1);
+    await addWalkPoints(session, 1);
 
     expect(write.mock.calls.filter(([statement]) => statement.includes('local_values'))).toHaveLength(2);
   });
@@ -79,26 +79,26 @@ describe('a new drawing', () => {
     const session = await openSession({ onWrite });
     phone.disk.shouldFailWrite = (statement) => statement.includes('local_values');
 
-    await walkPoints(session, 1);
+    await addWalkPoints(session, 1);
 
     expect(onWrite).toHaveBeenLastCalledWith(expect.any(Error));
   });
 
   it('stores the vertices of failed writes with the next one', async () => {
     const session = await openSession();
-    await walkPoints(session, 98);
+    await addWalkPoints(session, 98);
     phone.disk.shouldFailWrite = (statement) => statement.includes('local_values');
-    await walkPoints(session, 4);
+    await addWalkPoints(session, 4);
     phone.disk.shouldFailWrite = () => false;
 
-    await walkPoints(session, 1);
+    await addWalkPoints(session, 1);
 
     expect((await openSession()).getDraft().rings).toEqual(session.getDraft().rings);
   });
 
   it('creates one feature when it is saved twice', async () => {
     const session = await openSession();
-    await walkPoints(session, 10);
+    await addWalkPoints(session, 10);
 
     await Promise.all([session.saveFeature(), session.saveFeature()]);
 
@@ -107,10 +107,10 @@ describe('a new drawing', () => {
 
   it('is not resumed when a fix arrives after it is saved', async () => {
     const session = await openSession();
-    await walkPoints(session, 10);
+    await addWalkPoints(session, 10);
     await session.saveFeature();
 
-    await walkPoints(session, 1);
+    await addWalkPoints(session, 1);
 
     expect((await openSession()).getDraft().rings).toEqual([[]]);
   });
@@ -119,7 +119,7 @@ describe('a new drawing', () => {
 describe('editing a saved feature', () => {
   it('changes nothing when it is reopened and saved five times', async () => {
     const firstSession = await openSession();
-    await walkPoints(firstSession, 10);
+    await addWalkPoints(firstSession, 10);
     await firstSession.saveFeature();
     await phone.startSync();
     const [feature] = await listFeatures();

@@ -17,7 +17,7 @@ describe('a polygon', () => {
     ['three collinear vertices 200 m apart', '0,0 140,140 280,280', 'zero_area'],
     ['less than 0.1 square meter', '0,0 0.3,0 0,0.3', 'zero_area'],
     ['a symmetric crossing', '0,0 20,20 20,0 0,20', 'self_intersection'],
-  ])('is refused with %s', (_name, path, code) => {
+  ])('is refused with %s', (_description, path, code) => {
     expect(validateFeatureGeometry(buildFeature({ coordinates: buildPath(path) }))).toMatchObject({ code });
   });
 
@@ -41,7 +41,7 @@ describe('a line', () => {
     ['has 2 vertices', '0,0 20,0'],
     ['crosses itself', '0,0 20,20 20,0 0,20'],
     ['returns to its start', '0,0 20,0 0,0'],
-  ])('is valid when it %s', (_name, path) => {
+  ])('is valid when it %s', (_description, path) => {
     expect(validateFeatureGeometry(buildLine(path))).toBeNull();
   });
 
@@ -78,7 +78,7 @@ describe('an inclusion', () => {
     ['lies outside the boundary', buildSquare([200, 10], 20), /lies outside the boundary/],
     ['surrounds the boundary', buildSquare([-50, -50], 300), /lies outside the boundary/],
     ['crosses itself', buildPath('10,10 30,30 30,10 10,30'), /inclusion crosses itself/],
-  ])('is refused with a message and a position when it %s', (_name, ring, message) => {
+  ])('is refused with a message and a position when it %s', (_description, ring, message) => {
     expect(validateFeatureGeometry(buildWithInclusions(ring))).toMatchObject({
       message: expect.stringMatching(message),
       position: [expect.any(Number), expect.any(Number)],
@@ -90,7 +90,7 @@ describe('an inclusion', () => {
     ['lies within', buildSquare([30, 30], 5)],
     ['surrounds', buildSquare([10, 10], 70)],
     ['repeats', buildSquare([20, 20], 30)],
-  ])('is refused when it %s another', (_name, ring) => {
+  ])('is refused when it %s another', (_description, ring) => {
     const feature = buildWithInclusions(buildSquare([20, 20], 30), ring);
 
     expect(validateFeatureGeometry(feature)).toMatchObject({ code: 'inclusions_overlap' });

@@ -10,7 +10,7 @@ describe('hasPairedUpland', () => {
     ['a distant upland point that spells the wetland otherwise', 'Upland', 42.01, ['wetland  a'], true],
     ['a nearby upland point of another wetland', 'Upland', 42.0005, ['Wetland B'], false],
     ['a second wetland point nearby', 'Wetland', 42.0005, [], false],
-  ])('judges %s', (name, label, lat, resourceNames, expected) => {
+  ])('judges %s', (_description, label, lat, resourceNames, expected) => {
     const otherPoint = { id: 'other', lat, lon: -76, resourceNames, datasheets: [{ outcome: { label } }] };
 
     expect(hasPairedUpland(wetlandPoint, [otherPoint])).toBe(expected);

@@ -76,18 +76,20 @@ describe.each(listTemplates())('template $templateVersion', (template) => {
 describe.each(REGION_CODES)('regional sheet %s', (region) => {
   const template = getRegionalTemplate(region);
 
-  it.each([
-    ['Wetland', createWetlandAnswers],
-    ['Upland', createUplandAnswers],
-  ])('can be completed as %s', (expectedLabel, createAnswers) => {
-    const answers = createAnswers(region);
+  describe.each([
+    ['Wetland', createWetlandAnswers(region)],
+    ['Upland', createUplandAnswers(region)],
+  ])('with the answers of a typical %s', (expectedLabel, answers) => {
+    it('has that outcome', () => {
+      expect(template.calculateResults(answers).outcome.label).toBe(expectedLabel);
+    });
 
-    const review = {
-      label: template.calculateResults(answers).outcome.label,
-      errors: template.validateAnswers(answers),
-      warnings: template.listWarnings(answers),
-    };
+    it('has no errors', () => {
+      expect(template.validateAnswers(answers)).toEqual([]);
+    });
 
-    expect(review).toEqual({ label: expectedLabel, errors: [], warnings: [] });
+    it('has no warnings', () => {
+      expect(template.listWarnings(answers)).toEqual([]);
+    });
   });
 });

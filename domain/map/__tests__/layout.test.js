@@ -97,7 +97,7 @@ describe('findTappedItem', () => {
     ['the polygon under a hole', [130, 130], 'site'],
     ['a line from beside it', [0, -108], 'stream'],
     ['nothing on open ground', [-300, 0], undefined],
-  ])('selects %s', (_name, offsetM, expectedId) => {
+  ])('selects %s', (_description, offsetM, expectedId) => {
     expect(findTappedItem(buildPosition(offsetM), scene)?.id).toBe(expectedId);
   });
 });

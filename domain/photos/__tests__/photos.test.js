@@ -8,7 +8,7 @@ describe('limitImageSize', () => {
     ['scales a portrait image by its height', [3024, 4032], [1536, 2048]],
     ['never enlarges an image', [640, 480], [640, 480]],
     ['keeps at least one pixel on the short edge', [9000, 1], [2048, 1]],
-  ])('%s', (_name, [widthPx, heightPx], [expectedWidthPx, expectedHeightPx]) => {
+  ])('%s', (_description, [widthPx, heightPx], [expectedWidthPx, expectedHeightPx]) => {
     expect(limitImageSize({ widthPx, heightPx }, 2048)).toEqual({
       widthPx: expectedWidthPx,
       heightPx: expectedHeightPx,

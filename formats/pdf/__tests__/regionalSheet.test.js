@@ -102,7 +102,7 @@ describe('the remarks', () => {
       { 'explanation:1': { warningMessage: 'No upland point.', text: 'It is off site.' } },
       'No upland point. Explanation: It is off site.',
     ],
-  ])('describe %s', async (description, changes, expectedText) => {
+  ])('describe %s', async (_description, changes, expectedText) => {
     expect(joinPages(await printWetland(changes))).toContain(expectedText);
   });
 
@@ -157,9 +157,16 @@ it('fits five strata on the vegetation page', async () => {
   expect(pages[1].text).toMatch(/Sapling Stratum.*Shrub Stratum.*Woody Vine Stratum.*Remarks:/);
 });
 
-it('refers from a blank that is too short to a note with the whole value', async () => {
-  const pages = await printWetland({ applicantOwner: `${'Northfield Energy, '.repeat(20)}and others` });
+describe('a value that is too long for its blank', () => {
+  const changes = { applicantOwner: `${'Northfield Energy, '.repeat(20)}and others` };
 
-  expect(readLine(pages, 'Applicant/Owner:')).toContain('… (note 1)');
-  expect(pages.at(-1).text).toMatch(/Note 1\. Applicant\/Owner:.*and others/);
+  it('ends in a reference to a note', async () => {
+    expect(readLine(await printWetland(changes), 'Applicant/Owner:')).toContain('… (note 1)');
+  });
+
+  it('is printed in full in that note', async () => {
+    const pages = await printWetland(changes);
+
+    expect(pages.at(-1).text).toMatch(/Note 1\. Applicant\/Owner:.*and others/);
+  });
 });

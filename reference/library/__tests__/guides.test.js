@@ -8,8 +8,8 @@ import { createReaderPage } from '../readerPage.js';
 const { pages } = GUIDE_CONTENT;
 const topics = pages.flatMap((page) => page.sections.map((section) => `${page.id}#${section.anchor}`));
 
-function listUnresolved(someTopics) {
-  return someTopics.filter((topic) => !topics.includes(topic));
+function listUnresolvedTopics(linkedTopics) {
+  return linkedTopics.filter((topic) => !topics.includes(topic));
 }
 
 function collectHelpTopics(value) {
@@ -23,17 +23,17 @@ describe('topics', () => {
     const helpTopics = collectHelpTopics([template, template.listWorksheets({})]);
 
     expect(helpTopics).not.toEqual([]);
-    expect(listUnresolved(helpTopics)).toEqual([]);
+    expect(listUnresolvedTopics(helpTopics)).toEqual([]);
   });
 
   it('has a passage for every hydric soil indicator', () => {
-    expect(listUnresolved(SOIL_INDICATORS.map(({ code }) => `hydric-soils#${code}`))).toEqual([]);
+    expect(listUnresolvedTopics(SOIL_INDICATORS.map(({ code }) => `hydric-soils#${code}`))).toEqual([]);
   });
 
   it('has the passages that the soil editor opens', () => {
     const anchors = ['munsell', 'depleted-matrix', 'gleyed-matrix', 'contrast', 'texture', 'percent-cover'];
 
-    expect(listUnresolved(anchors.map((anchor) => `soil-color#${anchor}`))).toEqual([]);
+    expect(listUnresolvedTopics(anchors.map((anchor) => `soil-color#${anchor}`))).toEqual([]);
   });
 
   it('links only to passages of the library', () => {
@@ -41,7 +41,8 @@ describe('topics', () => {
       [...page.html.matchAll(/(?:href|src)="([^"]*)"/g)].map((match) => match[1]),
     );
 
-    expect(listUnresolved(targets)).toEqual([]);
+    expect(targets).not.toEqual([]);
+    expect(listUnresolvedTopics(targets)).toEqual([]);
   });
 
   it('uses each topic once', () => {
@@ -58,7 +59,7 @@ describe('content', () => {
     expect(html).not.toMatch(/undefined|\bnull\b|NaN|\[object|\*\*|\]\(/);
   });
 
-  it('works the example to the results that its text explains', async () => {
+  it('calculates the example results that its text explains', async () => {
     const { html } = await loadGuide('vegetation');
 
     expect(html).toContain('4 of the 5 dominants');

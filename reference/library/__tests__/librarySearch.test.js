@@ -37,7 +37,7 @@ describe('searchLibrary', () => {
     expect(ids.filter((id) => id.endsWith('#C8'))).toEqual(['hydrology#C8']);
   });
 
-  it.each(['zzqqxx', '(*[\\', 'q'.repeat(100_000)])('finds nothing for nonsense (%#)', async (query) => {
+  it.each(['zzqqxx', '(*[\\', 'q'.repeat(100_000)])('finds nothing for text that no entry has (%#)', async (query) => {
     expect(await searchIds(query)).toEqual([]);
   });
 });

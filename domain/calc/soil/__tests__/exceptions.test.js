@@ -39,7 +39,7 @@ describe('A1, when the user classifies the soil as a Histosol', () => {
       null,
       'not_met',
     ],
-  ])('is %s', (_, layers, bedrockDepth, expected) => {
+  ])('is %s', (_description, layers, bedrockDepth, expected) => {
     expect(evaluateIndicator('A1', { layers, observations: { isHistosol: true, bedrockDepth } }).status).toBe(expected);
   });
 });

@@ -90,7 +90,7 @@ describe('colors and features', () => {
       [buildConcentration(5)],
       'met',
     ],
-  ])('%s', (_, matrix, features, expected) => {
+  ])('%s', (_description, matrix, features, expected) => {
     expect(evaluateIndicator('F3', { layers: [buildLoam([0, 20], matrix, features)] }).status).toBe(expected);
   });
 
@@ -172,7 +172,7 @@ describe('variants', () => {
         observations: { bedrockDepth: 10, isFrequentlyInundated: true },
       },
     ],
-  ])('meets %s with %s', (code, _, input) => {
+  ])('meets %s with %s', (code, _description, input) => {
     expect(evaluateIndicator(code, input)).toMatchObject({ status: 'met' });
   });
 
@@ -193,7 +193,7 @@ describe('variants', () => {
       'an odor under 6 in of chroma 3',
       { layers: [buildLoam([0, 20], '10YR 4/3')], observations: { hydrogenSulfideOdorDepth: 8 } },
     ],
-  ])('does not meet %s with %s', (code, _, input) => {
+  ])('does not meet %s with %s', (code, _description, input) => {
     expect(evaluateIndicator(code, input)).toMatchObject({ status: 'not_met' });
   });
 });

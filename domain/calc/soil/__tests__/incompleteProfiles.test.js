@@ -30,7 +30,7 @@ describe('an undetermined indicator', () => {
     ['corrected depths', [darkSurface, buildDepletedLoam([6, 20])], 'Correct the depths of the 6–20 in layer.'],
     ['a plausible depth', [buildDepletedLoam([0, 1e17])], 'Correct the depths'],
     ['a profile', [], 'Describe the soil profile.'],
-  ])('asks for %s', (_, layers, expected) => {
+  ])('asks for %s', (_description, layers, expected) => {
     expect(evaluateIndicator('F3', { layers })).toMatchObject({
       status: 'undetermined',
       reason: expect.stringContaining(expected),

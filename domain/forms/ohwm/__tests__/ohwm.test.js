@@ -92,7 +92,7 @@ describe('photo log', () => {
       [{ caption: 'Upstream' }, { caption: '' }],
       ['The photo log has 1 photo without a caption.'],
     ],
-  ])('is reviewed when it %s', (description, answers, photos, expectedMessages) => {
+  ])('is reviewed when it %s', (_description, answers, photos, expectedMessages) => {
     expect(listWarnings(answers, { photos }).map((warning) => warning.message)).toEqual(expectedMessages);
   });
 });

@@ -60,11 +60,10 @@ describe('planRegionChange', () => {
   });
 
   it('keeps the answer of an indicator that the new sheet lacks', () => {
-    const plan = planChange({ secondaryB16: true }, 'AW');
+    expect(planChange({ secondaryB16: true }, 'AW').answerChanges).toEqual({});
+  });
 
-    expect(plan).toMatchObject({
-      answerChanges: expect.not.objectContaining({ secondaryB16: null }),
-      droppedBoxes: [{ code: 'B16' }],
-    });
+  it('reports an indicator that the new sheet lacks', () => {
+    expect(planChange({ secondaryB16: true }, 'AW').droppedBoxes).toMatchObject([{ code: 'B16' }]);
   });
 });

@@ -58,7 +58,7 @@ describe('vegetation that passes only the prevalence index', () => {
       true,
     ],
     ['Yes when that soil is overridden to Yes', { problematicF22: true, primaryB1: true, soilOverride: true }, true],
-  ])('is %s', (name, answers, expected) => {
+  ])('is %s', (_description, answers, expected) => {
     expect(getVerdicts({ ...INDEX_ONLY_PLANTS, ...answers }).vegetation.value).toBe(expected);
   });
 });
@@ -146,7 +146,7 @@ describe('a problematic soil indicator in Alaska', () => {
     ['counts with a primary hydrology indicator', { primaryB1: true }, true],
     ['does not count with only secondary ones', secondaryIndicators, false],
     ['counts when the hydrology is problematic', { ...secondaryIndicators, hydrologyProblematic: true }, true],
-  ])('%s', (name, hydrologyAnswers, expected) => {
+  ])('%s', (_description, hydrologyAnswers, expected) => {
     const answers = { ...createHerbs(['OBL', 50]), problematicTA4: true, ...hydrologyAnswers };
 
     expect(getVerdicts(answers, 'AK').soil.value).toBe(expected);
@@ -166,7 +166,7 @@ describe('hydrology', () => {
     ['D2 and a passed D5 that is not checked', { secondaryD2: true, ...createHerbs(['OBL', 50]) }, null],
     ['only a passed D5 that is not checked', createHerbs(['OBL', 50]), false],
     ["another region's box", { primaryB6: true }, false],
-  ])('is judged with %s', (name, answers, expected) => {
+  ])('with %s (%j) is %s', (_description, answers, expected) => {
     expect(getVerdicts({ ...DRY_PIT, ...answers }).hydrology.value).toBe(expected);
   });
 });

@@ -32,7 +32,7 @@ describe('errors', () => {
     ['a verdict override without a remark', { soilOverride: false }, 'soilOverrideRemark', 'Explain'],
     ['an impossible date', { samplingDate: '2027-02-30' }, 'samplingDate', 'Choose a date'],
     ['two MLRAs', { mlra: '144A/145' }, 'mlra', 'one MLRA'],
-  ])('reports %s at its field', (name, changes, fieldId, text) => {
+  ])('reports %s at its field', (_description, changes, fieldId, text) => {
     expect(template.validateAnswers({ ...WETLAND, ...changes })).toEqual([matchMessage(fieldId, text)]);
   });
 
@@ -95,7 +95,7 @@ describe('warnings', () => {
     ['an indicator outside its LRR', { soilF10: true }, 'soilF10', 'LRR K, L'],
     ['an LRR outside the region', { lrr: 'A' }, 'lrr', 'outside the Northcentral and Northeast'],
     ['a blank soil map unit', { soilMapUnit: null }, 'soilMapUnit', 'is blank'],
-  ])('reports %s at its field', (name, changes, fieldId, text) => {
+  ])('reports %s at its field', (_description, changes, fieldId, text) => {
     expect(template.listWarnings({ ...WETLAND, ...changes })).toContainEqual(matchMessage(fieldId, text));
   });
 
@@ -109,14 +109,14 @@ describe('warnings', () => {
       'plant:1',
       'rates it FACW',
     ],
-  ])('reports %s from the context', (name, context, fieldId, text) => {
+  ])('reports %s from the context', (_description, context, fieldId, text) => {
     expect(template.listWarnings(WETLAND, context)).toEqual([matchMessage(fieldId, text)]);
   });
 
   it.each([
     ['A3 over shallow bedrock', { waterTablePresent: false, bedrockDepth: 10 }, 'primaryA3'],
     ['C1 unchecked when the odor of A4 is below 12 in', { soilA4: true, hydrogenSulfideOdorDepth: 15 }, 'primaryC1'],
-  ])('accepts %s', (name, changes, fieldId) => {
+  ])('accepts %s', (_description, changes, fieldId) => {
     expect(template.listWarnings({ ...WETLAND, ...changes })).not.toContainEqual(expect.objectContaining({ fieldId }));
   });
 

@@ -100,7 +100,7 @@ describe('test D', () => {
     ['a deeper indicator alone', { soilS6: true, soilS6TopDepth: 4 }, false],
     ['a predicted hydrologic indicator', { soilS6: true, algalMats: true, algalMatsOccurrence: 'predicted' }, true],
     ['a hydrologic indicator waterward', { soilS6: true, algalMats: true, algalMatsOccurrence: 'waterward' }, false],
-  ])('with %s (%j) is %s', (description, answers, expectedValue) => {
+  ])('with %s (%j) is %s', (_description, answers, expectedValue) => {
     expect(calculateResults({ hasNoHydrologicIndicator: true, ...answers }).tests.D).toBe(expectedValue);
   });
 });

@@ -11,12 +11,14 @@ const ONE_FAC_AND_ONE_UPL = createPlantAnswers([
 ]);
 
 describe('vegetation', () => {
-  it('passes with one FAC and one UPL dominant, which fail on the Corps sheet', () => {
-    const verdicts = [MASSACHUSETTS_TEMPLATE, getRegionalTemplate('NCNE')].map(
-      (template) => template.calculateResults(ONE_FAC_AND_ONE_UPL).verdicts.vegetation.value,
-    );
+  it('passes with one FAC and one UPL dominant', () => {
+    expect(calculateResults(ONE_FAC_AND_ONE_UPL).verdicts.vegetation.value).toBe(true);
+  });
 
-    expect(verdicts).toEqual([true, false]);
+  it('fails on the Corps sheet with the same dominants', () => {
+    const { verdicts } = getRegionalTemplate('NCNE').calculateResults(ONE_FAC_AND_ONE_UPL);
+
+    expect(verdicts.vegetation.value).toBe(false);
   });
 
   it('is undecided when an unrated dominant could make 50%', () => {
@@ -76,7 +78,7 @@ describe('hydrology', () => {
     ['only indicators of the influence of water', { driftLines: true, scouredAreas: true }, false],
     ['saturation whose box is not checked', { saturationPresent: true }, null],
     ['no indicator', {}, false],
-  ])('with %s (%j) is %s', (description, answers, expectedValue) => {
+  ])('with %s (%j) is %s', (_description, answers, expectedValue) => {
     expect(calculateResults({ ...DRY_PIT, ...answers }).verdicts.hydrology.value).toBe(expectedValue);
   });
 });

@@ -44,7 +44,7 @@ describe('soil', () => {
     ['chroma 1 without mottles', true, createProfile('10YR 5/1')],
     ['chroma 3 with mottles', false, createProfile('10YR 5/3', { redoxFeatures: MOTTLES })],
     ['gray sand', null, createProfile('10YR 6/1', { textureClass: 'sandy' })],
-  ])('with %s below the A horizon is %s', (description, expectedValue, answers) => {
+  ])('with %s below the A horizon is %s', (_description, expectedValue, answers) => {
     expect(getVerdict('soil', answers)).toBe(expectedValue);
   });
 
@@ -56,7 +56,7 @@ describe('soil', () => {
     ['only OBL dominants', true, createHerbs('OBL', 'OBL')],
     ['OBL and FACW dominants', null, createHerbs('OBL', 'FACW')],
     ['those and an abrupt boundary', true, { ...createHerbs('OBL', 'FACW'), hasAbruptBoundary: true }],
-  ])('with no pit and %s is %s', (description, expectedValue, answers) => {
+  ])('with no pit and %s is %s', (_description, expectedValue, answers) => {
     expect(getVerdict('soil', answers)).toBe(expectedValue);
   });
 });

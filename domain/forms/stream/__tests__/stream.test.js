@@ -10,23 +10,24 @@ function createScores(score, exceptions) {
 
 describe('condition index', () => {
   it.each([
-    [7, {}, [700, 1000, 0.7, 'Good']],
-    [8, { channelStabilityScore: 2, channelAlterationScore: 1 }, [540, 1000, 0.54, 'Fair']],
-    [7, { instreamCoverScore: NOT_APPLICABLE, bedformDiversityScore: NOT_APPLICABLE }, [595, 850, 0.7, 'Good']],
-    [7, { sedimentDepositionScore: 6 }, [695, 1000, 0.7, 'Good']],
-    [7, { instreamCoverScore: 6 }, [690, 1000, 0.69, 'Fair']],
-    [4, {}, [400, 1000, 0.4, 'Fair']],
-    [4, { sedimentDepositionScore: 3 }, [395, 1000, 0.4, 'Fair']],
-    [4, { instreamCoverScore: 3 }, [390, 1000, 0.39, 'Poor']],
-    [0, {}, [0, 1000, 0, 'Poor']],
-    [10, {}, [1000, 1000, 1, 'Good']],
-  ])('with all scores %d except %j is %j', (score, exceptions, expectedResults) => {
-    const { points, possiblePoints, conditionIndex, conditionClass } = calculateResults(
-      createScores(score, exceptions),
-    );
+    [7, {}, 700, 1000, 0.7, 'Good'],
+    [8, { channelStabilityScore: 2, channelAlterationScore: 1 }, 540, 1000, 0.54, 'Fair'],
+    [7, { instreamCoverScore: NOT_APPLICABLE, bedformDiversityScore: NOT_APPLICABLE }, 595, 850, 0.7, 'Good'],
+    [7, { sedimentDepositionScore: 6 }, 695, 1000, 0.7, 'Good'],
+    [7, { instreamCoverScore: 6 }, 690, 1000, 0.69, 'Fair'],
+    [4, {}, 400, 1000, 0.4, 'Fair'],
+    [4, { sedimentDepositionScore: 3 }, 395, 1000, 0.4, 'Fair'],
+    [4, { instreamCoverScore: 3 }, 390, 1000, 0.39, 'Poor'],
+    [0, {}, 0, 1000, 0, 'Poor'],
+    [10, {}, 1000, 1000, 1, 'Good'],
+  ])(
+    'with all scores %d except %j has %d of %d points, the index %d and the class %s',
+    (score, exceptions, points, possiblePoints, conditionIndex, conditionClass) => {
+      const results = calculateResults(createScores(score, exceptions));
 
-    expect([points, possiblePoints, conditionIndex, conditionClass]).toEqual(expectedResults);
-  });
+      expect(results).toMatchObject({ points, possiblePoints, conditionIndex, conditionClass });
+    },
+  );
 
   it('is absent while a bank is not scored', () => {
     expect(calculateResults(createScores(7, { bankStabilityRightScore: null })).conditionIndex).toBeNull();

@@ -50,7 +50,7 @@ describe('figures', () => {
     expect(listLines(overview)).toEqual(expect.arrayContaining(range(2, 52).map(String)));
   });
 
-  it('counts the labels that have no room', async () => {
+  it('counts the labels that do not fit', async () => {
     const [, page] = await writePages(buildSite([{ name: 'Wetland A', center: [0, 0], radius: 300, flagCount: 600 }]));
 
     const labelCount = listLines(page).filter((line) => /^(A|SP)-\d+$/.test(line)).length;
@@ -72,7 +72,7 @@ it.each([
   ['New York', [-76.2, 43.1]],
   ['the North Slope', [-150, 70]],
   ['the antimeridian', [179.999, 51.5]],
-])('draws 500 m to scale, north up, at %s', (_name, origin) => {
+])('draws 500 m to scale, north up, at %s', (_description, origin) => {
   const line = buildPath('0,0 300,400', origin);
   const view = createMapView(calculateBounds(line), FRAME);
 
@@ -117,6 +117,7 @@ it('never places two labels over each other', () => {
         labels.map((fields) => placer.placeLabel({ ...fields, height: 7, distances: [0, 5, 20] })?.box),
       );
 
+      expect(boxes).not.toEqual([]);
       expect(boxes.filter((box) => boxes.some((other) => other !== box && hasOverlap(box, other)))).toEqual([]);
     }),
   );

@@ -95,7 +95,7 @@ describe('joinChecklist', () => {
     ['another epithet', 'Cornus sericea', true],
     ['a subspecies', 'Cornus sericea ssp. occidentalis', true],
     ['the same epithet in another genus', 'Swida alba', false],
-  ])('for a synonym with %s (%s), requiresConfirmation is %s', async (description, query, requiresConfirmation) => {
+  ])('for a synonym with %s (%s), requiresConfirmation is %s', async (_description, query, requiresConfirmation) => {
     const rows = [...DOGWOOD.rows, ['COSES', 'SWAL', 'Swida alba Opiz', '']];
 
     const results = await searchJoinedList(query, { ...DOGWOOD, rows });

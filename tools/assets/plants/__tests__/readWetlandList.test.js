@@ -31,7 +31,7 @@ it.each([
   ['other header case and spacing', [['SCIENTIFIC_NAME \u00a0', ' ncne', 'common\nname'], MAPLE_ROW]],
   ['padded, lower-case cells', [HEADER, [' Acer\u00a0 rubrum ', 'fac ', 'Red Maple']]],
   ['a rating with an old suffix', [HEADER, ['Acer rubrum', 'FAC+', 'Red Maple']]],
-])('reads %s', async (description, rows) => {
+])('reads %s', async (_description, rows) => {
   const { plants } = await readRows(rows);
 
   expect(plants).toEqual([MAPLE]);
@@ -55,13 +55,22 @@ it('merges regional workbooks', async () => {
   expect(list).toMatchObject({ regions: ['MW', 'NCNE'], plants: [{ ratings: { MW: 'FACW', NCNE: 'FAC' } }] });
 });
 
-it('keeps the first of two conflicting ratings and reports the second', async () => {
-  const log = jest.fn();
+describe('two conflicting ratings', () => {
+  const rows = [HEADER, MAPLE_ROW, ['Acer rubrum', 'OBL', 'Red Maple']];
 
-  const { plants } = await readRows([HEADER, MAPLE_ROW, ['Acer rubrum', 'OBL', 'Red Maple']], log);
+  it('keeps the first', async () => {
+    const { plants } = await readRows(rows);
 
-  expect(plants).toEqual([MAPLE]);
-  expect(log).toHaveBeenCalledWith(expect.stringContaining('row 3 repeats Acer rubrum as OBL in NCNE; kept FAC'));
+    expect(plants).toEqual([MAPLE]);
+  });
+
+  it('logs the second', async () => {
+    const log = jest.fn();
+
+    await readRows(rows, log);
+
+    expect(log).toHaveBeenCalledWith(expect.stringContaining('row 3 repeats Acer rubrum as OBL in NCNE; kept FAC'));
+  });
 });
 
 it('takes the edition from the title when the file name has no year', async () => {
@@ -76,6 +85,6 @@ it.each([
   ['a workbook without the headers', { '2022.xlsx': [MAPLE_ROW] }, 'expected a "Scientific Name" column'],
   ['a workbook without an edition', { 'list.xlsx': [HEADER, MAPLE_ROW] }, 'put its year in the file name'],
   ['mixed editions', { '2020.xlsx': [HEADER, MAPLE_ROW], '2022.xlsx': [HEADER, MAPLE_ROW] }, '2020 and 2022'],
-])('refuses %s', async (description, rowsByFileName, expectedMessage) => {
+])('refuses %s', async (_description, rowsByFileName, expectedMessage) => {
   await expect(readWorkbooks(rowsByFileName)).rejects.toThrow(expectedMessage);
 });
