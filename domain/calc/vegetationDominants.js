@@ -4,7 +4,7 @@
  *
  * `cover` is in thousandths of a percent (cover.js).
  */
-import { pickBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { convertPercentToCover } from './cover.js';
 
 const CUMULATIVE_DOMINANT_PERCENT = 50;
@@ -58,12 +58,21 @@ function selectStratumDominants(entries) {
   return dominants;
 }
 
-// A request to merge lapses once the stratum is no longer sparse, or when its target has no plants.
+// Returns the final target of each merged stratum: when A merges into B and B into C, both are ranked with C.
 function selectMerges(strata, requestedMerges) {
-  return pickBy(
-    requestedMerges,
-    (targetStratum, stratum) => strata.has(targetStratum) && strata.has(stratum) && isSparse(strata.get(stratum)),
-  );
+  const mergedStrata = {};
+  for (const [stratum, requestedTarget] of Object.entries(requestedMerges)) {
+    // A request stays in the answers after its stratum stops being sparse, or its target loses its plants.
+    const isApplicable = strata.has(requestedTarget) && strata.has(stratum) && isSparse(strata.get(stratum));
+    const target = mergedStrata[requestedTarget] ?? requestedTarget;
+    if (!isApplicable || target === stratum) continue;
+
+    for (const [otherStratum, otherTarget] of Object.entries(mergedStrata)) {
+      if (otherTarget === stratum) mergedStrata[otherStratum] = target;
+    }
+    mergedStrata[stratum] = target;
+  }
+  return mergedStrata;
 }
 
 function mergeStrata(strata, mergedStrata) {

@@ -76,6 +76,23 @@ describe('a stratum under 5 percent', () => {
     expect(result.dominants).toContainEqual({ stratum: 'herb', species: 'tree 0' });
   });
 
+  it('is ranked with a sparse stratum that is merged into it in turn', () => {
+    const sparsePlants = [...sparseTrees, ...buildStratum('herb', ['OBL', 3])];
+
+    const result = calculateVegetation(sparsePlants, { mergedStrata: { tree: 'herb', herb: 'tree' } });
+
+    expect(listDominantNames(result)).toEqual(['tree 0', 'herb 0']);
+  });
+
+  it.each([
+    { tree: 'shrub', shrub: 'herb' },
+    { shrub: 'herb', tree: 'shrub' },
+  ])('follows its target into a third stratum, given %j', (mergedStrata) => {
+    const result = calculateVegetation([...plants, ...buildStratum('shrub', ['FAC', 1])], { mergedStrata });
+
+    expect(result.dominants).toContainEqual({ stratum: 'herb', species: 'tree 0' });
+  });
+
   it('is no longer merged once it reaches 5 percent', () => {
     const fullStrata = [...buildStratum('tree', ['UPL', 5]), ...buildStratum('herb', ['OBL', 90])];
 
