@@ -14,7 +14,7 @@ export const REGION_NAMES = {
 
 export const REGION_CODES = Object.keys(REGION_NAMES);
 
-/** Land resource regions (LRRs) by Corps region. `main` LRRs lie mostly in the region; `partial` LRRs lie mostly in another. */
+/** Land resource regions (LRRs) by Corps region. A `main` LRR lies mostly in it, and a `partial` one mostly outside. */
 export const REGION_LRRS = {
   AGCP: { main: ['O', 'P', 'T', 'U'], partial: ['S'] },
   AK: { main: ['W', 'X', 'Y'], partial: [] },

@@ -1,4 +1,4 @@
-import { closeRing } from '@sedgeline/domain/calc/geometryPositions.js';
+import { closeRing, listPolygons } from '@sedgeline/domain/calc/geometryPositions.js';
 import { readLayerShapes } from './layerCache.js';
 
 /** Returns the GeoJSON Polygon of the polygon record `feature`. */
@@ -15,7 +15,7 @@ export function getFeaturePolygon(feature) {
 export function getLayerPolygons({ features }) {
   const coordinates = features
     .filter(({ geometry }) => geometry.type.endsWith('Polygon'))
-    .flatMap(({ geometry }) => (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates));
+    .flatMap(({ geometry }) => listPolygons(geometry));
   return coordinates.length > 0 ? { type: 'MultiPolygon', coordinates } : null;
 }
 

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { matchPlants } from './plantMatching.js';
 import { isBinomial, joinWords, NAME_KINDS, splitWords } from './plantNames.js';
 import { decodePlant } from './plantRecord.js';
@@ -55,7 +55,8 @@ function findByScientificName({ wordIndex, getPlant }, scientificName) {
 /** Lists the listed plants that have the name of `unlistedPlant` among their other names. */
 function findListedRelatives({ wordIndex, getPlant }, unlistedPlant) {
   const [{ text }] = unlistedPlant.names;
-  return [...new Set(findByRarestPrefix(wordIndex, splitWords(unlistedPlant.scientificName)))]
+  const plantIndexes = [...findByRarestPrefix(wordIndex, splitWords(unlistedPlant.scientificName))];
+  return uniq(plantIndexes)
     .map((plantIndex) => getPlant(plantIndex))
     .filter((plant) => plant.isListed && plant.names.some((name) => name.text === text));
 }

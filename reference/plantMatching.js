@@ -1,6 +1,6 @@
 // Finds and ranks the plants that match a query. plantRecord.js describes a plant and its names.
 import { uniqBy } from 'es-toolkit';
-import { NAME_KINDS } from './plantNames.js';
+import { joinWords, NAME_KINDS } from './plantNames.js';
 import { findByRarestPrefix, findByWord, listCorrections, listSplits } from './wordIndex.js';
 
 const MATCH_SCORES = {
@@ -34,8 +34,7 @@ const MIN_CORRECTED_QUERY_LENGTH = 4;
 const BINOMIAL_WORD_COUNT = 2;
 
 function createQuery(words) {
-  const prefixes = words.map((word) => ` ${word}`);
-  return { prefixes, text: prefixes.join('') };
+  return { prefixes: words.map((word) => joinWords([word])), text: joinWords(words) };
 }
 
 function includesWholeWords(text, words) {
@@ -72,18 +71,21 @@ function matchPlant(plant, query) {
 function findMatches({ records, wordIndex, getPlant }, words, { region, recentPlants, limit }) {
   const query = createQuery(words);
   const wholeWordIndexes = findByWord(wordIndex, words.join('')).slice(0, MAX_WHOLE_WORD_CANDIDATE_COUNT);
-  const firstPlants = new Set([...recentPlants, ...wholeWordIndexes.map(getPlant)]);
-  const matches = [...firstPlants].map((plant) => matchPlant(plant, query)).filter(Boolean);
+  const priorityPlants = new Set([...recentPlants, ...wholeWordIndexes.map(getPlant)]);
+  const matches = [...priorityPlants].map((plant) => matchPlant(plant, query)).filter(Boolean);
 
   let ratedMatchCount = 0;
   let previousIndex = -1;
   for (const plantIndex of findByRarestPrefix(wordIndex, words)) {
     if (plantIndex === previousIndex) continue;
     previousIndex = plantIndex;
+    // Testing the encoded record avoids decoding most plants that do not match.
     if (!query.prefixes.every((prefix) => records[plantIndex].includes(prefix))) continue;
 
     const plant = getPlant(plantIndex);
-    const match = !firstPlants.has(plant) && matchPlant(plant, query);
+    if (priorityPlants.has(plant)) continue;
+
+    const match = matchPlant(plant, query);
     if (!match) continue;
     matches.push(match);
     if (plant.ratings[region]) ratedMatchCount += 1;
@@ -96,17 +98,13 @@ function findMatches({ records, wordIndex, getPlant }, words, { region, recentPl
 function listApproximateQueries(wordIndex, words) {
   if (words.join('').length < MIN_CORRECTED_QUERY_LENGTH) return [];
 
-  const correctedQueries = words.flatMap((word, position) => {
+  const correctedQueries = words.flatMap((word, index) => {
     if (word.length < MIN_CORRECTED_WORD_LENGTH) return [];
     const replacements = [
       ...listCorrections(wordIndex, word).map((correction) => [correction]),
       ...listSplits(wordIndex, word),
     ];
-    return replacements.map((replacement) => [
-      ...words.slice(0, position),
-      ...replacement,
-      ...words.slice(position + 1),
-    ]);
+    return replacements.map((replacement) => [...words.slice(0, index), ...replacement, ...words.slice(index + 1)]);
   });
   if (words.length <= BINOMIAL_WORD_COUNT) return correctedQueries;
   return [...correctedQueries, words.slice(0, BINOMIAL_WORD_COUNT)];

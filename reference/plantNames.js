@@ -18,7 +18,7 @@ export function splitWords(text) {
     .toLowerCase()
     .replace(/['‘’ʻ`]/g, '')
     .match(/[a-z0-9]+/g);
-  // The last word may be half typed: "Eleocharis var" is on its way to a species, not to a variety.
+  // The last word may be incomplete: in "Eleocharis var" it is the prefix of an epithet, not a rank marker.
   return (words ?? []).filter((word, index) => index === words.length - 1 || !RANK_AND_HYBRID_MARKERS.has(word));
 }
 

@@ -14,7 +14,7 @@ async function loadCatalog() {
 }
 
 /**
- * Searches by scientific name, common name, synonym, USDA symbol or shorthand ("ace rub", "acru"), forgiving one typo.
+ * Searches by scientific name, common name, synonym, USDA symbol or shorthand ("ace rub", "acru"), allowing one typo.
  *
  * @param {string} query - an empty query lists the recent plants
  * @param {{region?: string, recentNames?: string[], limit?: number}} [options] - `recentNames` are scientific names

@@ -3,7 +3,7 @@ import { rateIdentity } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { findPlant } from './plantSearch.js';
 
 /**
- * Rates a plant afresh for a table, whatever status it had elsewhere.
+ * Looks up the status of `plant` for `plantTable`, ignoring any status that it already has.
  *
  * @param {object} plantTable - a plant table field
  * @param {{species: string, commonName?: string, identification?: string}} plant

@@ -30,7 +30,7 @@ function findLowerBound(words, target) {
   let low = 0;
   let high = words.length;
   while (low < high) {
-    const middle = (low + high) >>> 1;
+    const middle = Math.floor((low + high) / 2);
     if (words[middle] < target) low = middle + 1;
     else high = middle;
   }
@@ -66,9 +66,9 @@ export function findByRarestPrefix(wordIndex, prefixes) {
   return new Uint32Array(wordIndex.plantIndexes.slice(start, end)).sort();
 }
 
-function listEditsAt(word, position) {
-  const head = word.slice(0, position);
-  const tail = word.slice(position);
+function listEditsAt(word, index) {
+  const head = word.slice(0, index);
+  const tail = word.slice(index);
   const deletion = head + tail.slice(1);
   const transposition = head + tail.charAt(1) + tail.charAt(0) + tail.slice(2);
   const substitutions = ALPHABET.map((letter) => head + letter + tail.slice(1));
@@ -84,8 +84,8 @@ function listEditsAt(word, position) {
 export function listCorrections(wordIndex, word) {
   const corrections = new Set();
   // An edit cannot help once the characters before it begin no word.
-  for (let position = 0; position < word.length && hasPrefix(wordIndex, word.slice(0, position)); position += 1) {
-    for (const edit of listEditsAt(word, position)) {
+  for (let index = 0; index < word.length && hasPrefix(wordIndex, word.slice(0, index)); index += 1) {
+    for (const edit of listEditsAt(word, index)) {
       if (edit !== word && hasPrefix(wordIndex, edit)) corrections.add(edit);
     }
   }
@@ -95,15 +95,15 @@ export function listCorrections(wordIndex, word) {
 /**
  * @param {object} wordIndex
  * @param {string} word
- * @returns {string[][]} the pairs of words that `word` could be if its space was left out or hit as a letter
+ * @returns {string[][]} the pairs of words that `word` could be if its space was omitted or mistyped as a letter
  */
 export function listSplits(wordIndex, word) {
   const splits = [];
-  for (let position = MIN_SPLIT_WORD_LENGTH; position < word.length; position += 1) {
-    const head = word.slice(0, position);
+  for (let index = MIN_SPLIT_WORD_LENGTH; index < word.length; index += 1) {
+    const head = word.slice(0, index);
     if (wordIndex.words[findLowerBound(wordIndex.words, head)] !== head) continue;
 
-    const tails = [word.slice(position), word.slice(position + 1)].filter((tail) => tail && hasPrefix(wordIndex, tail));
+    const tails = [word.slice(index), word.slice(index + 1)].filter((tail) => tail && hasPrefix(wordIndex, tail));
     splits.push(...tails.map((tail) => [head, tail]));
   }
   return splits;

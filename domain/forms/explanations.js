@@ -4,7 +4,10 @@ import { listTableRows } from './tableRows.js';
 
 const ROW_PREFIX = 'explanation';
 
-/** Rows are `{ sortIndex, warningFieldId, warningMessage, text }`. Add this field to a template to let users explain its warnings. */
+/**
+ * Add this field to a template to let users explain its warnings. Its rows are
+ * `{ sortIndex, warningFieldId, warningMessage, text }`.
+ */
 export const EXPLANATIONS_FIELD = {
   id: 'explanations',
   type: 'explanations',

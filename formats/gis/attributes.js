@@ -14,7 +14,7 @@ import {
   PREVALENCE_INDEX_DECIMALS,
 } from '../tables/cellValues.js';
 import { getSourceLabel, POSITION_ATTRIBUTES } from '../tables/positionColumns.js';
-import { ACRE_DECIMALS, defineNumberColumn, defineTextColumn } from '../tables/table.js';
+import { ACRE_DECIMALS, defineNumberColumn, defineTextColumn, FOOT_DECIMALS } from '../tables/table.js';
 import { countDatums } from './datums.js';
 import { listVertices } from './featureGeometry.js';
 
@@ -82,21 +82,21 @@ function createFeatureAttributes(measurementAttributes) {
     defineTextColumn('POINT', ({ feature }) => feature.linkedPoint?.label),
     defineNumberColumn('FLAGS', 0, ({ feature }) => listFlags(feature).length),
     defineTextColumn('SOURCE', ({ feature }) => uniq(listVertices(feature).map(getSourceLabel)).join(', ')),
-    defineNumberColumn('MAX_ACC_FT', 2, ({ feature }) => getFeet(getWorstAccuracyM(feature))),
+    defineNumberColumn('MAX_ACC_FT', FOOT_DECIMALS, ({ feature }) => getFeet(getWorstAccuracyM(feature))),
     defineTextColumn('DATUM', ({ feature }) => describeDatums(feature)),
   ];
 }
 
 /** Of a row from createAcreageRow. */
 export const LINE_ATTRIBUTES = createFeatureAttributes([
-  defineNumberColumn('LENGTH_FT', 2, (row) => getFeet(row.total.lengthM)),
-  defineNumberColumn('STUDY_FT', 2, (row) => getFeet(row.inside.lengthM)),
+  defineNumberColumn('LENGTH_FT', FOOT_DECIMALS, (row) => getFeet(row.total.lengthM)),
+  defineNumberColumn('STUDY_FT', FOOT_DECIMALS, (row) => getFeet(row.inside.lengthM)),
 ]);
 
 /** Of a row from createAcreageRow. */
 export const POLYGON_ATTRIBUTES = createFeatureAttributes([
   defineNumberColumn('ACRES', ACRE_DECIMALS, (row) => getAcres(row.total.areaM2)),
   defineNumberColumn('STUDY_AC', ACRE_DECIMALS, (row) => getAcres(row.inside.areaM2)),
-  defineNumberColumn('PERIM_FT', 2, ({ feature }) => getFeet(measureFeature(feature).lengthM)),
+  defineNumberColumn('PERIM_FT', FOOT_DECIMALS, ({ feature }) => getFeet(measureFeature(feature).lengthM)),
   defineNumberColumn('INCLUSIONS', 0, ({ feature }) => feature.inclusions.length),
 ]);

@@ -4,8 +4,10 @@ import { LayerFileError } from './layerErrors.js';
 import { MAX_TILE_COUNT, MAX_TILE_ZOOM, MAX_UNPACKED_IMAGERY_BYTES } from './limits.js';
 
 const TILE_BATCH_SIZE = 32;
+// A zoom, column and row that sort before every tile.
+const INITIAL_TILE_CURSOR = [-1, -1, -1];
 
-// Android crops an enlarged tile as if it had this size, so a tile of another size would be drawn in the wrong place.
+// Android crops an enlarged tile as if it had this size, so a tile of another size would be misaligned.
 const TILE_SIZE_PX = 256;
 
 // The LIMIT bounds the time that an oversized file takes to be refused.
@@ -95,7 +97,7 @@ export async function inspectMbtiles(database) {
  * @param {(tiles: Array<{path: string, bytes: Uint8Array}>) => Promise<void>} onBatch - `path` is "z/x/y"
  */
 export async function readTileBatches(database, onBatch) {
-  let rows = await selectRows(database, SELECT_TILES_AFTER, [-1, -1, -1]);
+  let rows = await selectRows(database, SELECT_TILES_AFTER, INITIAL_TILE_CURSOR);
   while (rows.length > 0) {
     await onBatch(
       rows.map(({ zoom, x, tmsRow, bytes }) => ({ path: `${zoom}/${x}/${2 ** zoom - 1 - tmsRow}`, bytes })),

@@ -1,6 +1,8 @@
 import proj4 from 'proj4';
 import { LayerFileError } from './layerErrors.js';
 
+// Captures the name in DATUM["D_WGS_1984", ...] or, in WKT 2, ENSEMBLE["World Geodetic System 1984 ensemble", ...].
+const DATUM_NAME = /\b(?:DATUM|ENSEMBLE)\s*\[\s*"([^"]*)"/i;
 // These agree within about 2 m. NAD27 and the old island datums are 10 to 400 m off, and need grids to convert.
 const SUPPORTED_DATUM_NAME =
   /(WGS|World.Geodetic.System).?(19)?84|(NAD|North.American(.Datum)?).?(19)?83|ITRF|International.Terrestrial/i;
@@ -14,7 +16,7 @@ const VERTICAL_SYSTEM = /,\s*VERTCS\[.*$/s;
  * @returns {(position: number[]) => number[]} converts [x, y] in the file's units to [lon, lat] in degrees
  */
 export function createDegreeConverter(wkt, shapefileName) {
-  const datumName = /\b(?:DATUM|ENSEMBLE)\s*\[\s*"([^"]*)"/i.exec(wkt)?.[1];
+  const datumName = DATUM_NAME.exec(wkt)?.[1];
   const systemName = `of ${shapefileName}`;
   if (!datumName) throw new LayerFileError('unsupported_projection', { systemName });
   if (!SUPPORTED_DATUM_NAME.test(datumName)) throw new LayerFileError('unsupported_datum', { datumName });

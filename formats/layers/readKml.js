@@ -5,14 +5,18 @@ import { assertShapeCount } from './normalizeFeatures.js';
 import { getChildTexts, listChildren, parseXml } from './parseXml.js';
 
 const ATTRIBUTE_NAMES = ['name', 'address', 'phoneNumber', 'description'];
+const SCRIPT_OR_STYLE = /<(script|style)\b[^<>]*>[^<]*/gi;
+const CELL_BOUNDARY = /<\/t[dh]>\s*<t[dh]\b[^<>]*>/gi;
+const LINE_END_TAG = /<(br|\/tr|\/p|\/div|\/li)\b[^<>]*>/gi;
+const ANY_TAG = /<[/!a-z][^<>]*>/gi;
 
 // ArcGIS puts a shape's attributes in its description, as an HTML table. Each row becomes a "name: value" line.
 function convertHtmlToText(html) {
   const text = html
-    .replace(/<(script|style)\b[^<>]*>[^<]*/gi, '')
-    .replace(/<\/t[dh]>\s*<t[dh]\b[^<>]*>/gi, ': ')
-    .replace(/<(br|\/tr|\/p|\/div|\/li)\b[^<>]*>/gi, '\n')
-    .replace(/<[/!a-z][^<>]*>/gi, '');
+    .replace(SCRIPT_OR_STYLE, '')
+    .replace(CELL_BOUNDARY, ': ')
+    .replace(LINE_END_TAG, '\n')
+    .replace(ANY_TAG, '');
   const lines = decode(text).split('\n');
   return lines
     .map((line) => line.trim())

@@ -4,7 +4,14 @@ import { pointOnFeature } from '@turf/point-on-feature';
 import { round } from 'es-toolkit';
 import { buildFeatureGeometry } from '../gis/featureGeometry.js';
 import { getAcres, getFeet } from './cellValues.js';
-import { ACRE_DECIMALS, createTable, defineNumberColumn, defineTextColumn, DEGREE_DECIMALS } from './table.js';
+import {
+  ACRE_DECIMALS,
+  createTable,
+  defineNumberColumn,
+  defineTextColumn,
+  DEGREE_DECIMALS,
+  FOOT_DECIMALS,
+} from './table.js';
 
 // The Corps' code for a delineation that claims no jurisdictional category.
 const DEFAULT_WATERS_TYPE = 'DELINEATE';
@@ -42,8 +49,8 @@ const FEATURE_COLUMNS = [
   defineTextColumn('Cowardin class', ({ feature }) => feature.cowardinClass),
   defineNumberColumn('Mapped (ac)', ACRE_DECIMALS, (row) => getAcres(row.total.areaM2)),
   defineNumberColumn('In study area (ac)', ACRE_DECIMALS, (row) => getAcres(row.inside.areaM2)),
-  defineNumberColumn('Mapped (ft)', 2, (row) => getFeet(row.total.lengthM)),
-  defineNumberColumn('In study area (ft)', 2, (row) => getFeet(row.inside.lengthM)),
+  defineNumberColumn('Mapped (ft)', FOOT_DECIMALS, (row) => getFeet(row.total.lengthM)),
+  defineNumberColumn('In study area (ft)', FOOT_DECIMALS, (row) => getFeet(row.inside.lengthM)),
   defineTextColumn('Continues off site', ({ feature }) => feature.continuesOffSite),
   defineTextColumn('Sample point', ({ feature }) => feature.linkedPoint?.label),
   defineTextColumn('Why not in aquatic resources', (row) => row.exclusionReason),
@@ -51,7 +58,7 @@ const FEATURE_COLUMNS = [
 
 function getAmount({ areaM2, lengthM }) {
   return areaM2 === null
-    ? { measurementType: 'Linear', amount: round(getFeet(lengthM), 2), units: 'FOOT' }
+    ? { measurementType: 'Linear', amount: round(getFeet(lengthM), FOOT_DECIMALS), units: 'FOOT' }
     : { measurementType: 'Area', amount: round(getAcres(areaM2), ACRE_DECIMALS), units: 'ACRE' };
 }
 

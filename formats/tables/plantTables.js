@@ -6,7 +6,7 @@ import { listTableRows } from '@sedgeline/domain/forms/tableRows.js';
 import { sortByLabel } from '@sedgeline/domain/labels.js';
 import { compact, groupBy, uniq, uniqBy } from 'es-toolkit';
 import { listSheetItems, SHEET_COLUMNS } from './sheetColumns.js';
-import { createTable, defineNumberColumn, defineTextColumn } from './table.js';
+import { ANSWER_DECIMALS, createTable, defineNumberColumn, defineTextColumn } from './table.js';
 
 const VEGETATION_COLUMNS = [
   ...SHEET_COLUMNS,
@@ -14,7 +14,7 @@ const VEGETATION_COLUMNS = [
   defineTextColumn('Plot size', (plant) => plant.plotSize),
   defineTextColumn('Scientific name', (plant) => plant.species),
   defineTextColumn('Common name', (plant) => plant.commonName),
-  defineNumberColumn('Absolute cover (%)', 3, (plant) => plant.coverPercent),
+  defineNumberColumn('Absolute cover (%)', ANSWER_DECIMALS, (plant) => plant.coverPercent),
   defineTextColumn('Dominant', (plant) => plant.isDominant),
   defineTextColumn('Indicator status', (plant) => plant.indicatorStatus),
   defineTextColumn('Listed status', (plant) => plant.listedStatus),

@@ -2,7 +2,7 @@
 import { ELEVATION_DATUM_LABELS } from '@sedgeline/domain/records/displayNames.js';
 import { FIX_QUALITY_LABELS, FIX_SOURCE_LABELS } from '../../location/fixLabels.js';
 import { getFeet } from './cellValues.js';
-import { defineNumberColumn, defineTextColumn, DEGREE_DECIMALS } from './table.js';
+import { defineNumberColumn, defineTextColumn, DEGREE_DECIMALS, FOOT_DECIMALS } from './table.js';
 
 const ACCURACY_METHOD_LABELS = { phone: 'Phone', gst: 'Receiver GST', hdop_estimate: 'HDOP estimate' };
 
@@ -21,11 +21,11 @@ const COLUMNS = {
   LATITUDE: defineNumberColumn('Latitude', DEGREE_DECIMALS, (position) => position.lat),
   LONGITUDE: defineNumberColumn('Longitude', DEGREE_DECIMALS, (position) => position.lon),
   DATUM: defineTextColumn('Datum', (position) => position.horizontalDatum),
-  ELEV_FT: defineNumberColumn('Elevation (ft)', 2, (position) => getFeet(position.elevationM)),
+  ELEV_FT: defineNumberColumn('Elevation (ft)', FOOT_DECIMALS, (position) => getFeet(position.elevationM)),
   ELEV_DATUM: defineTextColumn('Elevation above', (position) => ELEVATION_DATUM_LABELS[position.elevationDatum]),
   SOURCE: defineTextColumn('Position source', getSourceLabel),
   FIX_TYPE: defineTextColumn('Fix type', (position) => FIX_QUALITY_LABELS[position.fixQuality]),
-  ACC_FT: defineNumberColumn('Accuracy (ft)', 2, (position) => getFeet(position.accuracyM)),
+  ACC_FT: defineNumberColumn('Accuracy (ft)', FOOT_DECIMALS, (position) => getFeet(position.accuracyM)),
   ACC_METHOD: defineTextColumn('Accuracy method', (position) => ACCURACY_METHOD_LABELS[position.accuracyMethod]),
   SATELLITES: defineNumberColumn('Satellites', 0, (position) => position.satellites),
   RECEIVER: defineTextColumn('Receiver', (position) => position.receiverModel),

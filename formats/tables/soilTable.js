@@ -3,19 +3,19 @@ import { LAYER_ROW_PREFIX } from '@sedgeline/domain/forms/soil/soilAnswers.js';
 import { listTableRows } from '@sedgeline/domain/forms/tableRows.js';
 import { range } from 'es-toolkit';
 import { listSheetItems, SHEET_COLUMNS } from './sheetColumns.js';
-import { createTable, defineNumberColumn, defineTextColumn } from './table.js';
+import { ANSWER_DECIMALS, createTable, defineNumberColumn, defineTextColumn } from './table.js';
 
 // formatSoilLayer gives every percent as text.
 const readPercent = (entry) => (/^\d+(\.\d+)?$/.test(entry?.percent) ? Number(entry.percent) : entry?.percent);
 
 const COLUMNS = [
   ...SHEET_COLUMNS,
-  defineNumberColumn('Top (in)', 3, (line) => line.topDepth),
-  defineNumberColumn('Bottom (in)', 3, (line) => line.bottomDepth),
+  defineNumberColumn('Top (in)', ANSWER_DECIMALS, (line) => line.topDepth),
+  defineNumberColumn('Bottom (in)', ANSWER_DECIMALS, (line) => line.bottomDepth),
   defineTextColumn('Matrix color', (line) => line.matrix?.color),
-  defineNumberColumn('Matrix (%)', 3, (line) => readPercent(line.matrix)),
+  defineNumberColumn('Matrix (%)', ANSWER_DECIMALS, (line) => readPercent(line.matrix)),
   defineTextColumn('Redox color', (line) => line.redox?.color),
-  defineNumberColumn('Redox (%)', 3, (line) => readPercent(line.redox)),
+  defineNumberColumn('Redox (%)', ANSWER_DECIMALS, (line) => readPercent(line.redox)),
   defineTextColumn('Redox type', (line) => line.redox?.type),
   defineTextColumn('Redox location', (line) => line.redox?.location),
   defineTextColumn('Contrast', (line) => line.redox?.contrast),

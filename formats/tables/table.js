@@ -6,6 +6,9 @@ export const DEGREE_DECIMALS = 8;
 
 /** Acres to about 0.04 sq ft, so that the smallest polygon does not round to 0. */
 export const ACRE_DECIMALS = 6;
+export const FOOT_DECIMALS = 2;
+/** For depths and percents that the user entered. */
+export const ANSWER_DECIMALS = 3;
 
 /**
  * @param {string} name - the header

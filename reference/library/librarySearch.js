@@ -8,17 +8,21 @@ import { createSnippet } from './snippets.js';
 
 const MAX_QUERY_LENGTH = 100;
 const MAX_PASSAGE_COUNT = 30;
-// Plants that share the results with passages are kept few, so that the passages stay in reach.
+// Applies when passages also match, so that a long list of plants does not hide them.
 const MAX_MIXED_PLANT_COUNT = 6;
 const MIN_FUZZY_TERM_LENGTH = 5;
+const MAX_EDITS_PER_CHARACTER = 0.25;
 
 const SEARCH_OPTIONS = {
   combineWith: 'AND',
   boost: { title: 6, keywords: 6, documentTitle: 0.5 },
-  // A code is whole as typed: F1 does not begin F10.
+  // An indicator code is not a prefix: F1 must not match F10.
   prefix: (term) => !/\d$/.test(term),
 };
-const FUZZY_SEARCH_OPTIONS = { ...SEARCH_OPTIONS, fuzzy: (term) => term.length >= MIN_FUZZY_TERM_LENGTH && 0.25 };
+const FUZZY_SEARCH_OPTIONS = {
+  ...SEARCH_OPTIONS,
+  fuzzy: (term) => (term.length >= MIN_FUZZY_TERM_LENGTH ? MAX_EDITS_PER_CHARACTER : false),
+};
 
 function searchPassages(index, query, options) {
   return index

@@ -114,8 +114,8 @@ function listCombinations(profilesByCode, acceptedOutcomes) {
 /**
  * @param {Map<string, import('./profile.js').Profile>} profilesByCode - each combinable indicator that is not met
  *   alone, with the profile at its datum
- * @returns {Array<{codes: string[], finding: import('./checks/findings.js').Finding}>} the smallest combinations that pass;
- *   without any, those that lack an observation or whose layers do not touch
+ * @returns {Array<{codes: string[], finding: import('./checks/findings.js').Finding}>} the smallest combinations
+ *   that pass; without any, those that lack an observation or whose layers do not touch
  */
 export function findCombinations(profilesByCode) {
   const possibleCombinations = listCombinations(profilesByCode, ['pass', 'unknown']);

@@ -146,7 +146,7 @@ function addUnlistedRelatives(taxaByName, { recordsByName, resolveTaxon }) {
 /**
  * @param {Array<{scientificName: string, commonName: string, ratings: object}>} listedPlants
  * @param {import('./readChecklist.js').ChecklistRecord[]} checklist
- * @param {Map<string, string[]>} mergedSpecies - for each synonym in the project's table, the listed names that include it
+ * @param {Map<string, string[]>} mergedSpecies - the listed names that include each synonym of the project's table
  * @returns {import('./createPlantList.js').Taxon[]} the listed plants, then the unlisted species
  */
 export function joinChecklist(listedPlants, checklist, mergedSpecies) {
