@@ -1,4 +1,5 @@
 import { calculateContentBounds } from '@sedgeline/domain/calc/geometryBounds.js';
+import { once } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useMapLayers } from '../../hooks/useMapLayers.js';
 import { useRecord, useRecords, useSamplePointSummaries } from '../../hooks/useRecords.js';
@@ -10,16 +11,26 @@ const STUDY_AREA_STYLE = { color: 'mapReference', isDashed: true, isFilled: fals
 // Farther out, flags would hide the boundary that they mark.
 const MIN_FLAG_ZOOM = 18;
 
-function createRecordItems({ samplePoints, features, studyAreaId }) {
-  const shapes = features.map((feature) => ({
+function createScene({ samplePoints, features, studyAreaId, layerItems, tileSets }) {
+  const featureShapes = features.map((feature) => ({
     ...createFeatureShape(feature),
     ...(feature.id === studyAreaId && STUDY_AREA_STYLE),
   }));
-  const flagItems = features.flatMap(listFlagItems).map((item) => ({ ...item, minZoom: MIN_FLAG_ZOOM }));
-  return {
-    shapes,
-    points: [...samplePoints.map(createSamplePointItem), ...flagItems, ...features.map(createFeatureLabel)],
-  };
+  const shapes = [...layerItems.flatMap((items) => items.shapes), ...featureShapes];
+
+  const samplePointItems = samplePoints.map(createSamplePointItem);
+  const otherPoints = [...features.map(createFeatureLabel), ...layerItems.flatMap((items) => items.points)];
+  const points = [...samplePointItems, ...otherPoints];
+  // A large project has thousands of flags, and opens too far out to show any.
+  const getPointsWithFlags = once(() => [...samplePointItems, ...features.flatMap(listFlagItems), ...otherPoints]);
+  const getPoints = (viewport) => (viewport?.zoom >= MIN_FLAG_ZOOM ? getPointsWithFlags() : points);
+
+  const projectShapes = shapes.filter((shape) => !shape.isReference || shape.isDashed);
+  const imagery = tileSets.filter((tileSet) => tileSet.bounds && !isBaseMap(tileSet));
+  const bounds =
+    calculateContentBounds({ shapes: projectShapes, points: samplePointItems }) ??
+    calculateContentBounds({ shapes: [...shapes, ...imagery], points });
+  return { tileSets, shapes, getPoints, bounds };
 }
 
 /**
@@ -27,7 +38,8 @@ function createRecordItems({ samplePoints, features, studyAreaId }) {
  *
  * @param {string} projectId
  * @param {string} [hiddenFeatureId] - the feature that is being edited
- * @returns {{tileSets: object[], shapes: object[], points: object[], bounds: number[]|null, pendingQuery?: object}}
+ * @returns {{tileSets: object[], shapes: object[], getPoints: Function, bounds: number[]|null, pendingQuery?: object}}
+ *   `getPoints(viewport)` returns the same array until the zoom shows or hides the flags;
  *   `bounds` covers the records and the study area, or else the layers; `pendingQuery` has no data yet, or has failed
  */
 export function useProjectScene(projectId, hiddenFeatureId) {
@@ -41,15 +53,7 @@ export function useProjectScene(projectId, hiddenFeatureId) {
   const layerItems = useMemo(() => vectorLayers.map(createLayerItems), [vectorLayers]);
   const scene = useMemo(() => {
     const features = allFeatures.filter((feature) => feature.id !== hiddenFeatureId);
-    const recordItems = createRecordItems({ samplePoints, features, studyAreaId });
-    const shapes = [...layerItems, recordItems].flatMap((items) => items.shapes);
-    const points = [recordItems, ...layerItems].flatMap((items) => items.points);
-    const projectShapes = shapes.filter((shape) => !shape.isReference || shape.isDashed);
-    const imagery = tileSets.filter((tileSet) => tileSet.bounds && !isBaseMap(tileSet));
-    const bounds =
-      calculateContentBounds({ shapes: projectShapes, points: recordItems.points }) ??
-      calculateContentBounds({ shapes: [...shapes, ...imagery], points });
-    return { tileSets, shapes, points, bounds };
+    return createScene({ samplePoints, features, studyAreaId, layerItems, tileSets });
   }, [allFeatures, hiddenFeatureId, layerItems, samplePoints, studyAreaId, tileSets]);
 
   return { ...scene, pendingQuery: [samplePointsQuery, featuresQuery].find((query) => !query.data) };

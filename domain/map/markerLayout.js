@@ -1,7 +1,7 @@
 /**
  * Chooses the markers of a viewport. Native markers are costly, so their number is capped whatever the project's size.
  *
- * A point is `{ id, position, label?, symbol?, minZoom?, overflow? }`. `overflow` says what happens where points are
+ * A point is `{ id, position, label?, symbol?, overflow? }`. `overflow` says what happens where points are
  * dense: 'cluster' merges them into a count, 'keep' always shows the point, and by default earlier ones hide later ones.
  */
 import { groupBy } from 'es-toolkit';
@@ -135,8 +135,6 @@ function removeCollidingLabels(markers) {
 export function layOutMarkers(points, viewport) {
   const project = createProjection(viewport);
   const visiblePoints = points.filter((point) => {
-    if (viewport.zoom < (point.minZoom ?? 0)) return false;
-
     const { x, y } = project(point.position);
     return Math.min(x, y, viewport.width - x, viewport.height - y) >= -VIEWPORT_MARGIN_PX;
   });

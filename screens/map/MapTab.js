@@ -17,7 +17,7 @@ import SelectionCard from './SelectionCard.js';
 const CLUSTER_ZOOM_LEVELS = 2;
 
 /** Looks the item up again, so that the card follows an edit and closes after a delete. */
-function useSelectedItem({ shapes, points }, itemId) {
+function useSelectedItem(shapes, points, itemId) {
   return useMemo(() => itemId && [...shapes, ...points].find((item) => item.id === itemId), [shapes, points, itemId]);
 }
 
@@ -27,7 +27,8 @@ function LoadedMap({ project, scene }) {
   const camera = useMapCamera(useInitialBounds(project, { sceneBounds: scene.bounds, fix }));
   const hasDraft = useHasFeatureDraft({ projectId: project.id });
   const [selection, setSelection] = useState(null);
-  const selectedItem = useSelectedItem(scene, selection?.itemId);
+  const points = scene.getPoints(camera.viewport);
+  const selectedItem = useSelectedItem(scene.shapes, points, selection?.itemId);
 
   function handlePress({ position, item }) {
     if (item?.cluster) camera.zoomBy(CLUSTER_ZOOM_LEVELS, item.position);
@@ -66,7 +67,7 @@ function LoadedMap({ project, scene }) {
       fix={fix}
       tileSets={scene.tileSets}
       shapes={scene.shapes}
-      points={scene.points}
+      points={points}
       selectedId={selection?.itemId}
       onPress={handlePress}
       bottomButtons={

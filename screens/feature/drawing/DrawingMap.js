@@ -20,7 +20,8 @@ export default function DrawingMap({ scene, session, tools, ...mapProps }) {
   const { mode, selection } = tools;
 
   const sceneShapes = useMemo(() => removeTargets(scene.shapes), [scene.shapes]);
-  const scenePoints = useMemo(() => removeTargets(scene.points), [scene.points]);
+  const projectPoints = scene.getPoints(mapProps.camera.viewport);
+  const scenePoints = useMemo(() => removeTargets(projectPoints), [projectPoints]);
   const { shapes, points } = useMemo(() => {
     const draftItems = createDraftItems({ rings, activeRingIndex, name, kind, geometryType, problem });
     return { shapes: [...sceneShapes, ...draftItems.shapes], points: [...draftItems.points, ...scenePoints] };
