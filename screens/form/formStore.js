@@ -5,6 +5,7 @@
 import { findFieldOwner } from '@sedgeline/domain/forms/fields.js';
 import { getTemplate } from '@sedgeline/domain/forms/registry.js';
 import { applyChanges, flattenFields } from '@sedgeline/domain/records/changes.js';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { isEqual, omitBy } from 'es-toolkit';
 import { createStore } from 'zustand';
@@ -13,12 +14,14 @@ const DRAFT_FIELDS = { status: 'draft', completedAt: null };
 
 function deriveState(datasheet, previousState = {}) {
   const template = getTemplate(datasheet.templateVersion);
-  if (template === previousState.template && isEqual(datasheet.answers, previousState.answers)) return { datasheet };
+  // Unchanged rows keep their identity, so that each field's selector compares them at no cost.
+  const answers = replaceEqualDeep(previousState.answers, datasheet.answers);
+  if (template === previousState.template && answers === previousState.answers) return { datasheet };
 
   // A teammate with a newer release can move the sheet to a template that this release lacks. The screen then closes
   // the form, which keeps its last template until it unmounts.
   if (!template) return { datasheet };
-  return { datasheet, template, answers: datasheet.answers, results: template.calculateResults(datasheet.answers) };
+  return { datasheet, template, answers, results: template.calculateResults(answers) };
 }
 
 /**
