@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useColors } from '../../hooks/useColors.js';
 import { useServices } from '../../hooks/useServices.js';
+import { isBaseMap } from './layerItems.js';
 import MapControls from './MapControls.js';
 import { createMarkerOverlay, createPositionOverlays, createShapeOverlays, createTileOverlays } from './mapOverlays.js';
 
@@ -19,6 +20,7 @@ function MapContent({ camera, tileSets, shapes, points, fix, selectedId, onPress
   const theme = useTheme();
   const { colors, dark: isDark } = theme;
   const { viewport } = camera;
+  const hasImagery = !tileSets.every(isBaseMap);
 
   // A fix arrives every second, and must not lay out the project again.
   const visible = useMemo(() => selectShapes(shapes, viewport), [shapes, viewport]);
@@ -27,8 +29,8 @@ function MapContent({ camera, tileSets, shapes, points, fix, selectedId, onPress
     [points, selectedId, viewport],
   );
   const shapeOverlays = useMemo(
-    () => createShapeOverlays(visible.shapes, { zoom: viewport.zoom, colors, selectedId }),
-    [visible, viewport.zoom, colors, selectedId],
+    () => createShapeOverlays(visible.shapes, { zoom: viewport.zoom, colors, selectedId, hasImagery }),
+    [visible, viewport.zoom, colors, selectedId, hasImagery],
   );
   const markerOverlays = useMemo(() => markers.map((marker) => createMarkerOverlay(marker, isDark)), [markers, isDark]);
   const positionOverlays = createPositionOverlays(fix, theme);

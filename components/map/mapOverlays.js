@@ -6,7 +6,9 @@ import MarkerContent from './MarkerContent.js';
 
 // The alpha channel of a #RRGGBBAA color: 18%.
 const FILL_ALPHA = '2E';
-const LINE_WIDTHS = { reference: 2, feature: 3, selected: 5 };
+// 70%, so that a line shows even where a native map draws its casing above it.
+const CASING_ALPHA = 'B3';
+const LINE_WIDTHS = { reference: 2, feature: 3, selected: 5, casing: 6 };
 const MARKER_Z_INDEXES = { position: 1, thin: 2, cluster: 3, keep: 4 };
 const POSITION_MARKER = { symbol: { outline: 'circle', fill: 'solid', color: 'mapPosition', size: 15 } };
 const MIN_CLOSED_PATH_LENGTH = 4;
@@ -33,12 +35,18 @@ function getLineWidth(shape, selectedId) {
   return shape.isReference ? LINE_WIDTHS.reference : LINE_WIDTHS.feature;
 }
 
+// The gray dashes of a study area cannot be seen on an aerial image without a band under them.
+function createCasings(shapeId, paths, colors) {
+  const style = { color: colors.mapBackground + CASING_ALPHA, width: LINE_WIDTHS.casing, isDashed: false };
+  return paths.map((positions, index) => ({ id: `${shapeId}:${index}:casing`, positions, ...style }));
+}
+
 /**
  * @param {object[]} shapes
- * @param {{zoom: number, colors: object, selectedId?: string}} options
+ * @param {{zoom: number, colors: object, selectedId?: string, hasImagery?: boolean}} options
  * @returns {{polygons: object[], lines: object[]}}
  */
-export function createShapeOverlays(shapes, { zoom, colors, selectedId }) {
+export function createShapeOverlays(shapes, { zoom, colors, selectedId, hasImagery = false }) {
   const polygons = [];
   const lines = [];
   for (const shape of shapes) {
@@ -49,6 +57,7 @@ export function createShapeOverlays(shapes, { zoom, colors, selectedId }) {
     if (isClosed && isFilled && paths[0].length >= MIN_CLOSED_PATH_LENGTH) {
       polygons.push({ id, rings: paths, color: color + FILL_ALPHA });
     }
+    if (hasImagery && isDashed) lines.push(...createCasings(id, paths, colors));
     // Android never clears a dash pattern, so the id includes it.
     paths.forEach((positions, index) =>
       lines.push({ id: `${id}:${index}:${isDashed}`, positions, color, width, isDashed }),

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { createFakeServices } from '../fakes/index.js';
 import { FAKE_VIEWS } from '../fakes/views.js';
 import BrowserHtmlView from './BrowserHtmlView.js';
 import BrowserPdfView from './BrowserPdfView.js';
 import { createBrowserFileServices } from './fileServices.js';
+import { openDatabaseBytes } from './openDatabaseBytes.js';
 import { loadPersistentFiles } from './persistentFiles.js';
 import { renderJpeg } from './renderJpeg.js';
 
@@ -28,8 +29,7 @@ export async function createBrowserPhone() {
       ...createBrowserFileServices(services.fileSystem),
       HtmlView: BrowserHtmlView,
       openDatabase: openDatabaseAsync,
-      openDatabaseFile: async (uri) =>
-        deserializeDatabaseAsync(await services.fileSystem.readBytes(uri), { useNewConnection: true }),
+      openDatabaseFile: async (uri) => openDatabaseBytes(await services.fileSystem.readBytes(uri)),
       PdfView: BrowserPdfView,
       secureStore: AsyncStorage,
       settingsStore: AsyncStorage,
