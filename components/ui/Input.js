@@ -19,7 +19,7 @@ export default function Input(props) {
   // Inside a Portal, `value` arrives one render late. TextInput would restore the old text meanwhile, which moves the
   // cursor and interrupts the keyboard's composition.
   function handleChangeText(text) {
-    startTransition(() => showTypedText(text));
+    if (value !== undefined) startTransition(() => showTypedText(text));
     onChangeText(text);
   }
 

@@ -15,6 +15,11 @@ import ResultTiles from './ResultTiles.js';
 /** The height of the handle and the tiles at the default text size, used until they are measured. */
 const ESTIMATED_COLLAPSED_HEIGHT = 86;
 
+// The library's own background is announced as a slider named "Bottom Sheet", which does nothing.
+function PanelBackground({ style }) {
+  return <View style={style} />;
+}
+
 /**
  * Lays out the form (`children`) over a bottom sheet that always shows the results and expands to their details.
  * `footer` stays below both.
@@ -28,6 +33,11 @@ export default function ResultsPanel({ footer, children }) {
   const isExpanded = useFormState((state) => state.showsResultDetails);
   const setIsExpanded = (showsResultDetails) => formStore.setState({ showsResultDetails });
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+
+  function recordCollapsedHeight({ nativeEvent: { layout } }) {
+    // A screen that is hidden in the stack may report an empty layout, and BottomSheet throws on a snap point of 0.
+    if (layout.height > 0) setCollapsedHeight(layout.height);
+  }
 
   function toggleSheet() {
     Keyboard.dismiss();
@@ -50,6 +60,7 @@ export default function ResultsPanel({ footer, children }) {
           enableDynamicSizing={false}
           animateOnMount={false}
           handleComponent={null}
+          backgroundComponent={PanelBackground}
           // The library's default makes the sheet one element, which hides its content from VoiceOver.
           accessible={false}
           accessibilityRole={null}
@@ -59,12 +70,7 @@ export default function ResultsPanel({ footer, children }) {
           backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
         >
           {/* The tiles extend the handle's touch target, and stay separate elements for a screen reader. */}
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={toggleSheet}
-            onLayout={({ nativeEvent }) => setCollapsedHeight(nativeEvent.layout.height)}
-          >
+          <Pressable accessible={false} tabIndex={-1} onPress={toggleSheet} onLayout={recordCollapsedHeight}>
             <Touchable aria-expanded={isExpanded} onPress={toggleSheet} style={styles.handle}>
               <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="textSecondary" size={18} />
               <AppText variant="badge" color="textSecondary">
@@ -90,7 +96,7 @@ export default function ResultsPanel({ footer, children }) {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   form: { flex: 1 },
-  background: { ...shadows.sheet, borderRadius: radius.sheet },
+  background: { ...shadows.sheet, borderRadius: radius.sheet, pointerEvents: 'none' },
   handle: {
     flexDirection: 'row',
     gap: spacing.xs,
