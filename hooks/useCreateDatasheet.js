@@ -1,8 +1,12 @@
 import { copySections, createInitialAnswers } from '@sedgeline/domain/forms/initialAnswers.js';
+import { pick } from 'es-toolkit';
 import { listRecentSheets } from '../db/recentSheets.js';
 import { lookUpSite } from '../reference/siteLookup.js';
 import { useRecordStore } from './useRecords.js';
 import { useSession } from './useSession.js';
+
+// A copy is made a short walk from its source, so it has the same subregion whichever sections are copied.
+const SUBREGION_FIELD_IDS = ['lrr', 'mlra'];
 
 /**
  * The returned function creates a draft with the project's details and the position's county and subregion filled in.
@@ -28,7 +32,10 @@ export function useCreateDatasheet() {
       project: await store.getRecord('project', projectId),
       mappedSite: await lookUpSite(samplePoint),
       previousSheets: await listRecentSheets(store, projectId),
-      copiedAnswers: sourceSheet && copySections(template, sourceSheet.answers, source.sectionIds),
+      copiedAnswers: sourceSheet && {
+        ...pick(sourceSheet.answers, SUBREGION_FIELD_IDS),
+        ...copySections(template, sourceSheet.answers, source.sectionIds),
+      },
     });
 
     const { formType, templateVersion } = template;

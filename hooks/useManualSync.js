@@ -13,15 +13,20 @@ export function useManualSync() {
 
   const openSyncStatus = () => navigation.navigate(ROUTES.home, { screen: ROUTES.syncStatus }, { pop: true });
 
+  function openReviews(reviews) {
+    if (reviews.length > 1) openSyncStatus();
+    else navigation.navigate(ROUTES.conflictReview, { conflictId: reviews[0].conflict.id });
+  }
+
   async function syncAndReport() {
     const { outcome, message } = await engine.startSync();
-    const conflictCount = (await store.listOpenConflicts()).length;
+    const reviews = await store.listOpenConflicts();
 
     if (outcome !== 'synced') {
       showSnackbar({ message, actionLabel: 'Details', onAction: openSyncStatus });
-    } else if (conflictCount > 0) {
-      const conflictMessage = `Synced, with ${formatCount(conflictCount, 'conflict')} to review.`;
-      showSnackbar({ message: conflictMessage, actionLabel: 'Review', onAction: openSyncStatus });
+    } else if (reviews.length > 0) {
+      const conflictMessage = `Synced, with ${formatCount(reviews.length, 'conflict')} to review.`;
+      showSnackbar({ message: conflictMessage, actionLabel: 'Review', onAction: () => openReviews(reviews) });
     } else {
       showSnackbar({ message });
     }

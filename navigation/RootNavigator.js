@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import LayerPrefetcher from '../components/LayerPrefetcher.js';
 import RecoveryBoundary from '../components/RecoveryBoundary.js';
 import { useSession } from '../hooks/useSession.js';
+import { useDismissSnackbarOnMount } from '../hooks/useSnackbar.js';
 import SignInScreen from '../screens/signIn/SignInScreen.js';
 import { ROUTES } from './routes.js';
 import { STACK_SCREENS } from './stackScreens.js';
@@ -18,7 +19,9 @@ const BACK_SWIPE_EDGE_DP = 20;
 const SIGNED_OUT_SCREENS = { [ROUTES.signIn]: SignInScreen };
 
 // Each screen hosts its own sheets and dialogs, so they stay with it when another screen opens on top.
-function renderScreenLayout({ navigation, children }) {
+function ScreenLayout({ navigation, children }) {
+  useDismissSnackbarOnMount();
+
   return (
     <RecoveryBoundary onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
       <Portal.Host>{children}</Portal.Host>
@@ -41,7 +44,7 @@ export default function RootNavigator() {
     <NavigationContainer theme={theme}>
       {status === 'signedIn' && <LayerPrefetcher />}
       <Stack.Navigator
-        screenLayout={renderScreenLayout}
+        screenLayout={(layoutProps) => <ScreenLayout {...layoutProps} />}
         screenOptions={{
           headerShown: false,
           cardStyle: styles.fill,

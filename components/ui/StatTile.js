@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors.js';
 import { radius, spacing } from '../../theme.js';
 import AppText from './AppText.js';
-import { TONES } from './tones.js';
 
+const TONES = {
+  calculated: { fill: 'secondaryContainer', content: 'secondary' },
+  neutral: { fill: 'surfaceVariant', content: 'text' },
+};
 const EMPHASIZED_TONE = { fill: 'secondary', content: 'onSecondary' };
 
 /**

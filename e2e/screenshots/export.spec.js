@@ -35,6 +35,7 @@ test('export', async ({ openPhone, team }) => {
   await phone.saveScreenshot('export-warnings');
   await phone.pressControl('Close');
 
+  await phone.setOnline(false);
   await phone.page.evaluate(pauseWrites);
   await phone.pressControl('Export zip');
   await expect(phone.getControl('Data sheets', 'progressbar')).toBeVisible();

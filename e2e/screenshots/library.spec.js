@@ -40,7 +40,7 @@ test('guides', async ({ openPhone }) => {
   const phone = await openLibrary(openPhone);
 
   for (const [guideTitle, sectionTitles] of Object.entries(SECTIONS_BY_GUIDE)) {
-    await phone.pressControl(new RegExp(guideTitle));
+    await phone.getControl(new RegExp(guideTitle)).first().click();
     for (const sectionTitle of sectionTitles) {
       await phone.pressControl('Contents');
       await phone.pressControl(new RegExp(`^${sectionTitle}`));

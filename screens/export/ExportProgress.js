@@ -16,7 +16,7 @@ export default function ExportProgress({ progress, onCancel }) {
         </AppText>
         <ProgressBar label="Reading the project" {...progress} />
         <AppText variant="caption" color="textSecondary">
-          This needs no signal. Leaving this screen cancels it.
+          Leaving this screen cancels the export.
         </AppText>
         <Button variant="outlined" label="Cancel" onPress={onCancel} />
       </Card>

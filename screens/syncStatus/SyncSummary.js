@@ -46,6 +46,8 @@ export default function SyncSummary({ conflictCount, drawingCount }) {
   const retrying = useMutation({ mutationFn: retryUploads });
   const unsyncedCount = useUnsyncedCount();
   const needsRetry = ['failed', 'incomplete'].includes(lastResult?.outcome);
+  // Under a count of unsynced records, the success of an earlier sync would read as if they had been sent.
+  const isResultOutdated = lastResult?.outcome === 'synced' && unsyncedCount > 0;
 
   return (
     <View style={styles.summary}>
@@ -65,7 +67,9 @@ export default function SyncSummary({ conflictCount, drawingCount }) {
           isBusy={isSyncing}
           onPress={() => (needsRetry ? retrying.mutate() : startSync())}
         />
-        {!isSyncing && lastResult && <Banner tone={OUTCOME_TONES[lastResult.outcome]} message={lastResult.message} />}
+        {!isSyncing && lastResult && !isResultOutdated && (
+          <Banner tone={OUTCOME_TONES[lastResult.outcome]} message={lastResult.message} />
+        )}
         {isSyncing && <SyncProgress progress={progress} />}
         {isSyncing && <Button variant="text" label="Cancel sync" onPress={() => cancelSync()} />}
       </Card>

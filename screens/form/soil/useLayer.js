@@ -33,7 +33,7 @@ export function useLayer(fieldId) {
   function removeEntry(listName, index, name) {
     const removedEntries = spliceEntries(listName, index, 1);
     showSnackbar({
-      message: `${name} removed.`,
+      message: `${name} deleted.`,
       actionLabel: 'Undo',
       onAction: () => spliceEntries(listName, index, 0, ...removedEntries),
     });
