@@ -53,6 +53,8 @@ export async function startDevServer({
   app.use(createApp({ ...context, restoredBackupTime }));
 
   const httpServer = app.listen(port, host);
+  // Tests share this process. After a long synchronous task, an idle timeout would reset a connection that is being reused.
+  httpServer.keepAliveTimeout = 0;
   await once(httpServer, 'listening');
   const listeningPort = httpServer.address().port;
 
