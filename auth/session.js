@@ -17,6 +17,7 @@ const VERIFICATION_INTERVAL_MS = hoursToMilliseconds(1);
  * @param {object} dependencies.secureStore
  * @param {() => Date} dependencies.getNow
  * @param {() => void} dependencies.onRevoked - called when the server no longer accepts the session
+ * @returns {object} the session, which has no user until `loadCredentials` or `signIn`
  */
 export function createSession({ http, secureStore, getNow, onRevoked }) {
   // The reply to a sign-in, and `verifiedAt`, which is the phone's time in milliseconds.
@@ -48,7 +49,7 @@ export function createSession({ http, secureStore, getNow, onRevoked }) {
       if (isCurrentSession()) await saveCredentials({ ...credentials, ...tokens });
     } catch (error) {
       if (error.status === UNAUTHORIZED_STATUS && isCurrentSession()) await revokeSession();
-      // A refusal of the refresh must not pass for a refusal of the request that needed it.
+      // A refusal of the refresh must not be reported as a refusal of the request that needed it.
       throw error.isRefusal ? new ApiError('serverFailure', { cause: error }) : error;
     }
   }

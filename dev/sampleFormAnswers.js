@@ -8,7 +8,7 @@ const HEADER = pick(CORPS_ANSWERS, ['projectSite', 'investigators', 'samplingDat
 const pickRows = (rowPrefix) => pickBy(CORPS_ANSWERS, (value, fieldId) => fieldId.startsWith(`${rowPrefix}:`));
 
 /** @returns {object} answers of `wetland_state/MA/1` whose outcome is Wetland */
-export function createMassachusettsAnswers() {
+function createMassachusettsAnswers() {
   return {
     ...HEADER,
     ...pick(CORPS_ANSWERS, ['applicantOwner', 'treePlotSize', 'saplingShrubPlotSize', 'herbPlotSize']),
@@ -115,7 +115,7 @@ export function createNewJerseyAnswers() {
 }
 
 /** @returns {object} answers of `ohwm/1`, with four indicators */
-export function createOhwmAnswers() {
+function createOhwmAnswers() {
   return {
     ...HEADER,
     projectNumber: 'CR-2026-014',
@@ -146,7 +146,7 @@ export function createOhwmAnswers() {
 }
 
 /** @returns {object} answers of `stream/1` whose index is 0.73, Good */
-export function createStreamAnswers() {
+function createStreamAnswers() {
   return {
     ...HEADER,
     streamName: 'Unnamed tributary to Cedar Run',

@@ -15,7 +15,7 @@ async function writeStream(fileSystem, fileUri, writeContent) {
   }
 }
 
-/** Resolves to `photos` with a current `isOnPhone`. One that cannot be downloaded, as offline, becomes a finding. */
+/** Resolves to `photos` with a current `isOnPhone`. A failed download is reported in the export's findings. */
 async function downloadMissingPhotos(context, photos, { signal, onProgress }) {
   const missingPhotos = photos.filter((photo) => !photo.isOnPhone && photo.remoteKey);
   if (missingPhotos.length === 0) return photos;

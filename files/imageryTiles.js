@@ -1,11 +1,12 @@
 /** The loose tiles of imagery layers. `context` is described in layerCache.js. */
 import { Mutex } from 'async-mutex';
+import { getUserDirectoryUri } from './recordFiles.js';
 import { writeTileDirectory } from './tileStorage.js';
 
 /** Held while tiles are written or removed, so that cleanup never removes those of an import in progress. */
 export const tileMutex = new Mutex();
 
-const getParentUri = ({ fileSystem, userId }) => `${fileSystem.documentDirectory}users/${userId}/tiles`;
+const getTileRootUri = ({ fileSystem, userId }) => `${getUserDirectoryUri(fileSystem, userId)}/tiles`;
 
 /**
  * @param {object} context
@@ -13,7 +14,7 @@ const getParentUri = ({ fileSystem, userId }) => `${fileSystem.documentDirectory
  * @returns {string} the URI of the directory that holds the layer's "z/x/y" files
  */
 export function getTileDirectoryUri(context, layerId) {
-  return `${getParentUri(context)}/${layerId}`;
+  return `${getTileRootUri(context)}/${layerId}`;
 }
 
 /**
@@ -50,7 +51,7 @@ export async function removeUnusedTiles(context) {
   await tileMutex.runExclusive(async () => {
     const layers = await context.store.listRecords('mapLayer');
     const layerIds = new Set(layers.map((layer) => layer.id));
-    for (const name of await context.fileSystem.listNames(getParentUri(context))) {
+    for (const name of await context.fileSystem.listNames(getTileRootUri(context))) {
       if (!layerIds.has(name)) await context.fileSystem.remove(getTileDirectoryUri(context, name));
     }
   });

@@ -12,7 +12,7 @@ export async function listMissingPhotos({ store, fileSystem }, photos) {
 }
 
 /**
- * Downloads `photos` in order. One that the server refuses does not hold up the others, and its error is thrown at the
+ * Downloads `photos` in order. One that the server refuses does not block the others, and its error is thrown at the
  * end. Any other failure, such as a lost connection or a full disk, would repeat and is thrown at once.
  *
  * @param {object[]} photos

@@ -7,6 +7,15 @@ const RELATIVE_PATH_BUILDERS = {
 
 /**
  * @param {object} fileSystem
+ * @param {string} userId
+ * @returns {string} the URI, without a trailing slash, of the directory that holds all the user's files
+ */
+export function getUserDirectoryUri(fileSystem, userId) {
+  return `${fileSystem.documentDirectory}users/${userId}`;
+}
+
+/**
+ * @param {object} fileSystem
  * @param {string} photoId
  * @returns {string} the URI of the photo's thumbnail, which may not exist yet
  */
@@ -31,7 +40,7 @@ export function getExportDirectoryUri(fileSystem) {
  */
 export function createRecordFiles(fileSystem, userId) {
   function getFileUri(entity, id) {
-    return `${fileSystem.documentDirectory}users/${userId}/${RELATIVE_PATH_BUILDERS[entity](id)}`;
+    return `${getUserDirectoryUri(fileSystem, userId)}/${RELATIVE_PATH_BUILDERS[entity](id)}`;
   }
 
   async function removeFiles(records) {

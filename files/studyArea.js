@@ -1,6 +1,9 @@
 import { closeRing, listPolygons } from '@sedgeline/domain/calc/geometryPositions.js';
 import { readLayerShapes } from './layerCache.js';
 
+const NO_STUDY_AREA = { studyArea: null, isStudyAreaMissing: false };
+const MISSING_STUDY_AREA = { studyArea: null, isStudyAreaMissing: true };
+
 /** Returns the GeoJSON Polygon of the polygon record `feature`. */
 export function getFeaturePolygon(feature) {
   const rings = [feature, ...feature.inclusions].map(({ coordinates }) => closeRing(coordinates));
@@ -18,9 +21,6 @@ export function getLayerPolygons({ features }) {
     .flatMap(({ geometry }) => listPolygons(geometry));
   return coordinates.length > 0 ? { type: 'MultiPolygon', coordinates } : null;
 }
-
-const NO_STUDY_AREA = { studyArea: null, isStudyAreaMissing: false };
-const MISSING_STUDY_AREA = { studyArea: null, isStudyAreaMissing: true };
 
 /**
  * Reads a study area without the network.

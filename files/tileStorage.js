@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 /**
  * Lets React render and handle a tap on Cancel. File writes resolve without leaving the current task.
  *
@@ -5,7 +7,7 @@
  * @throws {Error} when `signal` is aborted
  */
 export async function yieldUnlessAborted(signal) {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await delay(0);
   if (signal?.aborted) throw new Error('signal was aborted');
 }
 

@@ -13,8 +13,8 @@ export function useDeleteWithUndo() {
   const restoration = useMutation({ mutationFn: ({ entity, id }) => store.restoreRecord(entity, id) });
   const deletion = useMutation({
     mutationFn: ({ record }) => store.deleteRecord(record.entity, record.id),
-    // The caller's callback travels with the variables: TanStack drops mutate()'s own once the caller has unmounted,
-    // which a screen that shows the deleted record soon does.
+    // The caller's `onSuccess` is a mutation variable, because TanStack Query skips the callbacks of mutate() after an
+    // unmount, and the deletion unmounts a screen that shows the record.
     onSuccess: (_result, { record, onSuccess }) => {
       onSuccess?.();
       showSnackbar({

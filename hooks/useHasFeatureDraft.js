@@ -1,24 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { getDraftKey } from '@sedgeline/domain/features/drawing/draftStorage.js';
-import { useCallback } from 'react';
+import { TOPICS } from '../db/topics.js';
 import { useStoreQuery } from './useStoreQuery.js';
 
 /**
  * @param {{projectId: string, featureId?: string}} target - without `featureId`, the project's new feature
- * @returns {boolean} whether an unsaved drawing existed when the calling screen was last focused
+ * @returns {boolean} whether `target` has an unsaved drawing; false while loading
  */
 export function useHasFeatureDraft(target) {
   const draftKey = getDraftKey(target);
-  const { data = false, refetch } = useStoreQuery({
+  const { data = false } = useStoreQuery({
     key: ['hasFeatureDraft', draftKey],
-    topics: [],
+    topics: [TOPICS.localValues],
     read: async (store) => (await store.getLocalValue(draftKey)) !== null,
   });
-
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
   return data;
 }

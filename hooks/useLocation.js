@@ -6,6 +6,8 @@ import { createLocationTracker } from '../location/locationTracker.js';
 import { makeCancelable } from '../location/subscriptions.js';
 import { useServices } from './useServices.js';
 
+const FULL_CIRCLE_DEG = 360;
+
 const LocationContext = createContext(null);
 
 /** Runs the app's one location tracker. Mount it inside the services provider. */
@@ -33,8 +35,12 @@ export function useLocation() {
   return useStore(tracker.store);
 }
 
+function roundHeading(headingDeg) {
+  return headingDeg === null ? null : Math.round(headingDeg) % FULL_CIRCLE_DEG;
+}
+
 function watchHeading({ phoneLocation }, onDirection) {
-  return phoneLocation.watchHeading((degrees) => onDirection(degrees === null ? null : Math.round(degrees) % 360));
+  return phoneLocation.watchHeading((headingDeg) => onDirection(roundHeading(headingDeg)));
 }
 
 function watchCameraBearing({ compass }, onDirection) {

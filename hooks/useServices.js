@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 export const ServicesContext = createContext(null);
 
-/** @returns {object} the device adapters that the entry point handed to App (see docs/architecture.md) */
+/** @returns {object} the device adapters that the entry point passed to App (see docs/architecture.md) */
 export function useServices() {
   return use(ServicesContext);
 }

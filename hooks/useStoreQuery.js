@@ -25,7 +25,7 @@ function useIsVisible() {
  * @param {string[]} options.topics - from db/topics.js
  * @param {(store: object) => Promise<*>} options.read
  * @param {Function} [options.select] - as in `useQuery`
- * @param {boolean} [options.refreshesWhileHidden]
+ * @param {boolean} [options.refreshesWhileHidden] - reads again at once, even on a hidden screen
  * @returns {object} a TanStack Query result
  */
 export function useStoreQuery({ key, topics, read, select, refreshesWhileHidden = false }) {

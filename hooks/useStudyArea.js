@@ -3,7 +3,7 @@ import { getFeaturePolygon, getLayerPolygons } from '../files/studyArea.js';
 import { useLayerShapes } from './useLayerCache.js';
 import { useRecord } from './useRecords.js';
 
-function useLiveRecord(entity, id) {
+function useUndeletedRecord(entity, id) {
   const { data: record, isPending } = useRecord(entity, id);
   return { record: record && !record.deleted ? record : null, isPending };
 }
@@ -14,9 +14,9 @@ function useLiveRecord(entity, id) {
  *   that is not loaded, as when its layer is not on this phone. Do not report acreages as final until it is false.
  */
 export function useStudyAreaStatus(projectId) {
-  const project = useLiveRecord('project', projectId);
-  const layer = useLiveRecord('mapLayer', project.record?.studyAreaId);
-  const feature = useLiveRecord('feature', project.record?.studyAreaId);
+  const project = useUndeletedRecord('project', projectId);
+  const layer = useUndeletedRecord('mapLayer', project.record?.studyAreaId);
+  const feature = useUndeletedRecord('feature', project.record?.studyAreaId);
   const layerShapes = useLayerShapes(layer.record ? [layer.record] : [])[layer.record?.id];
 
   const studyArea = useMemo(() => {

@@ -98,7 +98,7 @@ describe('a 401', () => {
 
   it.each([
     ['loses its reply', dropReply],
-    ['meets a captive portal', replyWithPortalPage(401)],
+    ['gets a captive portal’s page', replyWithPortalPage(401)],
     ['gets a 403', replyWithError(403)],
     ['gets a 503', replyWithError(503)],
   ])('neither signs out nor refuses the item when the refresh %s', async (description, handler) => {

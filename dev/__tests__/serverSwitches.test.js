@@ -36,7 +36,7 @@ describe("the local server's switches", () => {
     expect(await (await fetchHealth()).text()).toContain('<!doctype html>');
   });
 
-  it('leaves the paths outside pathPrefix alone', async () => {
+  it('does not affect a path outside pathPrefix', async () => {
     Object.assign(server.switches, { isOffline: true, pathPrefix: '/photos' });
 
     expect((await fetchHealth()).status).toBe(200);

@@ -1,4 +1,4 @@
-import { del, entries, set } from 'idb-keyval';
+import * as indexedDb from 'idb-keyval';
 
 class PersistentFiles extends Map {
   constructor(storedEntries) {
@@ -7,17 +7,17 @@ class PersistentFiles extends Map {
   }
 
   set(uri, bytes) {
-    set(uri, bytes);
+    indexedDb.set(uri, bytes);
     return super.set(uri, bytes);
   }
 
   delete(uri) {
-    del(uri);
+    indexedDb.del(uri);
     return super.delete(uri);
   }
 }
 
 /** @returns {Promise<Map<string, Uint8Array>>} the fake file system's contents, written through to IndexedDB */
 export async function loadPersistentFiles() {
-  return new PersistentFiles(await entries());
+  return new PersistentFiles(await indexedDb.entries());
 }

@@ -10,8 +10,10 @@ import { buildLocation, buildPath, buildPolygon } from '../testing/siteGeometry.
 import { TEST_LOGINS } from '../testLogins.js';
 import { addStream, addWetlandA, addWetlandB, PHONE_FIX, RECEIVER_FIX } from './features.js';
 
-const SITE_ANSWERS = { county: 'Albany', samplingDate: '2026-10-06' };
-const WETLAND_SITE_ANSWERS = { ...SITE_ANSWERS, mlra: '144A' };
+const SAMPLING_DATE = '2026-10-06';
+const WETLAND_SITE_ANSWERS = { county: 'Albany', samplingDate: SAMPLING_DATE, mlra: '144A' };
+
+const addSamplingDate = (sheet) => ({ ...sheet, answers: { ...sheet.answers, samplingDate: SAMPLING_DATE } });
 
 async function addStudyArea({ store, services }, project) {
   const parcel = {
@@ -63,20 +65,19 @@ async function enterLeadWork(phone, project) {
 async function enterStreamWork(phone, project) {
   await addStream(phone.store, project);
   const sharedFields = { resourceName: 'Stream 1', fix: PHONE_FIX };
-  const locateSheet = (sheet) => ({ ...sheet, answers: { ...sheet.answers, samplingDate: SITE_ANSWERS.samplingDate } });
 
   await addSheet(phone, project, {
     ...sharedFields,
     label: 'FC-1',
     offsetM: [-22, -56],
-    sheet: locateSheet(SAMPLE_SHEETS.ohwm),
+    sheet: addSamplingDate(SAMPLE_SHEETS.ohwm),
     photos: [{ scene: 'stream', caption: 'Upstream', bearingDeg: 250 }],
   });
   await addSheet(phone, project, {
     ...sharedFields,
     label: 'FC-2',
     offsetM: [38, -66],
-    sheet: locateSheet(SAMPLE_SHEETS.stream),
+    sheet: addSamplingDate(SAMPLE_SHEETS.stream),
   });
   await addSamplePoint(phone.store, project, {
     ...PHONE_FIX,

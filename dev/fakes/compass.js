@@ -1,6 +1,6 @@
 // The Earth's field in New York, in microteslas.
-const HORIZONTAL_FIELD = 20;
-const DOWNWARD_FIELD = 48;
+const HORIZONTAL_FIELD_UT = 20;
+const DOWNWARD_FIELD_UT = 48;
 
 function createReading({ headingDeg }) {
   const up = { x: 0, y: 1, z: 0 };
@@ -8,9 +8,9 @@ function createReading({ headingDeg }) {
 
   const angle = (headingDeg * Math.PI) / 180;
   const magneticField = {
-    x: -HORIZONTAL_FIELD * Math.sin(angle),
-    y: -DOWNWARD_FIELD,
-    z: -HORIZONTAL_FIELD * Math.cos(angle),
+    x: -HORIZONTAL_FIELD_UT * Math.sin(angle),
+    y: -DOWNWARD_FIELD_UT,
+    z: -HORIZONTAL_FIELD_UT * Math.cos(angle),
   };
   return { up, magneticField, declinationDeg: 0 };
 }

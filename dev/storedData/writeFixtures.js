@@ -1,4 +1,4 @@
-/** Writes what the current version stores on a phone and on the server, and the records that both must give back. */
+/** Writes what the current version stores on a phone and on the server, and the expected records of both. */
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { ENTITY_NAMES } from '@sedgeline/domain/records/entities.js';
 import { getEndAddress, insertPoint } from '@sedgeline/domain/features/drawing/draftEdits.js';
@@ -28,7 +28,7 @@ async function addRefusedItem({ store, syncNow }, project) {
 async function addQueuedItems(phone) {
   const datasheets = await phone.store.listRecords('datasheet');
   const draft = datasheets.find(({ status }) => status === 'draft');
-  await phone.store.updateRecord('datasheet', draft.id, { answers: { investigators: 'O’Neil & "crew"' } });
+  await phone.store.updateRecord('datasheet', draft.id, { answers: { investigators: 'Owner’s agent & "crew"' } });
   await addPhoto(phone, draft);
 }
 

@@ -23,7 +23,7 @@ function buildRecord(entity, fields) {
   return { ...record, ...calculateDerivedFields(entity, record) };
 }
 
-function flagRing(coordinates, firstFlagNumber, fix) {
+function buildFlaggedRing(coordinates, firstFlagNumber, fix) {
   const vertices = coordinates.map((_, index) => ({ method: 'flag', flagNumber: firstFlagNumber + index, ...fix }));
   return { coordinates, vertices };
 }
@@ -54,8 +54,8 @@ export function buildExportProject(fix = RECEIVER_FIX) {
   const wetlandPoint = buildExportPoint('SP-2', { ...fix, note: SPECIAL_TEXT });
   const uplandPoint = buildExportPoint('SP-10', fix);
   const wetland = buildExportFeature({
-    ...flagRing(buildSquare([0, 0], 100).reverse(), 1, fix),
-    inclusions: [flagRing(buildSquare([40, 40], 20).reverse(), 5, fix)],
+    ...buildFlaggedRing(buildSquare([0, 0], 100).reverse(), 1, fix),
+    inclusions: [buildFlaggedRing(buildSquare([40, 40], 20).reverse(), 5, fix)],
     cowardinClass: 'PFO',
     hgmClass: 'DEPRESS',
     samplePointId: wetlandPoint.id,

@@ -1,5 +1,6 @@
 import { unzipSync } from 'fflate';
 import { exportProject } from '../../files/exportProject.js';
+import { getExportDirectoryUri } from '../../files/recordFiles.js';
 import { PROJECT_CONTENT_IDS } from '../../formats/export/contents.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { addFinishedProject } from './finishedProject.js';
@@ -37,7 +38,7 @@ export function setUpExportTest() {
 
     listExportedNames() {
       const { fileSystem } = fixture.phone.services;
-      return fileSystem.listNames(`${fileSystem.cacheDirectory}exports`);
+      return fileSystem.listNames(getExportDirectoryUri(fileSystem));
     },
   };
 

@@ -1,4 +1,4 @@
-/** Helpers for screen tests of the Form screen. `app` is the result of setUpScreenTest. */
+/** Drives the Form screen in a screen test. `app` is the result of setUpScreenTest. */
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { addDatasheet, addProject, addSamplePoint } from './sampleRecords.js';
 import { enterText, pressControl } from './screenTest.js';

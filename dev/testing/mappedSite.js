@@ -6,6 +6,8 @@ import { addDatasheet, addFeature, addProject, addSamplePoint } from './sampleRe
 import { buildLocation, buildPath, buildPolygon, buildPosition } from './siteGeometry.js';
 
 const PROJECT_FIELDS = { name: 'Mill Creek' };
+const GRID_COLUMN_COUNT = 40;
+const GRID_SPACING_M = 20;
 const FLAG_FIX = { fixSource: 'gnss', fixQuality: 'dgps', accuracyM: 0.5, accuracyMethod: 'gst', satellites: 21 };
 
 async function addPoints(store, project) {
@@ -72,12 +74,14 @@ export async function addMappedSite(store, services) {
   return project;
 }
 
-/** Creates Mill Creek with `pointCount` sample points, 20 m apart in rows of 40. */
+/** Creates Mill Creek with a grid of `pointCount` sample points. */
 export async function addPointGrid(store, pointCount) {
   const project = await addProject(store, PROJECT_FIELDS);
   await store.runTransaction(async (transaction) => {
     for (const index of range(pointCount)) {
-      const location = buildLocation([(index % 40) * 20, Math.floor(index / 40) * 20]);
+      const columnIndex = index % GRID_COLUMN_COUNT;
+      const rowIndex = Math.floor(index / GRID_COLUMN_COUNT);
+      const location = buildLocation([columnIndex * GRID_SPACING_M, rowIndex * GRID_SPACING_M]);
       await addSamplePoint(transaction, project, { label: `SP-${index + 1}`, ...location });
     }
   });

@@ -4,6 +4,7 @@ import { findPlantTable } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { omit, range } from 'es-toolkit';
 import { createPlantAnswers } from '../sampleAnswers.js';
 
+const MARKER_FRACTION = 0.125;
 const MARKER_PATTERN = /m\d+z|\d+\.125/g;
 
 /** Returns the markers in `text`. A marker is a unique word or number, such as "m17z" or 18.125. */
@@ -40,20 +41,20 @@ function createLayers(field, answers, { rowCount, createText }) {
   return Object.fromEntries(layers.map((layer) => [`${field.rowPrefix}:${layer.sortIndex}`, layer]));
 }
 
-const checkItems = (field) => Object.fromEntries(field.items.map(({ id }) => [id, true]));
+const createCheckedAnswers = (field) => Object.fromEntries(field.items.map(({ id }) => [id, true]));
 
 const ANSWER_BUILDERS = {
   text: (field, answers, { createText }) => ({ [field.id]: createText(field.isMultiline ? 8 : 1) }),
-  number: (field, answers) => ({ [field.id]: Object.keys(answers).length + 0.125 }),
+  number: (field, answers) => ({ [field.id]: Object.keys(answers).length + MARKER_FRACTION }),
   date: (field) => ({ [field.id]: '2026-09-30' }),
   choice: (field) => ({ [field.id]: field.options[0].value }),
   yesNo: (field) => ({ [field.id]: true }),
   checkbox: (field) => ({ [field.id]: true }),
   verdict: (field) => ({ [field.id]: true }),
-  checklist: checkItems,
-  chipList: checkItems,
-  indicatorList: checkItems,
-  soilIndicators: checkItems,
+  checklist: createCheckedAnswers,
+  chipList: createCheckedAnswers,
+  indicatorList: createCheckedAnswers,
+  soilIndicators: createCheckedAnswers,
   plantTable: createPlants,
   soilProfile: createLayers,
   explanations: (field, answers, { createText }) => ({

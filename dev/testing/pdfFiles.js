@@ -2,8 +2,11 @@
 import { readFileSync } from 'node:fs';
 import { decodePDFRawStream, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 
+// A text object: its x, its y and its runs.
 const TEXT_PATTERN = /BT (\S+) (\S+) Td(.*?) ET/g;
+// A run: its font name, its font size and its character codes in hexadecimal.
 const RUN_PATTERN = /\/(\w+) (\S+) Tf<(\w*)>Tj/g;
+// A line of a ToUnicode map: a character code and its UTF-16 text.
 const UNICODE_ENTRY_PATTERN = /^<(\w{4})> <(\w+)>$/gm;
 
 /** Returns the `fontArchive` of the PDF writers. */

@@ -1,4 +1,5 @@
 /** Creates valid records through a phone's store. `fields` overrides the defaults. */
+import { DEFAULT_POSITION } from '../fakes/phoneLocation.js';
 import { TEST_LOGINS } from '../testLogins.js';
 
 /** Creates "Cedar Run Solar" in New York, with the test consultant as its second member. */
@@ -14,8 +15,7 @@ export function addSamplePoint(store, project, fields) {
   return store.createRecord('samplePoint', {
     projectId: project.id,
     label: 'SP-1',
-    lat: 42.6526,
-    lon: -73.9107,
+    ...DEFAULT_POSITION,
     accuracyM: 3,
     fixSource: 'phone',
     fixQuality: 'autonomous',
@@ -61,7 +61,7 @@ export function buildTriangle(sizeDeg) {
   ];
 }
 
-/** A JPEG's first and last markers, which is all that the server checks. */
+/** A JPEG's start and end markers. The server checks only a file's first bytes. */
 export const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 
 /** Writes `bytes` to a phone's file system, and creates their photo under the record `parent`. */

@@ -1,4 +1,4 @@
-/** Replaces the native parts of the UI libraries with their own mocks. The app's services are handed in as fakes. */
+/** Replaces the native parts of the UI libraries with their own mocks. The app's services are injected as fakes. */
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 

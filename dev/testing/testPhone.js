@@ -74,7 +74,7 @@ export function createTestPhone(apiBaseUrl) {
  * @param {{email: string, password: string}} login
  * @returns {Promise<object>} the test phone, with `{ store, ensureLocalFile, user, syncNow, close }`
  */
-export async function startHeadlessPhone(apiBaseUrl, login) {
+async function startHeadlessPhone(apiBaseUrl, login) {
   const phone = createTestPhone(apiBaseUrl);
   const client = createClient(phone.services);
   await client.start();

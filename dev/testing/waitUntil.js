@@ -3,7 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 const POLL_INTERVAL_MS = 10;
 const TIMEOUT_MS = 30_000;
 
-/** Resolves to the first truthy value of `getValue`, which may be asynchronous. */
+/** Resolves to the first truthy value of `getValue`, which may be asynchronous. Rejects after TIMEOUT_MS. */
 export async function waitUntil(getValue) {
   const deadlineMs = Date.now() + TIMEOUT_MS;
   while (Date.now() < deadlineMs) {

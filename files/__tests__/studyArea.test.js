@@ -28,7 +28,7 @@ it('reports a layer whose file is not on the phone as missing', async () => {
   });
 });
 
-it('takes a deleted layer as no study area', async () => {
+it('returns no study area for a deleted layer', async () => {
   const context = createContext({ id: 'layer', deleted: true });
 
   expect(await readStudyArea(context, 'layer')).toEqual({ studyArea: null, isStudyAreaMissing: false });

@@ -19,7 +19,7 @@ function renderHeading(services) {
 }
 
 describe('useHeading', () => {
-  it('follows the compass in whole degrees below 360', async () => {
+  it('rounds a heading just below 360 degrees to 0', async () => {
     const { services, controls } = createFakeServices({});
     const { result } = await renderHeading(services);
 

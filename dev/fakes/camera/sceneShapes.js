@@ -5,10 +5,11 @@ export const CANVAS_SIZE = 1200;
 
 /** Returns `random(min, max)` from the Park-Miller generator, so that a scene is the same on every run. */
 function createRandom(seed) {
+  const multiplier = 48_271;
   const modulus = 2 ** 31 - 1;
   let state = seed;
   return (min, max) => {
-    state = (state * 48_271) % modulus;
+    state = (state * multiplier) % modulus;
     return Math.round(min + ((max - min) * state) / modulus);
   };
 }

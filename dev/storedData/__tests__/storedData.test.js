@@ -40,7 +40,7 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the data that release %s stored',
     await database.dropDatabase();
   });
 
-  it('gives every record on the server whole', async () => {
+  it('keeps every field of every record on the server', async () => {
     const syncedEntries = entries.filter((entry) => entry.isSynced);
 
     await newPhone.startSync();
@@ -48,7 +48,7 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the data that release %s stored',
     expect(await readRecords(newPhone, syncedEntries)).toMatchObject(syncedEntries.map((entry) => entry.record));
   });
 
-  it('gives every record on the phone whole', async () => {
+  it('keeps every field of every record on the phone', async () => {
     expect(await readRecords(oldPhone, entries)).toMatchObject(entries.map((entry) => entry.record));
   });
 
