@@ -3,7 +3,5 @@ module.exports = {
   env: {
     // Jest compiles to CommonJS and cannot evaluate import() by itself.
     test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
-    // Bundles only the parts of Paper that the app imports.
-    production: { plugins: ['react-native-paper/babel'] },
   },
 };
