@@ -175,18 +175,39 @@ describe('faults', () => {
     await pressControl('Site', 'tab');
     expect(await screen.findByLabelText('Landform')).toHaveDisplayValue('Toe of slope');
   });
+});
 
-  it('saves the same capture on Retry after a failed save', async () => {
+describe('after a failed save', () => {
+  beforeEach(async () => {
     await openSheetOffline();
     await openSheetCamera();
     jest.spyOn(app.phone.services.fileSystem, 'move').mockRejectedValueOnce(new Error('ENOSPC'));
     await pressControl('Vegetation', 'radio');
     await pressControl('Take photo');
+    await screen.findByRole('button', { name: 'Retry' });
+  });
 
+  it('asks before the shutter replaces the capture, and Retry saves the kept one', async () => {
+    await pressControl('Soil profile', 'radio');
+    await pressControl('Take photo');
+
+    await pressControl('Keep photo');
     await pressControl('Retry');
 
     await screen.findByRole('button', { name: 'Review 1 photo' });
     await pressControl('Done');
     expect(await findTile('Vegetation', 'Not uploaded')).toBeOnTheScreen();
+  });
+
+  it('takes a new photo once the capture is discarded', async () => {
+    await pressControl('Soil profile', 'radio');
+    await pressControl('Take photo');
+
+    await pressControl('Discard photo');
+    await waitFor(() => expect(screen.queryByText(/^The last photo is not saved/)).toBeNull());
+    await takePhoto();
+
+    await pressControl('Done');
+    expect(await findTile('Soil profile', 'Not uploaded')).toBeOnTheScreen();
   });
 });

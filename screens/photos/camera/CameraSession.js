@@ -3,6 +3,7 @@ import DiscardPrompt from '../../../components/DiscardPrompt.js';
 import AppText from '../../../components/ui/AppText.js';
 import Banner from '../../../components/ui/Banner.js';
 import IconButton from '../../../components/ui/IconButton.js';
+import PromptDialog from '../../../components/ui/PromptDialog.js';
 import Screen from '../../../components/ui/Screen.js';
 import { getUserMessage } from '../../../hooks/errorMessages.js';
 import { useCameraBearing, useLocation } from '../../../hooks/useLocation.js';
@@ -19,7 +20,7 @@ import Viewfinder from './Viewfinder.js';
  * @param {object} props
  * @param {{projectId: string, parentId: string}} props.filter - the record that the photos belong to
  * @param {{title: string, captionPresets: string[]}} props.parent
- * @param {boolean} props.isActive
+ * @param {boolean} props.isActive - the screen is focused and the app is in the foreground
  */
 export default function CameraSession({ filter, parent, isActive }) {
   const { data: photos = [] } = usePhotos(filter);
@@ -29,13 +30,26 @@ export default function CameraSession({ filter, parent, isActive }) {
   const [isReady, setIsReady] = useState(false);
   const [usesFlash, setUsesFlash] = useState(false);
   const [caption, setCaption] = useState(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   // A caption serves one photo, so that "Facing north" never labels the next view. One chosen meanwhile is kept.
   const clearUsedCaption = (photo) => setCaption((current) => (current === photo.caption ? null : current));
-  const { takePhoto, retrySave, hasUnsavedPhoto, isBusy, error } = usePhotoCapture(cameraRef, clearUsedCaption);
+  const { takePhoto, retrySave, discardUnsavedPhoto, hasUnsavedPhoto, isBusy, error } = usePhotoCapture(
+    cameraRef,
+    clearUsedCaption,
+  );
 
   function handleShutterPress() {
+    if (hasUnsavedPhoto) {
+      setIsConfirmingDiscard(true);
+      return;
+    }
     takePhoto({ usesFlash, fields: { ...filter, ...buildPhotoMetadata(new Date(), fix), bearingDeg, caption } });
+  }
+
+  function confirmDiscard() {
+    discardUnsavedPhoto();
+    setIsConfirmingDiscard(false);
   }
 
   const flashButton = (
@@ -82,6 +96,17 @@ export default function CameraSession({ filter, parent, isActive }) {
         isReady={isReady}
         onReadyChange={setIsReady}
       />
+      {isConfirmingDiscard && (
+        <PromptDialog
+          title="Discard the unsaved photo?"
+          message="The last photo is not saved. Keep it and press Retry, or discard it to take another."
+          confirmLabel="Discard photo"
+          cancelLabel="Keep photo"
+          isDestructive
+          onConfirm={confirmDiscard}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
       <DiscardPrompt isDirty={isBusy || hasUnsavedPhoto} />
     </Screen>
   );

@@ -5,7 +5,8 @@ import { useServices } from '../../../hooks/useServices.js';
 
 /**
  * - `takePhoto({ usesFlash, fields })`: captures an image and saves it with those record fields.
- * - `hasUnsavedPhoto`: an image was captured and its save failed; `retrySave()` saves the same image and fields.
+ * - `hasUnsavedPhoto`: an image was captured and its save failed; `retrySave()` saves the same image and fields,
+ *   and `discardUnsavedPhoto()` drops it.
  *
  * @param {object} cameraRef - of a CameraView
  * @param {(photo: object) => void} onSaved
@@ -29,6 +30,7 @@ export function usePhotoCapture(cameraRef, onSaved) {
   return {
     takePhoto: capture.mutate,
     retrySave: () => saving.mutate(saving.variables),
+    discardUnsavedPhoto: saving.reset,
     hasUnsavedPhoto: saving.isError,
     isBusy: capture.isPending || saving.isPending,
     error: saving.error ?? capture.error,
