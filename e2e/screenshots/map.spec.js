@@ -71,6 +71,12 @@ test('drawing', async ({ openPhone, team }) => {
   }
   await phone.setPosition(buildPath('-70,0')[0]);
   await phone.saveScreenshot('drawing-flags');
+  await phone.pressControl('List of points');
+  // A hover waits until its target has stopped moving.
+  await phone.getControl(/Flag B-7/).hover();
+  await phone.saveScreenshot('drawing-list');
+  await phone.pressControl(/Flag B-2/);
+  await phone.pressControl('Done');
   await phone.pressControl('Save');
   await phone.saveScreenshot('drawing-save');
   await phone.pressControl('Close');

@@ -9,9 +9,9 @@ import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
 import { formatCoordinates } from '../../location/fixLabels.js';
+import { VERTEX_METHOD_ICONS } from './vertexIcons.js';
 
 const PAGE_FLAG_COUNT = 25;
-const METHOD_ICONS = { tap: 'gesture-tap', flag: 'flag', walk: 'walk' };
 
 function describeFlag(flag) {
   const override = flag.overrideReason && `Accuracy override: ${flag.overrideReason}`;
@@ -26,7 +26,7 @@ function summarizeUnnumberedVertices(feature) {
   return Object.entries(groupBy(vertices, (vertex) => vertex.method)).map(([method, methodVertices]) => {
     const worstVertex = maxBy(methodVertices, (vertex) => vertex.accuracyM ?? Infinity);
     return {
-      icon: METHOD_ICONS[method],
+      icon: VERTEX_METHOD_ICONS[method],
       title: `${VERTEX_METHOD_LABELS[method]} · ${formatCount(methodVertices.length, 'point')}`,
       subtitle: worstVertex.fixSource ? `Least accurate: ${describeVertex(worstVertex)}` : 'No measured accuracy',
     };

@@ -94,6 +94,18 @@ describe('tapping', () => {
   });
 });
 
+describe('the list of points', () => {
+  it('selects the pressed point', async () => {
+    tapMap(TRIANGLE);
+    await pressControl('List of points');
+
+    await pressControl(/Point 2 of 3/);
+
+    expect(await screen.findByLabelText(/^Point 2 of 3: /)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'List of points' })).toBeCollapsed();
+  });
+});
+
 describe('an upland inclusion', () => {
   it('is subtracted from the area', async () => {
     await drawInclusion('20,20 40,20 40,40 20,40');
@@ -121,7 +133,13 @@ describe('flagging', () => {
     expect(screen.getByLabelText('Flag A-1: Phone · ±9.8 ft')).toBeOnTheScreen();
   });
 
-  it('refuses a second flag in the same place', async () => {
+  it('lists a flag with its source and accuracy in the expanded panel', async () => {
+    await pressControl('List of points');
+
+    expect(await screen.findByRole('button', { name: /Flag A-1/ })).toHaveTextContent(/Phone · ±9\.8 ft/);
+  });
+
+  it('refuses a second flag at the same position', async () => {
     await pressControl('Add flag A-2');
 
     expect(await screen.findByText(/already a point here/)).toBeOnTheScreen();

@@ -10,10 +10,9 @@ import { useLocation } from '../../../hooks/useLocation.js';
 import DraftDetailsSheet from './DraftDetailsSheet.js';
 import DrawingMap from './DrawingMap.js';
 import DrawingMenu from './DrawingMenu.js';
-import DrawingPanel from './DrawingPanel.js';
 import { getDrawingNotice } from './getDrawingNotice.js';
 import KindChooser from './KindChooser.js';
-import PointPanel from './PointPanel.js';
+import DrawingPanel from './panel/DrawingPanel.js';
 import SaveButton from './SaveButton.js';
 import { useDraftSession } from './useDraftSession.js';
 import { useDrawingCamera } from './useDrawingCamera.js';
@@ -62,15 +61,9 @@ export default function DrawingEditor({ project, featureId, features, drafts }) 
     return notice && <Banner {...notice} />;
   }
 
-  function renderPanel() {
-    if (tools.selection && !tools.selection.action) return <PointPanel draft={draft} tools={tools} camera={camera} />;
-
-    const saveButton = (
-      <SaveButton session={session} tools={tools} camera={camera} projectId={project.id} features={features} />
-    );
-    return <DrawingPanel session={session} tools={tools} saveButton={saveButton} />;
-  }
-
+  const saveButton = (
+    <SaveButton session={session} tools={tools} camera={camera} projectId={project.id} features={features} />
+  );
   const actions = (
     <>
       {!featureId && <DetailsButton session={session} projectId={project.id} otherFeatures={features} />}
@@ -79,16 +72,18 @@ export default function DrawingEditor({ project, featureId, features, drafts }) 
   );
 
   return (
-    <Screen title={feature.name} subtitle={FEATURE_KIND_LABELS[feature.kind]} actions={actions} footer={renderPanel()}>
-      <DrawingMap
-        project={project}
-        scene={scene}
-        session={session}
-        tools={tools}
-        camera={camera}
-        fix={fix}
-        footer={renderMapFooter()}
-      />
+    <Screen title={feature.name} subtitle={FEATURE_KIND_LABELS[feature.kind]} actions={actions}>
+      <DrawingPanel session={session} tools={tools} camera={camera} saveButton={saveButton}>
+        <DrawingMap
+          project={project}
+          scene={scene}
+          session={session}
+          tools={tools}
+          camera={camera}
+          fix={fix}
+          footer={renderMapFooter()}
+        />
+      </DrawingPanel>
       {tools.approvalDialog}
       <DiscardPrompt isDirty={session.writeError !== null} />
     </Screen>
