@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDismissSnackbarOnMount } from '../../hooks/useSnackbar.js';
 import { radius, spacing } from '../../theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
@@ -28,6 +29,7 @@ export default function PromptDialog({
   onCancel,
   children,
 }) {
+  useDismissSnackbarOnMount();
   const insets = useSafeAreaInsets();
 
   return (

@@ -82,8 +82,7 @@ describe('tapping', () => {
 
     await pressControl('Save');
     await enterText('Name', 'Cedar Run');
-    await pressControl('Linked sample point (optional)');
-    await pressControl('SP-1', 'radio');
+    await pressControl('Link SP-1', 'radio');
     await pressControl('R4SB', 'radio');
     await pressControl('Save feature');
     await pressControl(/^Cedar Run/);
