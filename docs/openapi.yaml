@@ -212,8 +212,8 @@ paths:
                   projects:
                     type: array
                     description: >-
-                      Empty unless every item was stored exactly as sent. A client whose cursor was at
-                      `previousChangedAt` may take `nextCursor` and skip pulling its own changes.
+                      Empty unless every item was stored as sent, apart from the fields in its result. A client whose
+                      cursor was at `previousChangedAt` may take `nextCursor` and skip pulling its own changes.
                     items:
                       type: object
                       properties:
@@ -523,6 +523,7 @@ components:
             locked, and both copies are kept in `conflict`. 403 and 422 change nothing.
         version: { type: integer, description: The record's version after the item; with 200 and 409 }
         updatedAt: { type: string, format: date-time, description: The record's `updatedAt`; with 200 }
+        status: { type: string, enum: [synced_locked], description: With 200 when the item locked a datasheet }
         error: { $ref: '#/components/schemas/Error' }
         record: { $ref: '#/components/schemas/AnyRecord', description: The current record; with 409 for a member }
         conflict: { $ref: '#/components/schemas/Conflict', description: With 409 for a member }

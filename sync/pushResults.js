@@ -1,5 +1,5 @@
 /** Applies the server's answers to the queue and to the server copies. */
-import { keyBy } from 'es-toolkit';
+import { keyBy, pick } from 'es-toolkit';
 import { listRecordItems, MEMBER_ENTITY, removeItems, saveItems } from '../db/queue.js';
 import { applyItems, mergeItems } from '../db/queueItem.js';
 import { getLocalCopies, getServerCopies } from '../db/records.js';
@@ -36,8 +36,8 @@ function getNextServerCopy({ item, result }, { serverCopy, localCopy, laterItem 
   // Without a later item, the local copy is already the server copy with `item` applied and its results calculated.
   return {
     ...(laterItem ? applyItems(serverCopy, [item], user) : localCopy),
-    version: result.version,
-    updatedAt: result.updatedAt,
+    // `status` is present when the server locked the sheet.
+    ...pick(result, ['version', 'updatedAt', 'status']),
     updatedBy: user.id,
     changedAt: changedAtByProject[item.projectId],
   };

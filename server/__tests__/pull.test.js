@@ -153,12 +153,20 @@ describe.each(STORE_TYPES)('GET /sync/pull on the %s store', (storeType) => {
       expect(projects).toEqual([{ id: projectId, previousChangedAt, nextCursor }]);
     });
 
+    it('comes with the status of a sheet that the push locked', async () => {
+      const sheet = buildSheet(point, { answers: createWetlandAnswers(), status: 'complete' });
+
+      const { body } = await lead.sendPush([sheet], { includeProjects: true });
+
+      expect(body).toMatchObject({ results: [{ status: 'synced_locked' }], projects: [{ id: projectId }] });
+    });
+
     it.each([
       ['replayed', () => point],
       ['refused', () => buildEdit(point, { lat: 91 })],
       ['merged', () => buildEdit(point, { label: 'SP-2' }, { baseVersion: 0 })],
       ['normalized', () => buildEdit(point, { label: 'SP\0-2' })],
-      ['locked', () => buildSheet(point, { answers: createWetlandAnswers(), status: 'complete' })],
+      ['a draft with a completedAt', () => buildSheet(point, { completedAt: '2026-05-04T15:00:00.000Z' })],
     ])('is withheld when an item was %s', async (description, buildItem) => {
       expect(await pushForCursors([buildPoint(projectId), buildItem()])).toEqual([]);
     });

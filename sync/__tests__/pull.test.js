@@ -74,13 +74,14 @@ describe('its own push', () => {
     expect(await getAnswers(lead, sheet)).toEqual({ slope: 2 });
   });
 
-  it('is downloaded when it locked a sheet', async () => {
-    const { lead, sheet } = await startTeam();
+  it('is not downloaded when it locked a sheet, and leaves the same sheet as a download', async () => {
+    const { lead, consultant, sheet } = await startTeam();
     await completeSheet(lead, sheet);
 
-    await lead.startSync();
+    await syncInOrder(lead, consultant);
 
-    expect(await getSheet(lead, sheet)).toMatchObject({ status: 'synced_locked' });
+    expect(listRequests(lead, PULL)).toEqual([]);
+    expect(await getSheet(lead, sheet)).toEqual({ ...(await getSheet(consultant, sheet)), status: 'synced_locked' });
   });
 });
 

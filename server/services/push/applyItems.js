@@ -1,7 +1,7 @@
 import { ApiError } from '../../errors.js';
 import { toRefusalResult } from '../itemResults.js';
 import { addAuthorNames, createConflictCounter } from './conflicts.js';
-import { authorizeItem } from './itemAccess.js';
+import { authorizeItem, isLocked } from './itemAccess.js';
 import { calculateItemEffect } from './itemEffect.js';
 
 /**
@@ -30,6 +30,11 @@ export async function applyItems({ transaction, workingSet, logger }, items) {
   return results;
 }
 
+function toAcceptedResult(itemId, record) {
+  const result = { id: itemId, statusCode: 200, version: record.version, updatedAt: record.updatedAt };
+  return isLocked(record) ? { ...result, status: record.status } : result;
+}
+
 function applyItem(item, workingSet, logger) {
   // The refusal becomes the id's first result, so the item is not applied even if its request arrives after all.
   if (item.op === 'withdraw') return { result: toRefusalResult(item.id, new ApiError('item_withdrawn')) };
@@ -39,8 +44,8 @@ function applyItem(item, workingSet, logger) {
     const { entry, conflictEntry } = calculateItemEffect(item, storedEntry);
     if (entry !== storedEntry) workingSet.putEntry(entry);
 
-    const { version, updatedAt } = entry.record;
-    if (!conflictEntry) return { result: { id: item.id, statusCode: 200, version, updatedAt } };
+    if (!conflictEntry) return { result: toAcceptedResult(item.id, entry.record) };
+    const { version } = entry.record;
     const conflictResult = toRefusalResult(item.id, new ApiError('version_conflict'));
     return { result: { ...conflictResult, version, conflictId: conflictEntry.record.id }, conflictEntry };
   } catch (error) {

@@ -64,7 +64,7 @@ function parseSubmission(rawItem, sender) {
   }
 }
 
-/** Returns whether every item was accepted in this request unaltered, with no merge and no change of status. */
+/** Returns whether every item was accepted in this request unaltered, with no merge and no return to draft. */
 function isAppliedAsSent(submissions, newResults) {
   const acceptedResults = newResults.filter((result) => result.statusCode === 200);
   const versionsById = new Map(acceptedResults.map((result) => [result.id, result.version]));
@@ -72,7 +72,9 @@ function isAppliedAsSent(submissions, newResults) {
   return submissions.every(({ item }) => {
     if (!item || versionsById.get(item.id) !== item.baseVersion + 1) return false;
     const { status, completedAt } = item.changes;
-    const changesStatus = item.baseVersion === 0 ? status === 'complete' : status !== undefined;
-    return !changesStatus && !completedAt && isEqual(item.changes, flattenFields(item.rawChanges));
+    // The server clears a draft's `completedAt`, which the result does not carry. It does carry a lock.
+    const returnsToDraft = item.baseVersion > 0 && status === 'draft';
+    const mayClearCompletedAt = returnsToDraft || (Boolean(completedAt) && status !== 'complete');
+    return !mayClearCompletedAt && isEqual(item.changes, flattenFields(item.rawChanges));
   });
 }
