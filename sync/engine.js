@@ -68,10 +68,10 @@ export async function createSyncEngine(dependencies) {
       reportServerTime,
     };
     const deferredRecordIds = await pushQueue(context);
-    await pullProjects(context);
+    const deferredProjects = await pullProjects(context);
     await uploadFiles(context);
     await scheduleUploadRetry(signal);
-    return database.read((sql) => getFinishedResult(sql, deferredRecordIds));
+    return database.read((sql) => getFinishedResult(sql, { deferredRecordIds, deferredProjects }));
   }
 
   async function runSync() {

@@ -49,10 +49,26 @@ async function pullProject({ api, database, pullLimit, user }, projectId, initia
   }
 }
 
+/** Resolves to false when the project's next page keeps timing out on a link that works. */
+async function attemptPull(context, projectId, cursor) {
+  try {
+    await pullProject(context, projectId, cursor);
+    return true;
+  } catch (error) {
+    if (error.kind !== 'timeout') throw error;
+    // If the link passes nothing, this small request throws, and the sync stops without a timeout for every project.
+    await context.api.listProjects();
+    return false;
+  }
+}
+
 /**
  * Downloads the project list, then each project that changed after its cursor.
  *
+ * When a page is too large for the link, the rest of that project is deferred to the next sync.
+ *
  * @param {object} context - one sync run's context, from the sync engine
+ * @returns {Promise<object[]>} the deferred projects
  */
 export async function pullProjects(context) {
   const { api, database, recordFiles, user, reportProgress, reportServerTime, reportProjectSynced } = context;
@@ -61,12 +77,16 @@ export async function pullProjects(context) {
   await recordFiles.removeFiles(await database.write((sql) => saveProjectList(sql, user, projects)));
 
   const cursors = await database.read(getPullCursors);
+  const deferredProjects = [];
   for (const [index, project] of projects.entries()) {
     const cursor = cursors.get(project.id);
-    if (hasUnpulledChanges(project, cursor)) {
+    let isCurrent = !hasUnpulledChanges(project, cursor);
+    if (!isCurrent) {
       reportProgress({ phase: 'pull', completedCount: index, totalCount: projects.length });
-      await pullProject(context, project.id, cursor);
+      isCurrent = await attemptPull(context, project.id, cursor);
     }
-    reportProjectSynced(project.id);
+    if (isCurrent) reportProjectSynced(project.id);
+    else deferredProjects.push(project);
   }
+  return deferredProjects;
 }

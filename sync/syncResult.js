@@ -4,26 +4,28 @@ import { listUploads } from '../db/uploads.js';
 
 const STORAGE_FAILURE_MESSAGE = 'This phone could not save the sync. Check its free storage, then try again.';
 
-function describeLeftovers({ refusedCount, deferredCount, uploadCount }) {
+function describeLeftovers({ refusedCount, deferredCount, deferredProjects, uploadCount }) {
   const sentences = [];
   if (refusedCount > 0) sentences.push(`${formatCount(refusedCount, 'change was', 'changes were')} not accepted.`);
   if (deferredCount > 0)
     sentences.push(`${formatCount(deferredCount, 'change needs', 'changes need')} a better signal.`);
+  for (const { name } of deferredProjects) sentences.push(`Changes to ${name} need a better signal to download.`);
   if (uploadCount > 0) sentences.push(`${formatCount(uploadCount, 'file is', 'files are')} not uploaded.`);
   return sentences.join(' ');
 }
 
 /**
  * @param {object} sql
- * @param {string[]} deferredRecordIds - from pushQueue
+ * @param {{deferredRecordIds: string[], deferredProjects: object[]}} deferredWork - from pushQueue and pullProjects
  * @returns {Promise<{outcome: 'synced'|'incomplete', message: string}>} the result of a sync that ran to its end
  */
-export async function getFinishedResult(sql, deferredRecordIds) {
+export async function getFinishedResult(sql, { deferredRecordIds, deferredProjects }) {
   const headers = await listItemHeaders(sql);
   const message = describeLeftovers({
     refusedCount: headers.filter((header) => header.state === 'refused').length,
     deferredCount: headers.filter(({ state, entityId }) => state === 'unsent' && deferredRecordIds.includes(entityId))
       .length,
+    deferredProjects,
     uploadCount: (await listUploads(sql)).length,
   });
   return message ? { outcome: 'incomplete', message } : { outcome: 'synced', message: 'Sync finished.' };

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
-import { addFeature, addPhoto } from '../../dev/testing/sampleRecords.js';
-import { dropReply, interceptRoute, PUSH, restoreNetwork, runInFlight } from './support/network.js';
+import { addFeature, addPhoto, addProject } from '../../dev/testing/sampleRecords.js';
+import { TEST_LOGINS } from '../../dev/testLogins.js';
+import { dropReply, interceptRoute, PULL, PUSH, restoreNetwork, runInFlight } from './support/network.js';
 import { getAnswers, listRefusedItems, setAnswers, setUpServer, syncInOrder } from './support/team.js';
 import { setUpTimeouts } from './support/timeouts.js';
 
@@ -102,5 +103,83 @@ describe('an item that is too large for the link', () => {
     await syncInOrder(lead, consultant);
 
     expect(await consultant.store.getRecord('feature', line.id)).toMatchObject({ version: 1 });
+  });
+});
+
+describe('a record that is too large to pull', () => {
+  /** Starts a team whose consultant's link passes every page but one that carries the lead's long line. */
+  async function startTeamWithLongLine() {
+    const team = await startTeam();
+    const line = await addLongLine(team);
+    await team.lead.startSync();
+
+    async function handlePull(request, send) {
+      const page = await (await send()).json();
+      const hasLongLine = page.changes.some(({ record }) => record.id === line.id);
+      return hasLongLine ? timeOutRequest(request) : Response.json(page);
+    }
+    interceptRoute(team.consultant, PULL, handlePull, Infinity);
+    return team;
+  }
+
+  it('does not hold up another project', async () => {
+    const { lead, consultant } = await startTeamWithLongLine();
+    const otherProject = await addProject(lead.store, { name: 'Second' });
+    await lead.store.addMember(otherProject.id, TEST_LOGINS.consultant.email);
+    await addFeature(lead.store, otherProject);
+
+    await syncInOrder(lead, consultant);
+
+    expect(await listFeatureNames(consultant, otherProject)).toEqual(['Wetland A']);
+  });
+
+  it('does not hold up a file upload', async () => {
+    const { consultant, sheet } = await startTeamWithLongLine();
+    const photo = await addPhoto(consultant, sheet);
+
+    await consultant.startSync();
+
+    expect(await consultant.store.getRecord('photo', photo.id)).toMatchObject({ remoteKey: expect.any(String) });
+  });
+
+  it('gives a result that names its project', async () => {
+    const { consultant, project } = await startTeamWithLongLine();
+
+    const result = await consultant.startSync();
+
+    const message = `Changes to ${project.name} need a better signal to download.`;
+    expect(result).toMatchObject({ outcome: 'incomplete', message });
+  });
+
+  it('leaves its project’s sync time unchanged', async () => {
+    const { consultant } = await startTeamWithLongLine();
+    const getSyncTimes = () => consultant.workspace.engine.state.getState().lastSyncedAtByProject;
+    const expected = getSyncTimes();
+
+    await consultant.startSync();
+
+    expect(getSyncTimes()).toEqual(expected);
+  });
+
+  it('arrives on a better link', async () => {
+    const { consultant, project } = await startTeamWithLongLine();
+    await consultant.startSync();
+    restoreNetwork(consultant);
+
+    await consultant.startSync();
+
+    expect(await listFeatureNames(consultant, project)).toEqual(['Long line']);
+  });
+
+  it('is not confused with a link that stops passing anything', async () => {
+    const { consultant } = await startTeamWithLongLine();
+    function stallLink() {
+      consultant.handleRequest = timeOutRequest;
+    }
+    interceptRoute(consultant, PULL, runInFlight(stallLink, timeOutRequest));
+
+    const result = await consultant.startSync();
+
+    expect(result.outcome).toBe('failed');
   });
 });
