@@ -114,11 +114,7 @@ paths:
           description: Every project that the caller belongs to, including deleted ones.
           content:
             application/json:
-              schema:
-                type: object
-                properties:
-                  projects: { type: array, items: { $ref: '#/components/schemas/Project' } }
-                  serverTime: { type: string, format: date-time }
+              schema: { $ref: '#/components/schemas/ProjectList' }
         '401': { $ref: '#/components/responses/InvalidToken' }
     post:
       operationId: createProject
@@ -199,6 +195,10 @@ paths:
                   description: The client's clock now. The items' times are corrected by its error.
                 items: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/PushItem' } }
                 includeProjects: { type: boolean, default: false, description: Adds `projects` to the reply }
+                includeProjectList:
+                  type: boolean
+                  default: false
+                  description: Adds `projectList` to the reply, which saves a `GET /projects` after the push.
       responses:
         '200':
           description: One result per item, in order.
@@ -209,6 +209,7 @@ paths:
                 required: [results]
                 properties:
                   results: { type: array, items: { $ref: '#/components/schemas/PushResult' } }
+                  projectList: { $ref: '#/components/schemas/ProjectList' }
                   projects:
                     type: array
                     description: >-
@@ -481,6 +482,12 @@ components:
         afterId: { type: [string, 'null'], format: uuid }
 
     Entity: { type: string, enum: [project, samplePoint, datasheet, feature, photo, mapLayer, conflict] }
+
+    ProjectList:
+      type: object
+      properties:
+        projects: { type: array, items: { $ref: '#/components/schemas/Project' } }
+        serverTime: { type: string, format: date-time }
 
     PushItem:
       type: object

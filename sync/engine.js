@@ -67,8 +67,8 @@ export async function createSyncEngine(dependencies) {
       reportProjectSynced,
       reportServerTime,
     };
-    const deferredRecordIds = await pushQueue(context);
-    const deferredProjects = await pullProjects(context);
+    const { deferredRecordIds, projectList } = await pushQueue(context);
+    const deferredProjects = await pullProjects(context, projectList);
     await uploadFiles(context);
     await scheduleUploadRetry(signal);
     return database.read((sql) => getFinishedResult(sql, { deferredRecordIds, deferredProjects }));

@@ -68,11 +68,12 @@ async function attemptPull(context, projectId, cursor) {
  * When a page is too large for the link, the rest of that project is deferred to the next sync.
  *
  * @param {object} context - one sync run's context, from the sync engine
+ * @param {object} [projectList] - from pushQueue; saves the request for the list
  * @returns {Promise<object[]>} the deferred projects
  */
-export async function pullProjects(context) {
+export async function pullProjects(context, projectList) {
   const { api, database, recordFiles, user, reportProgress, reportServerTime, reportProjectSynced } = context;
-  const { projects, serverTime } = await api.listProjects();
+  const { projects, serverTime } = projectList ?? (await api.listProjects());
   reportServerTime(serverTime);
   await recordFiles.removeFiles(await database.write((sql) => saveProjectList(sql, user, projects)));
 

@@ -64,13 +64,14 @@ function toWireItem(item, deferredRecordIds) {
 }
 
 /** When the server refuses a whole request, its halves are sent apart, so that one bad item never blocks another. */
-async function sendItems(context, items, deferredRecordIds) {
+async function sendItems(context, items, { deferredRecordIds, includeProjectList }) {
   const { api, deviceId, getNow } = context;
   try {
     if (hasOwnCall(items[0])) return await sendOwnCall(api, items[0]);
 
     const wireItems = items.map((item) => toWireItem(item, deferredRecordIds));
-    return await api.pushItems({ deviceId, sentAt: getNow().toISOString(), items: wireItems, includeProjects: true });
+    const sentAt = getNow().toISOString();
+    return await api.pushItems({ deviceId, sentAt, items: wireItems, includeProjects: true, includeProjectList });
   } catch (error) {
     if (!error.isRefusal) throw error;
     if (items.length === 1) {
@@ -80,7 +81,7 @@ async function sendItems(context, items, deferredRecordIds) {
 
   const results = [];
   for (const half of chunk(items, Math.ceil(items.length / 2))) {
-    results.push(...(await sendItems(context, half, deferredRecordIds)).results);
+    results.push(...(await sendItems(context, half, { deferredRecordIds })).results);
   }
   return { results };
 }
@@ -113,24 +114,29 @@ async function saveReply(context, items, { results, projects = [] }) {
  * When one item is too large for the link, its record and that record's children are deferred to the next sync.
  *
  * @param {object} context - one sync run's context, from the sync engine
- * @returns {Promise<string[]>} the ids of the deferred records
+ * @returns {Promise<{deferredRecordIds: string[], projectList?: object}>} `projectList` is the body of `GET /projects`,
+ *   when the last reply carried it
  */
 export async function pushQueue(context) {
   const { database, pushLimit, reportProgress } = context;
   const deferredRecordIds = [];
   let completedCount = 0;
+  let projectList;
 
   for (;;) {
     const batch = await database.write((sql) => takeNextBatch(sql, pushLimit.getSize(), deferredRecordIds));
-    if (!batch) return deferredRecordIds;
+    if (!batch) return { deferredRecordIds, projectList };
 
     const { items, pendingCount } = batch;
     reportProgress({ phase: 'push', completedCount, totalCount: completedCount + pendingCount });
     const byteCount = sumBy(items, (item) => item.byteCount);
-    const reply = await pushLimit.measureRequest(byteCount, () => sendItems(context, items, deferredRecordIds));
+    const isLastBatch = items.length === pendingCount;
+    const options = { deferredRecordIds, includeProjectList: isLastBatch };
+    const reply = await pushLimit.measureRequest(byteCount, () => sendItems(context, items, options));
     if (reply) {
       await saveReply(context, items, reply);
       completedCount += items.length;
+      projectList = reply.projectList;
     } else if (items.length === 1 && byteCount >= MIN_LARGE_ITEM_BYTES) {
       const [{ entityId }] = items;
       deferredRecordIds.push(entityId, ...(await database.read((sql) => listChildIds(sql, entityId))));

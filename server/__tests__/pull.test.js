@@ -141,6 +141,12 @@ describe.each(STORE_TYPES)('GET /sync/pull on the %s store', (storeType) => {
     });
   });
 
+  it('lists the projects as they are after a push with includeProjectList', async () => {
+    const { body } = await lead.sendPush([buildPoint(projectId)], { includeProjectList: true });
+
+    expect(body.projectList).toEqual({ projects: await lead.listProjects(), serverTime: expect.any(String) });
+  });
+
   describe('the cursor that a push returns for includeProjects', () => {
     const pushForCursors = async (items) => (await lead.sendPush(items, { includeProjects: true })).body.projects;
 

@@ -1,10 +1,9 @@
 import { idSchema, projectSchema } from '@sedgeline/domain/records/schemas.js';
 import { Router } from 'express';
 import { z } from 'zod';
-import { formatTime } from '../clock.js';
 import { sanitizeJson } from '../sanitizeJson.js';
 import { addMember, removeMember } from '../services/members.js';
-import { createProject, listProjects } from '../services/projects.js';
+import { createProject, getProjectList } from '../services/projects.js';
 import { emailSchema, keySchema, parseInput } from '../validation.js';
 import { readJsonBody, requireUser } from './middleware.js';
 
@@ -16,8 +15,7 @@ export function createProjectRoutes(context) {
   const router = Router();
 
   router.get('/projects', requireUser(context), async (request, response) => {
-    const projects = await listProjects(context, request.user);
-    response.json({ projects, serverTime: formatTime(context.clock.now()) });
+    response.json(await getProjectList(context, request.user));
   });
 
   router.post('/projects', requireUser(context), readJsonBody(), async (request, response) => {

@@ -3,6 +3,7 @@ import { idSchema, timestampSchema } from '@sedgeline/domain/records/schemas.js'
 import { omitBy } from 'es-toolkit';
 import { Router } from 'express';
 import { z } from 'zod';
+import { getProjectList } from '../services/projects.js';
 import { pullChanges } from '../services/pull.js';
 import { pushItems } from '../services/push/pushItems.js';
 import { keySchema, parseInput, phoneTimeSchema } from '../validation.js';
@@ -14,6 +15,7 @@ const pushSchema = z.object({
   // Each item is validated on its own, so that a bad one never blocks another.
   items: z.array(z.unknown()).max(MAX_PUSH_ITEM_COUNT),
   includeProjects: z.boolean().default(false),
+  includeProjectList: z.boolean().default(false),
 });
 
 const pullSchema = z.object({
@@ -33,9 +35,12 @@ export function createSyncRoutes(context) {
   const router = Router();
 
   router.post('/sync/push', requireUser(context), readJsonBody(MAX_REQUEST_BYTES), async (request, response) => {
-    const { includeProjects, ...push } = parseInput(pushSchema, request.body);
+    const { includeProjects, includeProjectList, ...push } = parseInput(pushSchema, request.body);
     const { results, projects } = await pushItems(context, request.user, push);
-    response.json(includeProjects ? { results, projects } : { results });
+    const reply = { results };
+    if (includeProjects) reply.projects = projects;
+    if (includeProjectList) reply.projectList = await getProjectList(context, request.user);
+    response.json(reply);
   });
 
   router.get('/sync/pull', requireUser(context), async (request, response) => {

@@ -14,6 +14,15 @@ export async function listProjects({ store }, user) {
 }
 
 /**
+ * @param {object} context
+ * @param {object} user - the caller
+ * @returns {Promise<{projects: object[], serverTime: string}>} what a phone needs to plan its pull and check its clock
+ */
+export async function getProjectList(context, user) {
+  return { projects: await listProjects(context, user), serverTime: formatTime(context.clock.now()) };
+}
+
+/**
  * Creates a project with the caller as its lead. Its creator's repeat changes nothing.
  *
  * @param {object} context

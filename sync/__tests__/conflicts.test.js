@@ -1,5 +1,5 @@
 import { addFeature, buildTriangle } from '../../dev/testing/sampleRecords.js';
-import { dropRequest, interceptRoute, LIST_PROJECTS, PULL } from './support/network.js';
+import { dropRequest, interceptRoute, PULL } from './support/network.js';
 import { completeSheet, getAnswers, getSheet, setAnswers, setUpServer, syncInOrder } from './support/team.js';
 
 const { startTeam } = setUpServer();
@@ -58,7 +58,7 @@ describe('a review', () => {
 
   it('is ready from the 409 alone, before any pull', async () => {
     const { consultant } = await editOnBothPhones();
-    interceptRoute(consultant, LIST_PROJECTS, dropRequest);
+    interceptRoute(consultant, PULL, dropRequest);
 
     await consultant.startSync();
 

@@ -1,3 +1,4 @@
+import { MAX_PUSH_ITEM_COUNT } from '@sedgeline/domain/records/limits.js';
 import { range } from 'es-toolkit';
 import { addDatasheet, addFeature, addProject, addSamplePoint } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
@@ -27,13 +28,22 @@ describe('round trips', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
-  it('takes a one-field edit to a second phone in four requests', async () => {
+  it('takes a one-field edit to a second phone in three requests', async () => {
     const { lead, consultant, sheet } = await startTeam();
     await setAnswers(lead, sheet, { slope: 2 });
 
     await syncInOrder(lead, consultant);
 
-    expect([...listRoutes(lead), ...listRoutes(consultant)]).toEqual([PUSH, LIST_PROJECTS, LIST_PROJECTS, PULL]);
+    expect([...listRoutes(lead), ...listRoutes(consultant)]).toEqual([PUSH, LIST_PROJECTS, PULL]);
+  });
+
+  it('asks for the project list with the last batch only', async () => {
+    const { lead, project } = await startTeam();
+    await Promise.all(range(MAX_PUSH_ITEM_COUNT + 1).map(() => addSamplePoint(lead.store, project)));
+
+    await lead.startSync();
+
+    expect(listRequests(lead, PUSH).map(({ body }) => body.includeProjectList)).toEqual([false, true]);
   });
 
   it('pulls only the project that changed', async () => {

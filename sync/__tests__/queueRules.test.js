@@ -5,6 +5,7 @@ import {
   interceptRoute,
   LIST_PROJECTS,
   listPushedItems,
+  PULL,
   PUSH,
   runInFlight,
 } from './support/network.js';
@@ -30,7 +31,7 @@ describe('the server copy', () => {
   it('takes the changes of an accepted item before any pull', async () => {
     const { lead, sheet } = await startTeam();
     await setAnswers(lead, sheet, { slope: 2 });
-    interceptRoute(lead, LIST_PROJECTS, dropRequest);
+    interceptRoute(lead, PULL, dropRequest);
 
     await lead.startSync();
 
