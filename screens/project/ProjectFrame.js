@@ -4,6 +4,7 @@ import Banner from '../../components/ui/Banner.js';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
 import Screen from '../../components/ui/Screen.js';
 import { useProjectAccess, useRecord } from '../../hooks/useRecords.js';
+import ConflictBanner from './ConflictBanner.js';
 import ProjectMenu from './ProjectMenu.js';
 import SyncButton from './SyncButton.js';
 
@@ -38,6 +39,7 @@ export default function ProjectFrame({ projectId, children }) {
       }
     >
       {isReadOnly && <Banner icon="lock-outline" message={READ_ONLY_MESSAGE} style={styles.banner} />}
+      <ConflictBanner projectId={projectId} style={styles.banner} />
       {children}
     </Screen>
   );

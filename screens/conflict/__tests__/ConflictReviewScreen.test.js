@@ -65,6 +65,16 @@ describe('a field that both phones changed', () => {
   });
 });
 
+it('opens from a banner in the project after an automatic sync', async () => {
+  await createSheetConflict({ 'answers.landform': 'Floodplain' }, { 'answers.landform': 'Terrace' });
+  await app.signIn();
+  await pressControl(/Cedar Run Solar/);
+
+  await pressControl('Compare');
+
+  expect(await screen.findByRole('radio', { name: 'Yours: Floodplain' })).toBeOnTheScreen();
+});
+
 it('accepts a merge with nothing to decide in one tap', async () => {
   await createSheetConflict({ 'answers.landform': 'Floodplain' }, { 'answers.slopePercent': 4 });
   await app.signIn();
