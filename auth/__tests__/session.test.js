@@ -5,6 +5,7 @@ import {
   dropReply,
   dropRequest,
   interceptRoute,
+  listRequestRoutes,
   listRequests,
   PUSH,
   REFRESH,
@@ -71,7 +72,7 @@ describe('a 401', () => {
 
     await phone.startSync();
 
-    expect(phone.requests.slice(0, 3).map(({ route }) => route)).toEqual([PUSH, REFRESH, PUSH]);
+    expect(listRequestRoutes(phone).slice(0, 3)).toEqual([PUSH, REFRESH, PUSH]);
     expect(await phone.store.countUnsynced()).toBe(0);
   });
 

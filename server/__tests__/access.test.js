@@ -26,8 +26,12 @@ const NOBODY = [401, 403, 403, 403, 403];
 // Each case is [route, expected status by role, (team) => [path, body]].
 const ROUTE_CASES = [
   ['GET /health', EVERYONE, () => ['/health']],
-  ['POST /auth/login', EVERYONE, ({ guest }) => ['/auth/login', { email: guest.user.email, password: PASSWORD }]],
-  ['POST /auth/refresh', EVERYONE, ({ guest }) => ['/auth/refresh', { refreshToken: guest.refreshToken }]],
+  [
+    'POST /auth/login',
+    EVERYONE,
+    ({ otherUser }) => ['/auth/login', { email: otherUser.user.email, password: PASSWORD }],
+  ],
+  ['POST /auth/refresh', EVERYONE, ({ otherUser }) => ['/auth/refresh', { refreshToken: otherUser.refreshToken }]],
   ['POST /auth/logout', SIGNED_IN, () => ['/auth/logout']],
   ['POST /auth/password', SIGNED_IN, () => ['/auth/password', { currentPassword: PASSWORD, newPassword: PASSWORD }]],
   ['GET /projects', SIGNED_IN, () => ['/projects']],
@@ -35,7 +39,7 @@ const ROUTE_CASES = [
   [
     'POST /projects/:id/members',
     LEAD,
-    ({ projectId, guest }) => [`/projects/${projectId}/members`, { email: guest.user.email }],
+    ({ projectId, otherUser }) => [`/projects/${projectId}/members`, { email: otherUser.user.email }],
   ],
   [
     'DELETE /projects/:id/members/:email',
@@ -122,11 +126,11 @@ describe.each(STORE_TYPES)('access on the %s store', (storeType) => {
 
   beforeEach(async () => {
     const { lead, member, projectId } = await api.createTeam();
-    const [nonMember, removedMember, guest] = await Promise.all([api.signUp(), api.signUp(), api.signUp()]);
+    const [nonMember, removedMember, otherUser] = await Promise.all([api.signUp(), api.signUp(), api.signUp()]);
     await lead.addMember(projectId, removedMember.user.email);
     await lead.removeMember(projectId, removedMember.user.email);
     const records = await createRecords({ lead, member, projectId });
-    team = { anonymous: api.anonymous, nonMember, removedMember, member, lead, guest, projectId, ...records };
+    team = { anonymous: api.anonymous, nonMember, removedMember, member, lead, otherUser, projectId, ...records };
   });
 
   it.each(ROUTE_CASES)('%s gives %j', async (route, expectedStatuses, buildRequest) => {

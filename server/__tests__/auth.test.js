@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { FAILURE_WINDOW_MS, MAX_FAILURES } from '../services/loginThrottle.js';
 import { logIn, TOKEN_LIFETIMES_MS } from '../services/sessions.js';
-import { createClient } from './support/apiClient.js';
+import { sendRequest } from './support/apiClient.js';
 import { PASSWORD, setUpApi, STORE_TYPES } from './support/testApi.js';
 
 describe.each(STORE_TYPES)('accounts on the %s store', (storeType) => {
@@ -13,10 +13,7 @@ describe.each(STORE_TYPES)('accounts on the %s store', (storeType) => {
   const sendRefresh = (refreshToken) => api.anonymous.request('POST', '/auth/refresh', { refreshToken });
 
   async function getProjectsStatus(accessToken) {
-    const response = await createClient(api.server.apiBaseUrl, { session: { accessToken } }).request(
-      'GET',
-      '/projects',
-    );
+    const response = await sendRequest(`${api.server.apiBaseUrl}/projects`, { accessToken });
     return response.status;
   }
 
@@ -78,7 +75,7 @@ describe.each(STORE_TYPES)('accounts on the %s store', (storeType) => {
       expect((await sendLogin()).status).toBe(200);
     });
 
-    it('starts over after a successful sign-in', async () => {
+    it('resets after a successful sign-in', async () => {
       await failLogins(MAX_FAILURES.perEmailAndAddress - 1);
       await sendLogin();
       await failLogins(1);
@@ -93,16 +90,18 @@ describe.each(STORE_TYPES)('accounts on the %s store', (storeType) => {
     });
 
     it('covers guesses at one email from many addresses', async () => {
-      for (const index of range(MAX_FAILURES.perEmail))
+      for (const index of range(MAX_FAILURES.perEmail)) {
         await attemptLogin({ password: 'wrong', address: `address ${index}` });
+      }
 
       expect(await attemptLogin({ address: 'new address' })).toBe('too_many_attempts');
     });
 
     it('covers guesses at many emails from one address', async () => {
       const address = 'one address';
-      for (const index of range(MAX_FAILURES.perAddress))
+      for (const index of range(MAX_FAILURES.perAddress)) {
         await attemptLogin({ email: `${index}@example.com`, address });
+      }
 
       expect(await attemptLogin({ address })).toBe('too_many_attempts');
     });

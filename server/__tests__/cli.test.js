@@ -78,13 +78,13 @@ describe('operator commands', () => {
       expect(stdout).toBe(`${project.id}\tlead\t"Mill Brook"\n`);
     });
 
-    it('deletion:list names the users who asked', async () => {
+    it('deletion:list names the users with a pending request', async () => {
       await client.request('POST', '/deletion-requests');
 
       expect((await runCommand(['deletion:list'])).stdout).toContain(email);
     });
 
-    it('deletion:process erases them', async () => {
+    it('deletion:process erases the users with a pending request', async () => {
       await client.request('POST', '/deletion-requests');
 
       await runCommand(['deletion:process']);

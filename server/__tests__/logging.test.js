@@ -65,13 +65,18 @@ describe('request logs and headers', () => {
     expect(await waitForEntry('item failed')).toMatchObject({ err: { message: 'template fault' } });
   });
 
-  it('sets security headers and forbids caching', async () => {
+  it('sets security headers', async () => {
     const { headers } = await api.anonymous.request('GET', '/health');
 
     expect(Object.fromEntries(headers)).toMatchObject({
       'strict-transport-security': expect.stringContaining('max-age'),
       'x-content-type-options': 'nosniff',
-      'cache-control': 'no-store',
     });
+  });
+
+  it('forbids caching', async () => {
+    const { headers } = await api.anonymous.request('GET', '/health');
+
+    expect(headers.get('Cache-Control')).toBe('no-store');
   });
 });

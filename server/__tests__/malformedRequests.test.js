@@ -92,7 +92,7 @@ const INVALID_ANSWERS = [
   ['answers that are too large together', 'answers', { answers: buildLargeAnswers(101) }],
 ];
 
-const describeError = (field) => ({ error: { message: expect.stringContaining(field) } });
+const buildErrorMatcher = (field) => ({ error: { message: expect.stringContaining(field) } });
 
 describe.each(STORE_TYPES)('bad input on the %s store', (storeType) => {
   const api = setUpApi(storeType);
@@ -112,7 +112,7 @@ describe.each(STORE_TYPES)('bad input on the %s store', (storeType) => {
   });
 
   it.each(INVALID_REQUESTS)('%s %s names an invalid %s', async (method, path, field, body) => {
-    expect(await client.request(method, path, body)).toMatchObject({ status: 422, body: describeError(field) });
+    expect(await client.request(method, path, body)).toMatchObject({ status: 422, body: buildErrorMatcher(field) });
   });
 
   it.each([
@@ -142,7 +142,10 @@ describe.each(STORE_TYPES)('bad input on the %s store', (storeType) => {
   });
 
   it('refuses broken percent-encoding in a path', async () => {
-    expect(await client.request('GET', '/photos/%E0%A4%A')).toMatchObject({ status: 400, body: describeError('path') });
+    expect(await client.request('GET', '/photos/%E0%A4%A')).toMatchObject({
+      status: 400,
+      body: buildErrorMatcher('path'),
+    });
   });
 
   it('replies to an unknown route with the error body', async () => {
@@ -155,13 +158,13 @@ describe.each(STORE_TYPES)('bad input on the %s store', (storeType) => {
   it.each(INVALID_ITEMS)('names an invalid %s and accepts the next item', async (field, fields) => {
     const results = await client.pushItems([{ ...buildPoint(projectId), ...fields }, buildPoint(projectId)]);
 
-    expect(results).toMatchObject([{ statusCode: 422, ...describeError(field) }, { statusCode: 200 }]);
+    expect(results).toMatchObject([{ statusCode: 422, ...buildErrorMatcher(field) }, { statusCode: 200 }]);
   });
 
   it.each(INVALID_ANSWERS)('refuses %s', async (description, field, changes) => {
     expect(await client.pushItem(buildEdit(sheet, changes))).toMatchObject({
       statusCode: 422,
-      ...describeError(field),
+      ...buildErrorMatcher(field),
     });
   });
 
@@ -171,7 +174,7 @@ describe.each(STORE_TYPES)('bad input on the %s store', (storeType) => {
   ])('refuses an answer with %s', async (description, rawJson) => {
     const { body } = await pushRawAnswer(rawJson);
 
-    expect(body.results).toMatchObject([{ statusCode: 422, ...describeError('answers.slope') }]);
+    expect(body.results).toMatchObject([{ statusCode: 422, ...buildErrorMatcher('answers.slope') }]);
   });
 
   it.each([
@@ -180,7 +183,7 @@ describe.each(STORE_TYPES)('bad input on the %s store', (storeType) => {
   ])('refuses a new record with the id of %s', async (description, getTakenId) => {
     const result = await client.pushItem({ ...buildFeature(projectId), entityId: getTakenId() });
 
-    expect(result).toMatchObject({ statusCode: 422, ...describeError('entityId') });
+    expect(result).toMatchObject({ statusCode: 422, ...buildErrorMatcher('entityId') });
   });
 
   it.each([

@@ -80,8 +80,9 @@ describe.each(STORE_TYPES)('operator services on the %s store', (storeType) => {
   describe("processing the lead's deletion request", () => {
     async function eraseUser(client) {
       await client.request('POST', '/deletion-requests');
-      for (const pendingDeletion of await listPendingDeletions(context))
+      for (const pendingDeletion of await listPendingDeletions(context)) {
         await processDeletion(context, pendingDeletion);
+      }
     }
 
     async function uploadPhoto(photoProjectId) {

@@ -20,6 +20,12 @@ async function failLogin({ apiBaseUrl }, headers) {
   return (await sendRequest(`${apiBaseUrl}/auth/login`, { method: 'POST', body, headers })).status;
 }
 
+/** The local server adds them to its database when it starts. */
+async function createTestLogins() {
+  const server = await startDevServer({ databaseUrl: deployment.databaseUrl });
+  await server.close();
+}
+
 function reachLoginLimit(instance, headers) {
   return Promise.all(range(MAX_FAILURES.perEmailAndAddress).map(() => failLogin(instance, headers)));
 }
@@ -39,10 +45,15 @@ describe('start-up', () => {
     expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/^.*does not exist\n$/) });
   });
 
-  it('has no test login and no switches', async () => {
+  it('has no test login', async () => {
     const { apiBaseUrl } = await deployment.startInstance();
 
     expect((await logInClient(apiBaseUrl, TEST_LOGINS.lead)).user).toBeUndefined();
+  });
+
+  it('has no fault switches', async () => {
+    const { apiBaseUrl } = await deployment.startInstance();
+
     expect((await sendRequest(`${apiBaseUrl}/dev/switches`)).status).toBe(404);
   });
 });
@@ -106,7 +117,7 @@ describe('with a push in flight', () => {
   let instance, client, point, suspension, pendingResponse, backendPid;
 
   beforeEach(async () => {
-    await (await startDevServer({ databaseUrl: deployment.databaseUrl })).close();
+    await createTestLogins();
     instance = await deployment.startInstance();
     client = await logInClient(instance.apiBaseUrl, TEST_LOGINS.lead);
     const { body } = await client.request('POST', '/projects', buildProject());

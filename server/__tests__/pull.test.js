@@ -1,9 +1,14 @@
+/** The rule numbers are those of "On the server" in docs/sync.md. */
+
 import { setTimeout as delay } from 'node:timers/promises';
 import { range, sortBy } from 'es-toolkit';
 import { createWetlandAnswers } from '../../dev/sampleAnswers.js';
 import { reviseEntry, saveProjectChanges } from '../services/entries.js';
 import { buildEdit, buildLargeAnswers, buildPoint, buildSheet, MINUTE_MS } from './support/items.js';
 import { setUpApi, STORE_TYPES } from './support/testApi.js';
+
+// Long enough for a pull that ignored the lock to return the old record. A slower pull cannot fail the test.
+const LOCK_HOLD_MS = 200;
 
 const listIds = (changes) => changes.map((change) => change.record.id);
 
@@ -107,7 +112,7 @@ describe.each(STORE_TYPES)('GET /sync/pull on the %s store', (storeType) => {
       const [projectEntry] = await transaction.lockProjects([projectId], 'update');
       await saveProjectChanges(transaction, api.clock, reviseEntry(projectEntry, { name: 'In flight' }));
       pendingPage = member.pullPage({ projectId });
-      await delay(200);
+      await delay(LOCK_HOLD_MS);
     });
 
     expect((await pendingPage).changes.at(-1).record.name).toBe('In flight');

@@ -1,3 +1,5 @@
+/** The rule numbers are those of "On the server" in docs/sync.md. */
+
 import { randomUUID } from 'node:crypto';
 import { calculateAreaM2 } from '@sedgeline/domain/calc/geometry.js';
 import { createWetlandAnswers } from '../../dev/sampleAnswers.js';

@@ -1,3 +1,5 @@
+/** The rule numbers are those of "On the server" in docs/sync.md. */
+
 import { buildDelete, buildEdit, buildPoint, buildSheet, getProjectTarget, getTime } from './support/items.js';
 import { setUpApi, STORE_TYPES } from './support/testApi.js';
 

@@ -1,3 +1,5 @@
+/** The rule numbers are those of "On the server" in docs/sync.md. */
+
 import {
   buildEdit,
   buildFeature,

@@ -1,3 +1,5 @@
+/** The rule numbers are those of "On the server" in docs/sync.md. */
+
 import { randomUUID } from 'node:crypto';
 import { calculateAreaM2 } from '@sedgeline/domain/calc/geometry.js';
 import { createPlantAnswers } from '../../dev/sampleAnswers.js';
@@ -239,14 +241,14 @@ describe.each(STORE_TYPES)('POST /sync/push on the %s store', (storeType) => {
   });
 
   describe('geometry', () => {
-    const [a, b, c, d] = SQUARE;
+    const [southwest, southeast, northeast, northwest] = SQUARE;
 
     it.each([
-      ['a self-crossing polygon', { coordinates: [a, c, b, d] }],
-      ['two distinct vertices and a repeat', { coordinates: [a, b, a] }],
-      ['three collinear vertices', { coordinates: [a, b, [-70.998, 42]] }],
+      ['a self-crossing polygon', { coordinates: [southwest, northeast, southeast, northwest] }],
+      ['two distinct vertices and a repeat', { coordinates: [southwest, southeast, southwest] }],
+      ['three collinear vertices', { coordinates: [southwest, southeast, [-70.998, 42]] }],
       ['a polygon with no vertices', { coordinates: [] }],
-      ['a line of one vertex', { geometryType: 'line', coordinates: [a] }],
+      ['a line of one vertex', { geometryType: 'line', coordinates: [southwest] }],
       ['metadata for fewer vertices than there are', { vertices: [{ method: 'tap' }] }],
     ])('refuses %s', async (description, changes) => {
       const result = await lead.pushItem(buildFeature(projectId, changes));
@@ -257,7 +259,10 @@ describe.each(STORE_TYPES)('POST /sync/push on the %s store', (storeType) => {
     it('keeps the stored shape when an edit would make it cross itself', async () => {
       const feature = buildFeature(projectId);
 
-      await lead.pushItems([feature, buildEdit(feature, { coordinates: [a, c, b, d] })]);
+      await lead.pushItems([
+        feature,
+        buildEdit(feature, { coordinates: [southwest, northeast, southeast, northwest] }),
+      ]);
 
       expect(await lead.pullRecord(feature)).toMatchObject({ coordinates: SQUARE, version: 1 });
     });

@@ -1,7 +1,7 @@
 import { chunk, range, sumBy } from 'es-toolkit';
 import { createWetlandAnswers } from '../../dev/sampleAnswers.js';
 import { startDevServer } from '../../dev/server.js';
-import { createClient, logInClient } from './support/apiClient.js';
+import { createApiClient, logInClient } from './support/apiClient.js';
 import { buildEdit, buildPoint, buildProject, buildSheet } from './support/items.js';
 import { setUpDeployment } from './support/serverProcess.js';
 import { suspendPush } from './support/suspendPush.js';
@@ -31,9 +31,17 @@ async function createCrew(server, userNumbers) {
 /** Creates a phone that repeats a failed request at `fallbackUrl`, as it would through a load balancer. */
 function createPhone({ accessToken, userId, projectId }, apiBaseUrl, fallbackUrl) {
   const [client, fallbackClient] = [apiBaseUrl, fallbackUrl].map((url) =>
-    createClient(url, { session: { accessToken } }),
+    createApiClient(url, { session: { accessToken } }),
   );
-  const phone = { userId, projectId, ...buildFieldWork(projectId), results: [], versionsById: {}, retryCount: 0, sync };
+  const phone = {
+    userId,
+    projectId,
+    ...buildFieldWork(projectId),
+    results: [],
+    versionsById: {},
+    retryCount: 0,
+    syncItems,
+  };
   let cursor = {};
 
   async function sendWithRetry(send) {
@@ -46,7 +54,7 @@ function createPhone({ accessToken, userId, projectId }, apiBaseUrl, fallbackUrl
     return response.body;
   }
 
-  async function sync(items) {
+  async function syncItems(items) {
     const { results } = await sendWithRetry((target) => target.sendPush(items, { deviceId: client.deviceId }));
     phone.results.push(...results);
 
@@ -74,7 +82,7 @@ function buildFieldWork(projectId) {
 }
 
 async function syncFieldWork(phone) {
-  for (const items of phone.pushes) await phone.sync(items);
+  for (const items of phone.pushes) await phone.syncItems(items);
 }
 
 it(`loses and duplicates nothing when one of two instances dies under ${CLIENT_COUNT} syncing clients`, async () => {
@@ -102,7 +110,7 @@ it(`loses and duplicates nothing when one of two instances dies under ${CLIENT_C
   killedInstance.childProcess.kill('SIGKILL');
   await suspension.release();
   await pendingWork;
-  await Promise.all(phones.map((phone) => phone.sync([])));
+  await Promise.all(phones.map((phone) => phone.syncItems([])));
 
   expect(sumBy(phones, (phone) => phone.retryCount)).toBeGreaterThan(0);
   expect(phones.flatMap((phone) => phone.results).filter((result) => result.statusCode !== 200)).toEqual([]);

@@ -1,6 +1,14 @@
 import { addFeature, buildTriangle } from '../../dev/testing/sampleRecords.js';
 import { dropRequest, interceptRoute, PULL } from './support/network.js';
-import { completeSheet, getAnswers, getSheet, setAnswers, setUpServer, syncInOrder } from './support/team.js';
+import {
+  completeSheet,
+  getAnswers,
+  getSheet,
+  runBackdated,
+  setAnswers,
+  setUpServer,
+  syncInOrder,
+} from './support/team.js';
 
 const { startTeam } = setUpServer();
 
@@ -13,9 +21,7 @@ async function getOnlyReview(phone) {
 /** The lead edits a minute before the consultant, and syncs. The consultant has yet to sync. */
 async function editOnBothPhones(leadAnswers = { slope: 1 }, consultantAnswers = { slope: 2 }) {
   const team = await startTeam();
-  team.lead.clockOffsetMs = -60_000;
-  await setAnswers(team.lead, team.sheet, leadAnswers);
-  team.lead.clockOffsetMs = 0;
+  await runBackdated(team.lead, () => setAnswers(team.lead, team.sheet, leadAnswers));
   await team.lead.startSync();
   await setAnswers(team.consultant, team.sheet, consultantAnswers);
   return team;

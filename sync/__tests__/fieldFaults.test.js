@@ -1,8 +1,5 @@
-import { hoursToMilliseconds } from 'date-fns';
 import { addDatasheet } from '../../dev/testing/sampleRecords.js';
-import { getAnswers, getSheet, setAnswers, setUpServer, syncInOrder } from './support/team.js';
-
-const TWO_YEARS_MS = hoursToMilliseconds(2 * 365 * 24);
+import { getAnswers, getSheet, MINUTE_MS, setAnswers, setUpServer, syncInOrder, TWO_YEARS_MS } from './support/team.js';
 
 const { startTeam } = setUpServer();
 
@@ -104,7 +101,7 @@ it('applies an edit made after the clock jumped back', async () => {
 
 it('does not report a clock that is a minute off', async () => {
   const { consultant } = await startTeam();
-  consultant.clockOffsetMs = 60_000;
+  consultant.clockOffsetMs = MINUTE_MS;
 
   await consultant.startSync();
 

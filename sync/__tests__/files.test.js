@@ -5,6 +5,7 @@ import {
   dropRequest,
   endReplyEarly,
   interceptRoute,
+  listRequestRoutes,
   listRequests,
   PUSH,
   refuseItems,
@@ -51,7 +52,7 @@ describe('uploading', () => {
     expect(await lead.store.getRecord('photo', photo.id)).toMatchObject({ remoteKey: expect.any(String) });
   });
 
-  it('holds back the file of a record that was not accepted', async () => {
+  it('defers the file of a record that was not accepted', async () => {
     const { lead } = await startWithPhoto();
     interceptRoute(lead, PUSH, refuseItems(422));
 
@@ -60,7 +61,7 @@ describe('uploading', () => {
     expect(listRequests(lead, UPLOAD)).toEqual([]);
   });
 
-  it('holds back the file of a deleted photo until it is restored', async () => {
+  it('defers the file of a deleted photo until it is restored', async () => {
     const { lead, photo } = await startWithPhoto();
     await lead.store.deleteRecord('photo', photo.id);
     await lead.startSync();
@@ -83,7 +84,7 @@ describe('uploading', () => {
 
     await lead.startSync();
 
-    const routes = lead.requests.map(({ route }) => route).filter((route) => route.startsWith('POST'));
+    const routes = listRequestRoutes(lead).filter((route) => route.startsWith('POST'));
     expect(routes).toEqual([PUSH, UPLOAD, PUSH, UPLOAD]);
   });
 
@@ -138,11 +139,20 @@ describe('a failing upload', () => {
     expect(await lead.store.countUnsynced()).toBe(1);
   });
 
-  it('keeps the status from saying synced', async () => {
+  it('makes the outcome incomplete', async () => {
     const { lead } = await startWithPhoto(replyWithError(500));
     await runRetries(lead);
 
     expect(await lead.startSync()).toMatchObject({ outcome: 'incomplete', message: '1 file is not uploaded.' });
+  });
+
+  it('has its attempts reset by Retry', async () => {
+    const { lead } = await startWithPhoto(replyWithError(500));
+    await runRetries(lead);
+
+    await lead.store.resetFailedUploads();
+
+    expect(await lead.store.listUploads()).toMatchObject([{ uploadState: 'pending', attempts: 0 }]);
   });
 
   it('is sent by Retry although the record queue is empty', async () => {
@@ -152,14 +162,13 @@ describe('a failing upload', () => {
 
     await lead.store.resetFailedUploads();
 
-    expect(await lead.store.listUploads()).toMatchObject([{ uploadState: 'pending', attempts: 0 }]);
     expect(await lead.startSync()).toMatchObject({ outcome: 'synced' });
   });
 
   it.each([
     ['goes offline', (phone) => phone.controls.network.setOnline(false)],
     ['leaves the app', (phone) => phone.controls.appState.setActive(false)],
-  ])('spends no attempt when the user %s', async (description, interruptUpload) => {
+  ])('counts no attempt when the user %s', async (description, interruptUpload) => {
     const { lead } = await startWithPhoto();
     interceptRoute(
       lead,
@@ -172,7 +181,7 @@ describe('a failing upload', () => {
     expect(await lead.store.listUploads()).toMatchObject([{ uploadState: 'pending', attempts: 0 }]);
   });
 
-  it('spends no attempt of the other files when the link is down', async () => {
+  it('counts no attempt of the other files when the link is down', async () => {
     const { lead, sheet } = await startWithPhoto(dropRequest);
     await addPhoto(lead, sheet);
 

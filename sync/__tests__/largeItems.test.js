@@ -28,7 +28,7 @@ async function listFeatureNames(phone, project) {
 }
 
 describe('an item that is too large for the link', () => {
-  it('does not hold up later items', async () => {
+  it('does not block later items', async () => {
     const { lead, consultant, project } = await startTeamOnSlowLink();
     await addLongLine({ lead, project });
     await addFeature(lead.store, project);
@@ -38,7 +38,7 @@ describe('an item that is too large for the link', () => {
     expect(await listFeatureNames(consultant, project)).toEqual(['Wetland A']);
   });
 
-  it.each([1, 5])('does not hold up the pull, with %i such items queued', async (lineCount) => {
+  it.each([1, 5])('does not block the pull, with %i such items queued', async (lineCount) => {
     const { lead, consultant, project, sheet } = await startTeamOnSlowLink();
     for (const index of range(lineCount)) await addLongLine({ lead, project }, `Line ${index}`);
     await setAnswers(consultant, sheet, { slope: 2 });

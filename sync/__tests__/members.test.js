@@ -5,6 +5,7 @@ import {
   interceptRoute,
   LIST_PROJECTS,
   listPushedItems,
+  listRequestRoutes,
   listRequests,
   PUSH,
   runInFlight,
@@ -32,11 +33,7 @@ describe('send order', () => {
 
     await lead.startSync();
 
-    expect(lead.requests.slice(0, 3).map(({ route }) => route)).toEqual([
-      'POST /projects',
-      getMembersRoute(project),
-      PUSH,
-    ]);
+    expect(listRequestRoutes(lead).slice(0, 3)).toEqual(['POST /projects', getMembersRoute(project), PUSH]);
   });
 
   it('sends parents before children, whatever the order of the edits', async () => {

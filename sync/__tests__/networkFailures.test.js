@@ -4,6 +4,7 @@ import {
   dropReply,
   dropRequest,
   interceptRoute,
+  listRequestRoutes,
   listRequests,
   PULL,
   PUSH,
@@ -41,11 +42,16 @@ describe.each([
     return { ...team, result: await team.lead.startSync() };
   }
 
-  it('reports the failure, and keeps the queue and the session', async () => {
+  it('fails with the item still queued', async () => {
     const { lead, result } = await failPush();
 
     expect(result.outcome).toBe('failed');
     expect(await lead.store.getUnsyncedWork()).toMatchObject({ pendingItems: [{ label: 'SP-1' }], refusedItems: [] });
+  });
+
+  it('stays signed in', async () => {
+    const { lead } = await failPush();
+
     expect(lead.session.status).toBe('signedIn');
   });
 
@@ -90,7 +96,7 @@ it('does not pull while a sent item has no result', async () => {
 
   await lead.startSync();
 
-  expect(lead.requests.map((request) => request.route)).toEqual([PUSH]);
+  expect(listRequestRoutes(lead)).toEqual([PUSH]);
 });
 
 it('keeps the queue when the user cancels', async () => {

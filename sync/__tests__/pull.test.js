@@ -2,12 +2,19 @@ import { MAX_PUSH_ITEM_COUNT } from '@sedgeline/domain/records/limits.js';
 import { range } from 'es-toolkit';
 import { addDatasheet, addFeature, addProject, addSamplePoint } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { dropRequest, interceptRoute, LIST_PROJECTS, listRequests, PULL, PUSH } from './support/network.js';
+import {
+  dropRequest,
+  forwardRequest,
+  interceptRoute,
+  LIST_PROJECTS,
+  listRequestRoutes,
+  listRequests,
+  PULL,
+  PUSH,
+} from './support/network.js';
 import { completeSheet, getAnswers, getSheet, setAnswers, setUpServer, syncInOrder } from './support/team.js';
 
 const { startPhone, startTeam } = setUpServer();
-
-const listRoutes = (phone) => phone.requests.map((request) => request.route);
 
 describe('round trips', () => {
   it('makes one request when nothing changed', async () => {
@@ -15,7 +22,7 @@ describe('round trips', () => {
 
     await consultant.startSync();
 
-    expect(listRoutes(consultant)).toEqual([LIST_PROJECTS]);
+    expect(listRequestRoutes(consultant)).toEqual([LIST_PROJECTS]);
   });
 
   it('refreshes no query when nothing changed', async () => {
@@ -34,7 +41,7 @@ describe('round trips', () => {
 
     await syncInOrder(lead, consultant);
 
-    expect([...listRoutes(lead), ...listRoutes(consultant)]).toEqual([PUSH, LIST_PROJECTS, PULL]);
+    expect([...listRequestRoutes(lead), ...listRequestRoutes(consultant)]).toEqual([PUSH, LIST_PROJECTS, PULL]);
   });
 
   it('asks for the project list with the last batch only', async () => {
@@ -112,7 +119,7 @@ describe('cursors', () => {
     const { lead, consultant, project } = await startTeam();
     await Promise.all(range(250).map(() => addSamplePoint(lead.store, project)));
     interceptRoute(consultant, PULL, dropRequest);
-    interceptRoute(consultant, PULL, (request, send) => send());
+    interceptRoute(consultant, PULL, forwardRequest);
     await syncInOrder(lead, consultant);
     await consultant.restartApp();
 
@@ -136,10 +143,15 @@ describe('cursors', () => {
       return { consultant, sheet, result };
     }
 
-    it('rolls the page back and says so', async () => {
-      const { consultant, sheet, result } = await failPull();
+    it('rolls the page back', async () => {
+      const { consultant, sheet } = await failPull();
 
       expect(await getAnswers(consultant, sheet)).toEqual({});
+    });
+
+    it('reports a storage failure', async () => {
+      const { result } = await failPull();
+
       expect(result.message).toMatch('Check its free storage');
     });
 

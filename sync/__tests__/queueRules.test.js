@@ -9,7 +9,7 @@ import {
   PUSH,
   runInFlight,
 } from './support/network.js';
-import { getAnswers, getSheet, setAnswers, setUpServer, syncInOrder } from './support/team.js';
+import { getAnswers, getSheet, MINUTE_MS, runBackdated, setAnswers, setUpServer, syncInOrder } from './support/team.js';
 
 const { startTeam } = setUpServer();
 
@@ -53,9 +53,7 @@ describe('the server copy', () => {
 
   it('takes the winning value from the pull when its own value lost the merge', async () => {
     const { lead, consultant, point } = await startTeam();
-    consultant.clockOffsetMs = -60_000;
-    await consultant.store.updateRecord('samplePoint', point.id, { label: 'Earlier' });
-    consultant.clockOffsetMs = 0;
+    await runBackdated(consultant, () => consultant.store.updateRecord('samplePoint', point.id, { label: 'Earlier' }));
     await lead.store.updateRecord('samplePoint', point.id, { label: 'Later' });
 
     await syncInOrder(lead, consultant);
@@ -80,7 +78,7 @@ describe('merging edits', () => {
   it('keeps the time at which each field was edited', async () => {
     const { lead, sheet } = await startTeam();
     const firstEdit = await setAnswers(lead, sheet, { landform: 'Swale' });
-    lead.clockOffsetMs = 60_000;
+    lead.clockOffsetMs = MINUTE_MS;
     const secondEdit = await setAnswers(lead, sheet, { slope: 2 });
 
     await lead.startSync();

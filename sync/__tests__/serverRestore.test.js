@@ -3,7 +3,15 @@ import { addDatasheet, addPhoto, addProject, addSamplePoint, JPEG_BYTES } from '
 import { createTestDatabase } from '../../dev/testing/testDatabase.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { startTestClient } from './support/startTestClient.js';
-import { completeSheet, getAnswers, getSheet, listRefusedItems, setAnswers, syncInOrder } from './support/team.js';
+import {
+  completeSheet,
+  getAnswers,
+  getSheet,
+  listRefusedItems,
+  runBackdated,
+  setAnswers,
+  syncInOrder,
+} from './support/team.js';
 
 let liveDatabase, backupDatabase, backupTime, server, phones;
 let lead, consultant, project, sheet;
@@ -102,7 +110,7 @@ it('sends lost answers together with those that were still queued', async () => 
 });
 
 it('keeps the later of two phones’ copies of a lost answer', async () => {
-  await setAnswers(consultant, sheet, { slopePercent: 1 });
+  await runBackdated(consultant, () => setAnswers(consultant, sheet, { slopePercent: 1 }));
   await syncInOrder(consultant, lead);
   await setAnswers(lead, sheet, { slopePercent: 2 });
   await lead.startSync();
@@ -148,7 +156,7 @@ it('keeps a member’s work in a lost project until the lead’s phone has recre
 });
 
 it('lets a lost conflict be resolved', async () => {
-  await setAnswers(consultant, sheet, { slopePercent: 1 });
+  await runBackdated(consultant, () => setAnswers(consultant, sheet, { slopePercent: 1 }));
   await setAnswers(lead, sheet, { slopePercent: 2 });
   await syncInOrder(consultant, lead, consultant);
   const [{ conflict }] = await lead.store.listOpenConflicts();

@@ -22,7 +22,7 @@ export async function sendRequest(url, { method = 'GET', accessToken, body, head
 }
 
 /** Creates one device's view of the API. Without a `session` it is anonymous. */
-export function createClient(apiBaseUrl, { session = {}, clock = Date } = {}) {
+export function createApiClient(apiBaseUrl, { session = {}, clock = Date } = {}) {
   const deviceId = randomUUID();
 
   function request(method, path, body, headers) {
@@ -65,6 +65,6 @@ export function createClient(apiBaseUrl, { session = {}, clock = Date } = {}) {
 
 /** Signs in on a new device. */
 export async function logInClient(apiBaseUrl, { email, password }, clock) {
-  const { body: session } = await createClient(apiBaseUrl).request('POST', '/auth/login', { email, password });
-  return createClient(apiBaseUrl, { session, clock });
+  const { body: session } = await createApiClient(apiBaseUrl).request('POST', '/auth/login', { email, password });
+  return createApiClient(apiBaseUrl, { session, clock });
 }

@@ -1,4 +1,4 @@
-/** Builders of push items that hold only the fields of the specification's data model. */
+/** Builders of minimal valid push items. `changes` and `fields` override the defaults. */
 import { randomUUID } from 'node:crypto';
 import { MAX_TEXT_LENGTH } from '@sedgeline/domain/records/limits.js';
 import { range } from 'es-toolkit';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { startTestServer } from '../../../dev/testing/startTestServer.js';
-import { createClient, logInClient } from './apiClient.js';
+import { createApiClient, logInClient } from './apiClient.js';
 import { buildProject, SERVER_START_MS } from './items.js';
 
 /** The contract tests run on both, so the stand-in cannot drift from production. */
@@ -38,7 +38,7 @@ export function setUpApi(storeType, serverOptions) {
 
   beforeAll(async () => {
     api.server = await startTestServer({ storeType, clock, ...serverOptions });
-    api.anonymous = createClient(api.server.apiBaseUrl);
+    api.anonymous = createApiClient(api.server.apiBaseUrl);
   });
   beforeEach(() => {
     clock.timeMs = SERVER_START_MS;

@@ -65,8 +65,9 @@ export async function listDivergences({ phones, records }) {
   for (const [phoneIndex, phone] of phones.entries()) {
     const { pendingItems, refusedItems } = await phone.store.getUnsyncedWork();
     for (const item of refusedItems) await phone.store.discardRefusedItem(item.id);
-    for (const project of await phone.store.listReadOnlyProjects())
+    for (const project of await phone.store.listReadOnlyProjects()) {
       await phone.store.discardReadOnlyProject(project.id);
+    }
     divergences.push(...pendingItems.map((pendingItem) => ({ phoneIndex, pendingItem })));
 
     const changes = await listServerChanges(phone);

@@ -2,6 +2,7 @@ import { RecordError } from '../../../db/RecordError.js';
 import {
   dropReply,
   dropRequest,
+  forwardRequest,
   PUSH,
   replyWithError,
   replyWithPortalPage,
@@ -11,7 +12,7 @@ import { PHONE_COUNT, PHONE_LOGINS } from './simulation.js';
 import * as userActions from './userActions.js';
 
 const FAULT_HANDLERS = {
-  none: (request, send) => send(),
+  none: forwardRequest,
   dropRequest,
   dropReply,
   expireToken: replyWithError(401),
@@ -28,8 +29,8 @@ const FAULT_HANDLERS = {
   },
 };
 
-/** Sends a request, and notes what the server did with a push, whether or not the phone learns of it. */
-async function sendObserved(simulation, phone, request, send) {
+/** Sends a request, and records what the server did with a push, whether or not the phone learns of it. */
+async function sendAndRecordResults(simulation, phone, request, send) {
   const response = await send();
   const text = await response.text();
   if (request.route === PUSH && response.ok) {
@@ -63,7 +64,7 @@ async function runSync(simulation, { phoneIndex, requests }) {
   phone.handleRequest = async (request, send) => {
     const { fault = 'none', beforeServer, afterServer } = script.shift() ?? {};
     await runInFlight(beforeServer);
-    const sendRequest = () => sendObserved(simulation, phone, request, send);
+    const sendRequest = () => sendAndRecordResults(simulation, phone, request, send);
     const response = await FAULT_HANDLERS[fault](request, sendRequest, { simulation, phone });
     await runInFlight(afterServer);
     return response;

@@ -4,8 +4,10 @@ import { addDatasheet, addFeature, addProject, addSamplePoint } from '../../../d
 import { startTestServer } from '../../../dev/testing/startTestServer.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
 import { startTestClient } from '../support/startTestClient.js';
-import { syncInOrder } from '../support/team.js';
+import { MINUTE_MS, syncInOrder } from '../support/team.js';
 
+// Only the scenario starts syncs, so the upload retry timer must never fire.
+const CLIENT_OPTIONS = { uploadRetryDelayMs: 60 * MINUTE_MS };
 const FOURTH_LOGIN = { ...TEST_LOGINS.consultant, email: 'botanist@example.com', displayName: 'Botanist' };
 export const MEMBER_LOGINS = [TEST_LOGINS.consultant, TEST_LOGINS.outsider, FOURTH_LOGIN];
 
@@ -35,8 +37,7 @@ export async function startSimulation(storeType) {
   await server.createUser(FOURTH_LOGIN);
   const phones = [];
   for (const login of PHONE_LOGINS) {
-    // Only the scenario starts syncs, so the upload retry timer must never fire.
-    phones.push(await startTestClient({ apiBaseUrl: server.apiBaseUrl, login, uploadRetryDelayMs: 3_600_000 }));
+    phones.push(await startTestClient({ apiBaseUrl: server.apiBaseUrl, login, ...CLIENT_OPTIONS }));
   }
 
   const simulation = {

@@ -3,16 +3,14 @@
  * it has no target. They ignore locks and roles, which is how the server comes to refuse items.
  */
 import { getFieldValue } from '@sedgeline/domain/records/changes.js';
-import { hoursToMilliseconds } from 'date-fns';
 import { without } from 'es-toolkit';
 import { addPhoto, buildTriangle } from '../../../dev/testing/sampleRecords.js';
-import { listRefusedItems } from '../support/team.js';
+import { listRefusedItems, TWO_YEARS_MS } from '../support/team.js';
 import { addSharedProject, addSite, LEAD_PHONE_COUNT, MEMBER_LOGINS } from './simulation.js';
 
 const ANSWER_PATHS = ['answers.firstNote', 'answers.secondNote', 'answers.thirdNote'];
 const NAME_FIELDS = { project: 'name', samplePoint: 'label', feature: 'name', photo: 'caption' };
 const CONFLICT_SIDES = ['server', 'incoming', 'current'];
-const TWO_YEARS_MS = hoursToMilliseconds(2 * 365 * 24);
 const CLOCK_OFFSETS_MS = [0, 90_000, -90_000, TWO_YEARS_MS, -TWO_YEARS_MS];
 
 const selectOne = (candidates, choice) => candidates[choice % candidates.length];
@@ -24,8 +22,9 @@ async function selectRecord({ simulation, phone: { store }, choice }, isMatch) {
   const candidates = [];
   for (const { entity, id } of simulation.records) {
     const record = await store.getRecord(entity, id);
-    if (record && !readOnlyIds.includes(record.projectId) && isMatch(entity, record))
+    if (record && !readOnlyIds.includes(record.projectId) && isMatch(entity, record)) {
       candidates.push({ entity, record });
+    }
   }
   return selectOne(candidates, choice) ?? {};
 }
@@ -76,8 +75,9 @@ export async function attachPhoto(context) {
 
 export async function renameRecord(context) {
   const { entity, record } = await selectRecord(context, (candidateEntity) => candidateEntity in NAME_FIELDS);
-  if (record)
+  if (record) {
     await context.phone.store.updateRecord(entity, record.id, { [NAME_FIELDS[entity]]: `N-${context.secondChoice}` });
+  }
 }
 
 export async function reshapeFeature(context) {

@@ -18,12 +18,20 @@ export function interceptRoute(phone, route, handler, count = 1) {
   };
 }
 
+export function forwardRequest(request, send) {
+  return send();
+}
+
 export function restoreNetwork(phone) {
-  phone.handleRequest = (request, send) => send();
+  phone.handleRequest = forwardRequest;
 }
 
 export function listRequests(phone, route) {
   return phone.requests.filter((request) => request.route === route);
+}
+
+export function listRequestRoutes(phone) {
+  return phone.requests.map((request) => request.route);
 }
 
 export function listPushedItems(phone) {
@@ -76,7 +84,7 @@ export function refuseItems(statusCode) {
 }
 
 /** Runs `action` while the request is in flight, then continues with `handler`. */
-export function runInFlight(action, handler = (request, send) => send()) {
+export function runInFlight(action, handler = forwardRequest) {
   return async (request, send) => {
     await action();
     return handler(request, send);

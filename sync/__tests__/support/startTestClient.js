@@ -1,7 +1,8 @@
 import { gunzipSync } from 'node:zlib';
-import { createClient } from '../../client.js';
 import { createFakeServices } from '../../../dev/fakes/index.js';
 import { openNodeDatabase } from '../../../dev/testing/openNodeDatabase.js';
+import { createClient } from '../../client.js';
+import { forwardRequest } from './network.js';
 
 function describeRequest(url, { method = 'GET', headers = {}, body, signal }) {
   const { pathname, searchParams } = new URL(url);
@@ -63,7 +64,7 @@ export async function startTestClient({ apiBaseUrl, login, ...clientOptions }) {
     client: null,
     clockOffsetMs: 0,
     requests: [],
-    handleRequest: (request, send) => send(),
+    handleRequest: forwardRequest,
     get session() {
       return phone.client.state.getState();
     },

@@ -5,6 +5,16 @@ import { waitUntil } from '../../../dev/testing/waitUntil.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
 import { startTestClient } from './startTestClient.js';
 
+export const MINUTE_MS = 60_000;
+export const TWO_YEARS_MS = 2 * 365 * 24 * 60 * MINUTE_MS;
+
+/** Runs `edit` with the phone's clock a minute behind, so that a request's latency cannot make it the later edit. */
+export async function runBackdated(phone, edit) {
+  phone.clockOffsetMs = -MINUTE_MS;
+  await edit();
+  phone.clockOffsetMs = 0;
+}
+
 export async function syncInOrder(...phones) {
   for (const phone of phones) await phone.startSync();
 }
@@ -49,18 +59,17 @@ export function setUpServer() {
     await server.close();
   });
 
-  async function startPhone(login, clientOptions) {
-    const phone = await startTestClient({ apiBaseUrl: server.apiBaseUrl, login, ...clientOptions });
+  async function startPhone(login) {
+    const phone = await startTestClient({ apiBaseUrl: server.apiBaseUrl, login });
     phones.push(phone);
     return phone;
   }
 
   /** Starts a lead and a consultant who share one synced project, point and empty sheet at version 1. */
-  async function startTeam(clientOptions) {
-    const lead = await startPhone(TEST_LOGINS.lead, clientOptions);
-    const consultant = await startPhone(TEST_LOGINS.consultant, clientOptions);
+  async function startTeam() {
+    const lead = await startPhone(TEST_LOGINS.lead);
+    const consultant = await startPhone(TEST_LOGINS.consultant);
     const project = await addProject(lead.store);
-    await lead.store.addMember(project.id, TEST_LOGINS.consultant.email);
     const point = await addSamplePoint(lead.store, project);
     const sheet = await addDatasheet(lead.store, point);
     await syncInOrder(lead, consultant);
