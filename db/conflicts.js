@@ -97,12 +97,12 @@ export async function resolveConflict(sql, context, conflictId, picks = {}) {
     await updateRecord(sql, context, { entity, entityId, changeSet });
   }
 
-  // The server has lost a conflict of version 0 (see sync/serverRestore.js), and would refuse an edit of it.
+  // Version 0 marks a conflict that a restored server has lost (see sync/serverRestore.js). It would refuse the edit.
   if (review.conflict.version === 0) await removeRecords(sql, [conflictId]);
   else await updateRecord(sql, context, { entity: 'conflict', entityId: conflictId, changeSet: { resolved: true } });
 }
 
-/** Resolves every open conflict that has nothing to decide, and returns their number. */
+/** Resolves every open conflict that has nothing to decide, and returns their count. */
 export async function acceptMerges(sql, context) {
   const reviews = await listOpenConflicts(sql);
   const merges = reviews.filter((review) => review.isReady && review.fields.length === 0);

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 import { applyMigrations, MIGRATIONS } from './migrations.js';
 
-/** The `sql` argument of every function in db/. A transaction adds `changedTopics` to it. */
+/** The `sql` argument of the functions in db/. A transaction adds `changedTopics` to it. */
 function createStatementRunner(connection) {
   return {
     execute: (script) => connection.execAsync(script),

@@ -7,7 +7,7 @@ import { listRecordItems, saveItems, saveMergedItem } from './queue.js';
 import { applyItems, buildItem, mergeItems } from './queueItem.js';
 import { assertProjectWritable } from './readOnlyProjects.js';
 import { getRecord } from './recordQueries.js';
-import { getServerCopies, saveRecords } from './records.js';
+import { getServerCopy, saveRecords } from './records.js';
 import { addUpload } from './uploads.js';
 
 function parseValue(schema, value, name) {
@@ -31,9 +31,10 @@ function hasChangedSince(entity, record, baseRecord) {
   return Object.keys(ENTITIES[entity].schema.shape).some((field) => !isEqual(record[field], baseRecord[field]));
 }
 
+/** Merges `edit` into the record's open item or queues a new one, and returns the new local copy. */
 async function writeEdit(sql, context, edit, maxBaseVersion = Infinity) {
   const { entity, entityId } = edit;
-  const serverCopy = (await getServerCopies(sql, [entityId])).get(entityId) ?? null;
+  const serverCopy = await getServerCopy(sql, entityId);
   const [sentItems, [openItem]] = partition(await listRecordItems(sql, [entityId]), ({ state }) => state === 'sent');
 
   const baseVersion = Math.min(maxBaseVersion, sentItems[0]?.baseVersion ?? serverCopy?.version ?? 0);

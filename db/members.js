@@ -21,6 +21,11 @@ function getMemberState(item) {
 
 const getMemberEntityId = (projectId, email) => `${projectId}/${email}`;
 
+/** Returns the email of a member item from its header, which has no `changes`. */
+export function getMemberEmail({ projectId, entityId }) {
+  return entityId.slice(getMemberEntityId(projectId, '').length);
+}
+
 /** Returns an unsent item that adds `email` to the project `projectId`, or removes it when `deleted` is true. */
 export function buildMemberItem(context, { projectId, email, deleted }) {
   const entityId = getMemberEntityId(projectId, email);
@@ -48,7 +53,8 @@ export async function queueMemberChange(sql, context, { projectId, emailText, de
   const openItemIds = items.filter((item) => item.state !== 'sent').map((item) => item.id);
   await removeItems(sql, openItemIds);
 
-  const matchesServer = deleted === !member;
+  const isMember = member !== undefined;
+  const matchesServer = deleted ? !isMember : isMember;
   const hasSentItem = items.some((item) => item.state === 'sent');
   if (matchesServer && !hasSentItem) return;
 

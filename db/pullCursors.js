@@ -11,7 +11,7 @@ export async function getPullCursors(sql) {
   );
 }
 
-/** Stores the cursor of the project `projectId`. Call it in the transaction that stores the records before it. */
+/** Stores the cursor of the project `projectId`. Call it in the transaction that stores its page of records. */
 export async function savePullCursor(sql, projectId, { since, afterId = null, hasMore }) {
   await sql.run('INSERT OR REPLACE INTO pull_cursors (project_id, since, after_id, has_more) VALUES (?, ?, ?, ?)', [
     projectId,

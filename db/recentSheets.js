@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
 
-/** About two days of fieldwork. Reading no more than this keeps a sheet quick to open in a project of any size. */
+/** About two days of fieldwork. It bounds the sheets that are parsed when a sheet opens. */
 const RECENT_SHEET_COUNT = 30;
 
 /**

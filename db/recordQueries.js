@@ -14,9 +14,8 @@ const RECORDS_WITH_VISIBLE_ANCESTORS = `
 const parseEntry = (row) => ({ entity: row.entity, record: JSON.parse(row.json) });
 
 async function listVisibleValues(sql, jsonColumn, entity, { projectId, parentId }) {
-  const filters = Object.entries({ entity, project_id: projectId, parent_id: parentId, deleted: 0 }).filter(
-    ([, value]) => value !== undefined,
-  );
+  const valuesByColumn = { entity, project_id: projectId, parent_id: parentId, deleted: 0 };
+  const filters = Object.entries(valuesByColumn).filter(([, value]) => value !== undefined);
   const condition = filters.map(([column]) => `record.${column} = ?`).join(' AND ');
 
   // One string crosses from the native thread much faster than thousands of rows.
@@ -144,7 +143,7 @@ export async function listUnresolvedConflictIds(sql) {
 export async function listServerCopiesChangedSince(sql, time) {
   const rows = await sql.getAll(
     `SELECT entity, server_copy AS json FROM records
-     WHERE server_copy IS NOT NULL AND (server_copy ->> 'changedAt' < ?) IS NOT TRUE`,
+     WHERE server_copy IS NOT NULL AND (server_copy ->> 'changedAt' IS NULL OR server_copy ->> 'changedAt' >= ?)`,
     [time],
   );
   return rows.map(parseEntry);

@@ -7,7 +7,7 @@ import { keyBy } from 'es-toolkit';
 import { JSON_LIST, upsertRows } from './statements.js';
 import { TOPICS } from './topics.js';
 
-/** The few fields that lists need from records that are too large to parse by the thousand. */
+/** A summary holds the fields that lists need, so that a list does not parse thousands of large records. */
 const SUMMARY_BUILDERS = {
   datasheet: ({ id, samplePointId, formType, templateVersion, status, results }) => {
     return { id, samplePointId, formType, templateVersion, status, outcome: results?.outcome ?? null };
@@ -69,7 +69,7 @@ export async function saveRecords(sql, entries) {
 }
 
 /**
- * Removes rows for good, with their uploads and cursors. A user's delete is an edit of `deleted` instead.
+ * Removes rows permanently, with their uploads and cursors. A user's delete is an edit of `deleted` instead.
  *
  * @param {object} sql - a transaction
  * @param {string[]} ids
@@ -101,6 +101,11 @@ async function selectCopies(sql, column, ids) {
  */
 export function getServerCopies(sql, ids) {
   return selectCopies(sql, 'server_copy', ids);
+}
+
+/** Returns the server copy of the record `id`, or null when it has none. */
+export async function getServerCopy(sql, id) {
+  return (await getServerCopies(sql, [id])).get(id) ?? null;
 }
 
 /** Like getServerCopies, for the local copies; a record without queue items has none. */

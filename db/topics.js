@@ -34,6 +34,7 @@ export const UNSYNCED_TOPICS = [TOPICS.queue, ...UPLOAD_TOPICS];
  * @returns {string[]} the topics that the result of `listRecords(entity, filter)` depends on
  */
 export function getListTopics(entity, { projectId, parentId }) {
+  // ENTITY_NAMES lists parents before children, so these include every possible ancestor.
   const precedingEntities = ENTITY_NAMES.slice(0, ENTITY_NAMES.indexOf(entity));
   const ancestorEntities = ENTITIES[entity].parentField ? precedingEntities : ['project'];
   return [TOPICS.list(entity, parentId ?? projectId), ...ancestorEntities.map(TOPICS.visibility)];

@@ -1,8 +1,9 @@
 /** The work that exists only on this phone: queue items and files that are not uploaded. */
 import { countBy, partition, pick } from 'es-toolkit';
+import { getMemberEmail } from './members.js';
 import { getItems, listItemHeaders, listRecordItems, MEMBER_ENTITY, removeItems } from './queue.js';
 import { describeRecords } from './recordLabels.js';
-import { getServerCopies } from './records.js';
+import { getServerCopy } from './records.js';
 import { saveServerCopies } from './serverCopies.js';
 import { listUploads } from './uploads.js';
 
@@ -27,10 +28,9 @@ export async function countUnsyncedByProject(sql) {
 function describeItem(item, descriptions) {
   if (item.entity !== MEMBER_ENTITY) return { ...item, ...pick(descriptions.get(item.entityId), LABEL_FIELDS) };
 
-  const email = item.entityId.slice(`${item.projectId}/`.length);
   return {
     ...item,
-    label: email,
+    label: getMemberEmail(item),
     typeLabel: 'Member',
     projectName: descriptions.get(item.projectId)?.projectName ?? null,
   };
@@ -80,6 +80,6 @@ export async function discardRefusedItem(sql, user, itemId) {
 
   await removeItems(sql, [itemId]);
   const { entity, entityId: id } = item;
-  const serverCopy = (await getServerCopies(sql, [id])).get(id) ?? null;
+  const serverCopy = await getServerCopy(sql, id);
   return saveServerCopies(sql, user, [{ entity, id, serverCopy }]);
 }

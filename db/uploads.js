@@ -35,7 +35,7 @@ export async function saveUploadFailure(sql, recordId, { uploadState, attempts, 
   sql.changedTopics.add(TOPICS.uploads);
 }
 
-/** Makes every failed upload pending again, with no attempts spent. */
+/** Makes every failed upload pending again, with an attempt count of 0. */
 export async function resetFailedUploads(sql) {
   await sql.run(`UPDATE uploads SET state = 'pending', attempts = 0, last_error = NULL WHERE state = 'failed'`);
   sql.changedTopics.add(TOPICS.uploads);

@@ -3,7 +3,7 @@ info:
   title: Sedgeline API
   version: 1.0.0
   description: |
-    Accounts, projects and record sync for the Sedgeline app and the web dashboard.
+    Accounts, projects and record sync for the Sedgeline app and for other clients, such as a web dashboard.
 
     To read a team's data, sign in, call `GET /projects`, and page through `GET /sync/pull` for each project. Keep each
     project's last `nextCursor`, and pull again when the project's `changedAt` is past it. Hide a record whose `deleted`

@@ -93,8 +93,9 @@ async function measureFeatures(context, features, studyAreaId) {
 export async function loadExportData(context, { projectId, datasheetIds }) {
   const { store } = context;
   const project = await store.getRecord('project', projectId);
-  if (!project)
+  if (!project) {
     throw new RecordError(`project ${projectId} does not exist`, 'This project is no longer on this phone.');
+  }
 
   const points = await store.listSamplePointSummaries(projectId);
   const features = await store.listRecords('feature', { projectId });

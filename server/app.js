@@ -49,6 +49,7 @@ export function createApp({
   trustedProxies = [],
   restoredBackupTime,
 }) {
+  // The `context` parameter of the functions in routes/ and services/.
   const context = { store, fileStorage, clock, logger, passwordHasher, restoredBackupTime };
   const app = express();
   app.set('trust proxy', trustedProxies);

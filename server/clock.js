@@ -1,4 +1,4 @@
-/** A clock's `now()` returns milliseconds since the epoch. Tests hand in their own. */
+/** A clock's `now()` returns milliseconds since the epoch. Tests inject their own. */
 export const systemClock = { now: () => Date.now() };
 
 /**

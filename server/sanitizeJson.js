@@ -8,7 +8,7 @@ const MAX_KEY_LENGTH = 128;
 
 /**
  * Makes untrusted JSON safe to process and to store. PostgreSQL rejects NUL and unpaired surrogates, which pasted or
- * truncated text can hold. Refusing them would strand a sheet over a character that nobody can see, so NUL is removed
+ * truncated text can hold. Refusing them would block a sheet's sync over an invisible character, so NUL is removed
  * and an unpaired surrogate becomes U+FFFD.
  *
  * @param {*} value - parsed JSON

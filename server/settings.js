@@ -54,7 +54,8 @@ export function readServerSettings(environment) {
   if (Boolean(TLS_CERTIFICATE_FILE) !== Boolean(TLS_KEY_FILE)) {
     throw new Error('TLS_CERTIFICATE_FILE and TLS_KEY_FILE must be set together');
   }
-  if (!TLS_CERTIFICATE_FILE && TRUSTED_PROXIES.length === 0 && !isLoopback(HOST)) {
+  const servesPlainHttp = !TLS_CERTIFICATE_FILE && TRUSTED_PROXIES.length === 0;
+  if (servesPlainHttp && !isLoopback(HOST)) {
     throw new Error(`HOST is ${HOST}, which needs TLS_CERTIFICATE_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES`);
   }
   return settings;

@@ -21,10 +21,10 @@ export function createAdaptiveLimit({ initialSize, maxSize, timeoutMs }) {
      * `getActualSize(reply)` is for a request that can transfer less than `requestSize`.
      */
     async measureRequest(requestSize, sendRequest, getActualSize = () => requestSize) {
-      const startTime = performance.now();
+      const startMs = performance.now();
       try {
         const reply = await sendRequest();
-        const isFast = performance.now() - startTime < timeoutMs * FAST_REQUEST_FRACTION;
+        const isFast = performance.now() - startMs < timeoutMs * FAST_REQUEST_FRACTION;
         // Growing straight after a timeout would return to the size that just failed.
         if (isFast && timeoutCount === 0) size = Math.min(maxSize, Math.max(size, getActualSize(reply) * 2));
         timeoutCount = 0;

@@ -25,7 +25,11 @@ export const SIGNED_OUT_REASONS = {
  * mounted, and may still save, while they animate out.
  *
  * @param {object} services
- * @param {{getNow?: () => Date, requestTimeoutMs?: number, uploadRetryDelayMs?: number}} [options]
+ * @param {object} [options]
+ * @param {() => Date} [options.getNow] - the phone's clock
+ * @param {number} [options.requestTimeoutMs] - see `createHttpClient`
+ * @param {number} [options.uploadRetryDelayMs] - an upload is retried after this delay × 2^(failed attempts)
+ * @returns {{state: object, start: Function, stop: Function, signIn: Function, signOut: Function}}
  */
 export function createClient(services, options) {
   const settings = { ...DEFAULT_OPTIONS, ...options };

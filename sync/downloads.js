@@ -23,7 +23,7 @@ export function createFileLoader({ api, fileSystem, recordFiles }) {
       );
     }
 
-    // Only a complete file gets the final name, so an interrupted download is never taken for the file.
+    // Only a complete file gets the final name, so an interrupted download is never read as the file.
     const partialUri = `${fileSystem.cacheDirectory}downloads/${id}`;
     try {
       await semaphore.runExclusive(() => api.downloadFile({ entity, id, fileUri: partialUri }));

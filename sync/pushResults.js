@@ -1,4 +1,4 @@
-/** Applies the server's answers to the queue and to the server copies. */
+/** Applies the server's results to the queue and to the server copies. */
 import { keyBy, pick } from 'es-toolkit';
 import { listRecordItems, MEMBER_ENTITY, removeItems, saveItems } from '../db/queue.js';
 import { applyItems, mergeItems } from '../db/queueItem.js';
@@ -46,12 +46,12 @@ function getNextServerCopy({ item, result }, { serverCopy, localCopy, laterItem 
 /**
  * @param {object} sql - a transaction
  * @param {{user: object, createId: Function}} context
- * @param {Array<{item: object, result: object}>} answers - sent items of distinct records, each with its result
+ * @param {Array<{item: object, result: object}>} answeredItems - sent items of distinct records, each with its result
  * @param {object} changedAtByProject - the server's commit times, for the projects whose reply carries one
  */
-export async function savePushResults(sql, { user, createId }, answers, changedAtByProject) {
-  const recordIds = answers.map(({ item }) => item.entityId);
-  const sentItemIds = answers.map(({ item }) => item.id);
+export async function savePushResults(sql, { user, createId }, answeredItems, changedAtByProject) {
+  const recordIds = answeredItems.map(({ item }) => item.entityId);
+  const sentItemIds = answeredItems.map(({ item }) => item.id);
   // An item is missing when its project was discarded during the request.
   const queuedItemIds = new Set(await removeItems(sql, sentItemIds));
 
@@ -62,7 +62,7 @@ export async function savePushResults(sql, { user, createId }, answers, changedA
   const remainingItems = [];
   const updates = [];
 
-  for (const { item, result } of answers.filter((answer) => queuedItemIds.has(answer.item.id))) {
+  for (const { item, result } of answeredItems.filter((entry) => queuedItemIds.has(entry.item.id))) {
     const { entity, entityId: id } = item;
     const laterItem = laterItemsByRecordId[id];
     const remainingItem = getRemainingItem({ item, result }, laterItem, createId);

@@ -41,7 +41,7 @@ async function requeueProject(sql, context, project, backupTime) {
   await saveItems(sql, memberItems);
 }
 
-/** The record goes out as new. If the server has it, the two are merged, and a conflict keeps both sheets or shapes. */
+/** The record is sent as new. If the server has it, the two are merged, and a conflict keeps both sheets or shapes. */
 async function requeueRecord(sql, context, { entity, record }) {
   const { fileSystem, recordFiles, user } = context;
   await queueWholeRecord(sql, context, { entity, record }, 0);
@@ -51,7 +51,7 @@ async function requeueRecord(sql, context, { entity, record }) {
   if (hasLocalFile) await addUpload(sql, record.id);
 }
 
-/** Only the server creates conflicts, so a lost one is reviewed on this phone alone. Version 0 says so. */
+/** Only the server creates conflicts, so a lost one is reviewed on this phone alone. Version 0 marks it. */
 function detachConflict(sql, { user }, conflict) {
   const serverCopy = { ...conflict, version: 0, recordVersion: 0 };
   return saveServerCopies(sql, user, [{ entity: 'conflict', id: conflict.id, serverCopy }]);

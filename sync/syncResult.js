@@ -4,11 +4,12 @@ import { listUploads } from '../db/uploads.js';
 
 const STORAGE_FAILURE_MESSAGE = 'This phone could not save the sync. Check its free storage, then try again.';
 
-function describeLeftovers({ refusedCount, deferredCount, deferredProjects, uploadCount }) {
+function describeUnsyncedWork({ refusedCount, deferredCount, deferredProjects, uploadCount }) {
   const sentences = [];
   if (refusedCount > 0) sentences.push(`${formatCount(refusedCount, 'change was', 'changes were')} not accepted.`);
-  if (deferredCount > 0)
+  if (deferredCount > 0) {
     sentences.push(`${formatCount(deferredCount, 'change needs', 'changes need')} a better signal.`);
+  }
   for (const { name } of deferredProjects) sentences.push(`Changes to ${name} need a better signal to download.`);
   if (uploadCount > 0) sentences.push(`${formatCount(uploadCount, 'file is', 'files are')} not uploaded.`);
   return sentences.join(' ');
@@ -21,10 +22,10 @@ function describeLeftovers({ refusedCount, deferredCount, deferredProjects, uplo
  */
 export async function getFinishedResult(sql, { deferredRecordIds, deferredProjects }) {
   const headers = await listItemHeaders(sql);
-  const message = describeLeftovers({
+  const isDeferred = ({ state, entityId }) => state === 'unsent' && deferredRecordIds.includes(entityId);
+  const message = describeUnsyncedWork({
     refusedCount: headers.filter((header) => header.state === 'refused').length,
-    deferredCount: headers.filter(({ state, entityId }) => state === 'unsent' && deferredRecordIds.includes(entityId))
-      .length,
+    deferredCount: headers.filter(isDeferred).length,
     deferredProjects,
     uploadCount: (await listUploads(sql)).length,
   });

@@ -1,4 +1,4 @@
-import { getServerCopies } from '../db/records.js';
+import { getServerCopy } from '../db/records.js';
 import { saveServerCopies } from '../db/serverCopies.js';
 import { listUploads, saveUploadFailure } from '../db/uploads.js';
 import { ApiError } from './ApiError.js';
@@ -6,11 +6,11 @@ import { ApiError } from './ApiError.js';
 const MAX_UPLOAD_ATTEMPTS = 5;
 const MISSING_FILE_MESSAGE = 'The file is no longer on this phone.';
 
-// After one of these, the remaining files would fail the same way and spend their attempts for nothing.
+// After one of these, the remaining files would fail the same way and each use up an attempt.
 const LINK_FAILURE_KINDS = ['unreachable', 'timeout', 'foreignReply'];
 
 async function saveUploadSuccess(sql, user, { entity, id }, remoteKey) {
-  const serverCopy = (await getServerCopies(sql, [id])).get(id);
+  const serverCopy = await getServerCopy(sql, id);
   if (serverCopy) await saveServerCopies(sql, user, [{ entity, id, serverCopy: { ...serverCopy, remoteKey } }]);
 }
 
@@ -44,7 +44,7 @@ export async function listDueUploads(database) {
 }
 
 /**
- * Makes one attempt at each due upload. An attempt that is cut short by going offline, by leaving the app or by Cancel
+ * Makes one attempt at each due upload. An attempt that is interrupted by going offline, by leaving the app or by Cancel
  * is not counted, and its error is thrown.
  *
  * @param {object} context - one sync run's context, from the sync engine

@@ -64,8 +64,9 @@ export const COMMANDS = {
     async run(context) {
       const pendingDeletions = await listPendingDeletions(context);
       if (pendingDeletions.length === 0) console.log('No deletion request is pending.');
-      for (const { deletionRequest, user } of pendingDeletions)
+      for (const { deletionRequest, user } of pendingDeletions) {
         console.log(`${deletionRequest.requestedAt}\t${user.email}`);
+      }
     },
   },
 

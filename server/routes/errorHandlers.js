@@ -7,7 +7,7 @@ export function rejectUnknownRoute() {
 
 /** Error middleware that replies `{ error: { code, message } }`. Express recognizes it by its four parameters. */
 export function handleError(error, request, response, next) {
-  // Only a warning, because phones lose their link mid-transfer all the time.
+  // Only a warning, because phones often lose their connection during a transfer.
   if (response.destroyed) {
     request.log.warn({ err: error }, 'connection closed before the reply');
     return;

@@ -4,7 +4,7 @@ import { ApiError } from '../errors.js';
 
 export const FAILURE_WINDOW_MS = 15 * 60 * 1000;
 
-// The tightest limit is per email and address together, so that a stranger's guesses do not lock the user out.
+// The tightest limit is per email and address together, so that guesses from elsewhere do not lock the user out.
 export const MAX_FAILURES = { perEmailAndAddress: 10, perEmail: 50, perAddress: 100 };
 
 /**

@@ -22,7 +22,7 @@ export function createPasswordHasher(cost = PRODUCTION_COST) {
 
   async function verifyPassword(password, passwordHash) {
     if (!passwordHash) {
-      // Spend the same time as for a wrong password, so that timing does not reveal which accounts exist.
+      // Takes the same time as for a wrong password, so that timing does not reveal which accounts exist.
       await hashPassword(password);
       return false;
     }

@@ -43,7 +43,7 @@ export async function refreshSession(context, refreshToken) {
   const { userId } = await requireToken(store, context, 'refresh', refreshToken);
 
   return store.runTransaction(async (transaction) => {
-    // Every revocation holds the user's lock, so a token that is valid now cannot leave a successor behind one.
+    // Every revocation holds the user's lock, so none can fall between this check and the new tokens.
     await transaction.lockUser(userId);
     const { user, sessionId, generation } = await requireToken(transaction, context, 'refresh', refreshToken);
     await transaction.deleteEarlierTokens(sessionId, generation);
@@ -102,7 +102,7 @@ async function verifyCredentials(context, { email, password, address }) {
   await requireAttemptsLeft(context, { email, address });
   const user = await store.findUserByEmail(email);
   const isCorrect = await passwordHasher.verifyPassword(password, user?.passwordHash);
-  // Parallel guesses all pass the first check. This one withholds the verdict of those past the limit.
+  // Parallel guesses all pass the first check. This one hides the result of those past the limit.
   await requireAttemptsLeft(context, { email, address });
 
   if (!isCorrect || user.isDisabled) {

@@ -48,7 +48,7 @@ export async function requireUserByEmail(store, email) {
  * @param {string} email
  */
 export function disableUser({ store }, email) {
-  return updateAccount(store, email, { isDisabled: true });
+  return updateAccountAndRevokeSessions(store, email, { isDisabled: true });
 }
 
 /**
@@ -63,17 +63,17 @@ export async function enableUser({ store }, email) {
 }
 
 /**
- * Sets a new password, revokes every session and lifts the sign-in limit.
+ * Sets a new password, revokes every session and clears the failed sign-ins.
  *
  * @param {object} context
  * @param {{email: string, password: string}} credentials
  */
 export async function resetPassword({ store, passwordHasher }, { email, password }) {
   const passwordHash = await passwordHasher.hashPassword(parseInput(newPasswordSchema, password, 'password'));
-  await updateAccount(store, email, { passwordHash });
+  await updateAccountAndRevokeSessions(store, email, { passwordHash });
 }
 
-function updateAccount(store, email, fields) {
+function updateAccountAndRevokeSessions(store, email, fields) {
   return store.runTransaction(async (transaction) => {
     const user = await requireUserByEmail(transaction, email);
     await transaction.updateUser(user.id, fields);

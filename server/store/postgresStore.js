@@ -17,7 +17,7 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
  *
  * @param {{databaseUrl: string, logger: import('pino').Logger}} options
  * @returns {Promise<object>} the queries of this directory, `checkConnection()`, `close()`, and
- *   `runTransaction(callback)`, which hands the same queries to `callback` and rolls back if it throws
+ *   `runTransaction(callback)`, which passes the same queries to `callback` and rolls back if it throws
  */
 export async function openPostgresStore({ databaseUrl, logger }) {
   const connectionOptions = { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS };
@@ -48,7 +48,7 @@ function createQueries(database) {
   };
 }
 
-// Instances that start together take turns: the advisory lock lasts until this connection closes.
+// The advisory lock serializes instances that start together. It lasts until this connection closes.
 async function applyMigrations(connectionOptions) {
   const client = new pg.Client(connectionOptions);
   await client.connect();

@@ -23,11 +23,12 @@ export function createRecordQueries(database) {
       .onConflictDoUpdate({
         target: table.id,
         set: mapValues(getTableColumns(table), (column, columnKey) => sql`${excluded[columnKey]}`),
-        // Two projects have separate locks, so both can create one id at once. The loser must not take the row over.
+        // Two projects have separate locks, so both can create one id at once. The second must not overwrite it.
         setWhere: eq(getProjectColumn(table), getProjectColumn(excluded)),
       });
-    if (rowCount !== rows.length)
+    if (rowCount !== rows.length) {
       throw new Error(`saved ${rowCount} of ${rows.length} rows: an id is in another project`);
+    }
   }
 
   function selectChangeKeys(entity, { projectIds, since, afterId, limit }) {

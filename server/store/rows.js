@@ -12,7 +12,7 @@ export function matchAny(column, values) {
 }
 
 /**
- * Gives rows to an insert as one JSON parameter. Drizzle's `values` binds each cell separately, which for a full push
+ * Passes rows to an insert as one JSON parameter. Drizzle's `values` binds each cell separately, which for a full push
  * takes longer than PostgreSQL needs to store it.
  *
  * @param {import('drizzle-orm').Table} table
