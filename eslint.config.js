@@ -54,7 +54,7 @@ const IMPORT_ZONES = [
 ];
 
 export default defineConfig([
-  globalIgnores(['assets/generated/', 'build/', '**/.expo/', 'android/', 'ios/']),
+  globalIgnores(['assets/generated/', 'build/', 'dev/preview/dist/', '**/.expo/', 'android/', 'ios/']),
   expoConfig,
   prettierConfig,
   {
