@@ -1,11 +1,9 @@
+import { MAX_OVERRIDE_REASON_LENGTH } from '@sedgeline/domain/records/limits.js';
 import { useRef, useState } from 'react';
 import { formatAccuracyWithMeters } from '../../location/fixLabels.js';
 import { MAX_ACCURACY_M } from '../../location/fixRules.js';
 import PromptDialog from '../ui/PromptDialog.js';
 import TextField from '../ui/TextField.js';
-
-// The limit of `overrideReason` in the record schemas.
-const MAX_REASON_LENGTH = 500;
 
 function describeRejection(accuracyM) {
   const accuracy = accuracyM === null ? 'has no known accuracy' : `is ${formatAccuracyWithMeters(accuracyM)}`;
@@ -51,7 +49,7 @@ export default function OverrideDialog({ accuracyM, initialReason, onOverride, o
         hint="Saved with the position."
         placeholder="Such as dense canopy"
         defaultValue={initialReason}
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_OVERRIDE_REASON_LENGTH}
         error={error}
         returnKeyType="done"
         onChangeText={changeReason}

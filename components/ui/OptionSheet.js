@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from './AppText.js';
+import { filterOptions } from './filterOptions.js';
 import ModalSheet from './ModalSheet.js';
 import RadioRow from './RadioRow.js';
 import SearchField from './SearchField.js';
@@ -18,9 +19,7 @@ const MIN_SEARCHABLE_OPTION_COUNT = 15;
 export default function OptionSheet({ title, options, value, onChange, onClose }) {
   const [query, setQuery] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
-  const matchingOptions = options.filter(({ label, description = '' }) =>
-    `${label} ${description}`.toLowerCase().includes(query.trim().toLowerCase()),
-  );
+  const matchingOptions = filterOptions(options, query);
 
   function selectOption(option) {
     onClose();

@@ -15,6 +15,9 @@ export const MAX_VERTEX_COUNT = 10_000;
 /** Characters in the model name of a GNSS receiver. */
 export const MAX_RECEIVER_MODEL_LENGTH = 80;
 
+/** Characters in the reason for storing a fix that the accuracy limit rejects. */
+export const MAX_OVERRIDE_REASON_LENGTH = 500;
+
 export const MAX_PUSH_ITEM_COUNT = 500;
 
 /** Bytes in a JSON request body, after decompression. */

@@ -6,7 +6,7 @@ import { inRange } from 'es-toolkit';
 import { z } from 'zod';
 import { REGION_CODES } from '../regions.js';
 import { findStateCode, STATE_CODES } from '../states.js';
-import { MAX_RECEIVER_MODEL_LENGTH, MAX_TEXT_LENGTH, MAX_VERTEX_COUNT } from './limits.js';
+import { MAX_OVERRIDE_REASON_LENGTH, MAX_RECEIVER_MODEL_LENGTH, MAX_TEXT_LENGTH, MAX_VERTEX_COUNT } from './limits.js';
 
 export const FORM_TYPES = ['wetland_regional', 'wetland_state', 'ohwm', 'stream'];
 const DATASHEET_STATUSES = ['draft', 'complete', 'synced_locked'];
@@ -82,7 +82,7 @@ export const samplePointSchema = z.object({
   fixQuality: z.enum(FIX_QUALITIES),
   ...fixMetadata,
   averagedFixCount: defineOptional(z.int32().positive()),
-  overrideReason: defineOptional(defineText(500)),
+  overrideReason: defineOptional(defineText(MAX_OVERRIDE_REASON_LENGTH)),
   capturedAt: timestampSchema,
   // null means the project's state.
   state: defineOptional(stateCode),
@@ -100,7 +100,7 @@ const vertexSchema = z.object({
   fixSource: defineOptional(z.enum(FIX_SOURCES)),
   fixQuality: defineOptional(z.enum(FIX_QUALITIES)),
   ...fixMetadata,
-  overrideReason: defineOptional(defineText(500)),
+  overrideReason: defineOptional(defineText(MAX_OVERRIDE_REASON_LENGTH)),
   capturedAt: defineOptional(timestampSchema),
 });
 

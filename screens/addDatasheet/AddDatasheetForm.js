@@ -3,7 +3,6 @@ import { FORM_TYPE_LABELS } from '@sedgeline/domain/records/displayNames.js';
 import { formatCount } from '@sedgeline/domain/text.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
 import Banner from '../../components/ui/Banner.js';
 import Button from '../../components/ui/Button.js';
 import CheckboxRow from '../../components/ui/CheckboxRow.js';
@@ -66,19 +65,17 @@ export default function AddDatasheetForm({ title, samplePoint, source, choices }
     >
       <ScrollContent>
         <SectionLabel>Form type</SectionLabel>
-        <View role="radiogroup" aria-label="Form type">
-          <RowGroup>
-            {choices.map((formChoice) => (
-              <RadioRow
-                key={formChoice.formType}
-                label={formChoice.label}
-                description={formChoice.description}
-                isSelected={formChoice.formType === choice.formType}
-                onPress={() => setChoice(formChoice)}
-              />
-            ))}
-          </RowGroup>
-        </View>
+        <RowGroup role="radiogroup" aria-label="Form type">
+          {choices.map((formChoice) => (
+            <RadioRow
+              key={formChoice.formType}
+              label={formChoice.label}
+              description={formChoice.description}
+              isSelected={formChoice.formType === choice.formType}
+              onPress={() => setChoice(formChoice)}
+            />
+          ))}
+        </RowGroup>
         {unavailableMessage && <Banner message={unavailableMessage} />}
         {parts.length > 0 && (
           <>

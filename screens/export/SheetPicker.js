@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import CheckboxRow from '../../components/ui/CheckboxRow.js';
+import { filterOptions } from '../../components/ui/filterOptions.js';
 import ModalSheet from '../../components/ui/ModalSheet.js';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
 import SearchField from '../../components/ui/SearchField.js';
@@ -29,10 +30,7 @@ export default function SheetPicker({ projectId, initialIds, onConfirm, onClose 
   const [selectedIds, setSelectedIds] = useState(initialIds);
   const [query, setQuery] = useState('');
 
-  const searchText = query.trim().toLowerCase();
-  const matches = choices.filter(({ label, description }) =>
-    `${label} ${description}`.toLowerCase().includes(searchText),
-  );
+  const matches = filterOptions(choices, query);
   const matchingIds = matches.map(({ id }) => id);
 
   function confirmSelection() {
@@ -52,7 +50,7 @@ export default function SheetPicker({ projectId, initialIds, onConfirm, onClose 
     return (
       <>
         <CheckboxRow
-          label={searchText ? 'All that match' : 'All sheets'}
+          label={query.trim() ? 'All that match' : 'All sheets'}
           isChecked={difference(matchingIds, selectedIds).length === 0}
           onChange={(isChecked) =>
             setSelectedIds((ids) => (isChecked ? union(ids, matchingIds) : difference(ids, matchingIds)))

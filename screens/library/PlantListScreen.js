@@ -1,5 +1,6 @@
 import { INDICATOR_STATUSES } from '@sedgeline/domain/calc/vegetation.js';
-import { REGION_CODES, REGION_NAMES } from '@sedgeline/domain/regions.js';
+import { createOptions } from '@sedgeline/domain/forms/fieldBuilders.js';
+import { REGION_NAMES } from '@sedgeline/domain/regions.js';
 import { formatCount } from '@sedgeline/domain/text.js';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { xor } from 'es-toolkit';
@@ -23,7 +24,7 @@ import SearchBar from './SearchBar.js';
 import { useLibraryRegion } from './useLibraryRegion.js';
 import { useScrollReset } from './useScrollReset.js';
 
-const REGION_OPTIONS = REGION_CODES.map((code) => ({ value: code, label: REGION_NAMES[code] }));
+const REGION_OPTIONS = createOptions(REGION_NAMES);
 // More than the listed species of the largest genus, Carex.
 const SEARCH_LIMIT = 500;
 

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { View } from 'react-native';
 import LocationBanner from '../../components/location/LocationBanner.js';
 import Banner from '../../components/ui/Banner.js';
 import RadioRow from '../../components/ui/RadioRow.js';
@@ -46,18 +45,16 @@ export default function LocationSettingsScreen() {
         <LiveFixCard fix={fix} activeSource={activeSource} />
 
         <SectionLabel>Source</SectionLabel>
-        <View role="radiogroup" aria-label="Source">
-          <RowGroup>
-            {SOURCE_OPTIONS.map(({ source, ...rowProps }) => (
-              <RadioRow
-                key={source}
-                isSelected={source === settings.source}
-                onPress={() => updateSettings({ source })}
-                {...rowProps}
-              />
-            ))}
-          </RowGroup>
-        </View>
+        <RowGroup role="radiogroup" aria-label="Source">
+          {SOURCE_OPTIONS.map(({ source, ...rowProps }) => (
+            <RadioRow
+              key={source}
+              isSelected={source === settings.source}
+              onPress={() => updateSettings({ source })}
+              {...rowProps}
+            />
+          ))}
+        </RowGroup>
 
         {usesReceiver && <SectionLabel>Receiver</SectionLabel>}
         {usesReceiver && settings.receiver && (

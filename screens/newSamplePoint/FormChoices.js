@@ -1,6 +1,5 @@
 import { listFormChoices } from '@sedgeline/domain/forms/registry.js';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import Banner from '../../components/ui/Banner.js';
 import RadioRow from '../../components/ui/RadioRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
@@ -34,19 +33,17 @@ export default function FormChoices({ control, project, coordinates }) {
   return (
     <>
       <SectionLabel>Form type</SectionLabel>
-      <View role="radiogroup" aria-label="Form type">
-        <RowGroup>
-          {choices.map(({ formType, label, description }) => (
-            <RadioRow
-              key={formType}
-              label={label}
-              description={description}
-              isSelected={formType === formTypeField.value}
-              onPress={() => formTypeField.onChange(formType)}
-            />
-          ))}
-        </RowGroup>
-      </View>
+      <RowGroup role="radiogroup" aria-label="Form type">
+        {choices.map(({ formType, label, description }) => (
+          <RadioRow
+            key={formType}
+            label={label}
+            description={description}
+            isSelected={formType === formTypeField.value}
+            onPress={() => formTypeField.onChange(formType)}
+          />
+        ))}
+      </RowGroup>
       {Boolean(unavailableMessage) && (
         <Banner
           message={unavailableMessage}

@@ -1,11 +1,7 @@
-import { OBSERVATION_TYPE_LABELS } from '@sedgeline/domain/records/displayNames.js';
 import { useController } from 'react-hook-form';
+import ObservationTypeField from '../../components/ObservationTypeField.js';
 import Card from '../../components/ui/Card.js';
-import FieldFrame from '../../components/ui/FieldFrame.js';
 import FormTextField from '../../components/ui/FormTextField.js';
-import RadioChips from '../../components/ui/RadioChips.js';
-
-const TYPE_OPTIONS = Object.entries(OBSERVATION_TYPE_LABELS).map(([value, label]) => ({ value, label }));
 
 /** The type and note of an observation point. */
 export default function ObservationFields({ control }) {
@@ -13,9 +9,7 @@ export default function ObservationFields({ control }) {
 
   return (
     <Card>
-      <FieldFrame label="Observation type" error={fieldState.error?.message}>
-        <RadioChips label="Observation type" options={TYPE_OPTIONS} value={field.value} onChange={field.onChange} />
-      </FieldFrame>
+      <ObservationTypeField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
       <FormTextField control={control} name="note" label="Note (optional)" multiline />
     </Card>
   );

@@ -1,3 +1,4 @@
+import { createOptions } from '@sedgeline/domain/forms/fieldBuilders.js';
 import { DATASHEET_STATUS_LABELS } from '@sedgeline/domain/records/displayNames.js';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/ui/Chip.js';
@@ -5,10 +6,7 @@ import RadioChips from '../../components/ui/RadioChips.js';
 import SearchField from '../../components/ui/SearchField.js';
 import { spacing } from '../../theme.js';
 
-const STATUS_OPTIONS = [
-  { value: null, label: 'All' },
-  ...Object.entries(DATASHEET_STATUS_LABELS).map(([value, label]) => ({ value, label })),
-];
+const STATUS_OPTIONS = [{ value: null, label: 'All' }, ...createOptions(DATASHEET_STATUS_LABELS)];
 
 /**
  * @param {object} props

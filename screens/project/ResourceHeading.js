@@ -1,17 +1,15 @@
-import { formatAcres, formatFeet } from '@sedgeline/domain/calc/units.js';
 import { createAcreageRow, sumAcreageRows } from '@sedgeline/domain/features/acreage.js';
 import { normalizeLabel } from '@sedgeline/domain/labels.js';
 import { joinDetails } from '@sedgeline/domain/text.js';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listAmounts } from '../../components/listAmounts.js';
 import AppText from '../../components/ui/AppText.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useStudyArea } from '../../hooks/useStudyArea.js';
 import { spacing } from '../../theme.js';
 
-function formatSum({ areaM2, lengthM }) {
-  return joinDetails([areaM2 !== null && formatAcres(areaM2), lengthM !== null && formatFeet(lengthM)]);
-}
+const formatSum = (sum) => joinDetails(listAmounts(sum));
 
 /** A resource's name and total. The total covers all its features, also those that the search hides. */
 export default function ResourceHeading({ projectId, name, projectFeatures }) {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getTemplate } from '@sedgeline/domain/forms/registry.js';
 import { FORM_TYPE_LABELS } from '@sedgeline/domain/records/displayNames.js';
 import DatasheetBadges from '../../components/DatasheetBadges.js';
+import AddRow from '../../components/ui/AddRow.js';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
@@ -25,12 +26,9 @@ export default function DatasheetList({ samplePointId, datasheets, isReadOnly })
           />
         ))}
         {!isReadOnly && (
-          <ListRow
-            aria-label="Add a data sheet"
-            icon="plus"
+          <AddRow
             title="Add a data sheet"
-            color="primary"
-            trailing={null}
+
             onPress={() => navigation.navigate(ROUTES.addDatasheet, { samplePointId })}
           />
         )}

@@ -1,15 +1,11 @@
-import { OBSERVATION_TYPE_LABELS } from '@sedgeline/domain/records/displayNames.js';
 import { MAX_TEXT_LENGTH } from '@sedgeline/domain/records/limits.js';
 import { useState } from 'react';
 import DiscardPrompt from '../../components/DiscardPrompt.js';
+import ObservationTypeField from '../../components/ObservationTypeField.js';
 import Card from '../../components/ui/Card.js';
-import FieldFrame from '../../components/ui/FieldFrame.js';
-import RadioChips from '../../components/ui/RadioChips.js';
 import TextField from '../../components/ui/TextField.js';
 import { getUserMessage } from '../../hooks/errorMessages.js';
 import { useUpdateRecord } from '../../hooks/useUpdateRecord.js';
-
-const TYPE_OPTIONS = Object.entries(OBSERVATION_TYPE_LABELS).map(([value, label]) => ({ value, label }));
 
 function NoteField({ samplePoint, isReadOnly }) {
   const update = useUpdateRecord('samplePoint', samplePoint.id);
@@ -50,15 +46,11 @@ export default function ObservationCard({ samplePoint, isReadOnly }) {
 
   return (
     <Card>
-      <FieldFrame label="Observation type">
-        <RadioChips
-          label="Observation type"
-          options={TYPE_OPTIONS}
-          value={samplePoint.observationType}
-          onChange={(observationType) => update.mutate({ observationType })}
-          disabled={isReadOnly}
-        />
-      </FieldFrame>
+      <ObservationTypeField
+        value={samplePoint.observationType}
+        onChange={(observationType) => update.mutate({ observationType })}
+        disabled={isReadOnly}
+      />
       <NoteField samplePoint={samplePoint} isReadOnly={isReadOnly} />
     </Card>
   );

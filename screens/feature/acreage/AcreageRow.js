@@ -1,12 +1,8 @@
-import { formatAcres, formatFeet } from '@sedgeline/domain/calc/units.js';
 import { StyleSheet, View } from 'react-native';
+import { listAmounts } from '../../../components/listAmounts.js';
 import AppText from '../../../components/ui/AppText.js';
 import ListRow from '../../../components/ui/ListRow.js';
 import { spacing } from '../../../theme.js';
-
-function listAmounts({ areaM2, lengthM }) {
-  return [areaM2 !== null && formatAcres(areaM2), lengthM !== null && formatFeet(lengthM)].filter(Boolean);
-}
 
 /**
  * A ListRow with acres or feet in total and inside the study area.

@@ -2,30 +2,18 @@ import { createAcreageRow } from '@sedgeline/domain/features/acreage.js';
 import { listOverlapCandidates, measureOverlap } from '@sedgeline/domain/features/overlaps.js';
 import { sortByLabel } from '@sedgeline/domain/labels.js';
 import { useQuery } from '@tanstack/react-query';
-import { compact, delay } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
+import { createYieldToUi, mapWithYields } from '../../../formats/yielding.js';
 import { useServices } from '../../../hooks/useServices.js';
 
-const MAX_BLOCKING_MS = 50;
-
-/** Clipping a large project takes seconds, so this yields to touches between items and stops when `signal` aborts. */
-async function mapInBatches(items, transform, signal) {
-  const results = [];
-  let batchStartMs = Date.now();
-  for (const item of items) {
-    results.push(transform(item));
-    if (Date.now() - batchStartMs < MAX_BLOCKING_MS) continue;
-    await delay(0, { signal });
-    batchStartMs = Date.now();
-  }
-  return results;
-}
-
+// Clipping a large project takes seconds, so it yields between features and stops when `signal` aborts.
 async function calculateAcreage({ features, ...studyOptions }, signal) {
+  const yieldToUi = createYieldToUi(signal);
   const sortedFeatures = sortByLabel(features, ({ name }) => name);
-  const rows = await mapInBatches(sortedFeatures, (feature) => createAcreageRow(feature, studyOptions), signal);
+  const rows = await mapWithYields(sortedFeatures, (feature) => createAcreageRow(feature, studyOptions), yieldToUi);
   const countedFeatures = rows.filter((row) => row.exclusionReason === null).map((row) => row.feature);
-  const overlaps = await mapInBatches(listOverlapCandidates(countedFeatures), measureOverlap, signal);
+  const overlaps = await mapWithYields(listOverlapCandidates(countedFeatures), measureOverlap, yieldToUi);
   return { rows, overlaps: compact(overlaps) };
 }
 

@@ -1,10 +1,11 @@
 import { getKindChanges } from '@sedgeline/domain/features/drawing/draft.js';
 import { FEATURE_KIND_LABELS } from '@sedgeline/domain/features/kinds.js';
+import { createOptions } from '@sedgeline/domain/forms/fieldBuilders.js';
 import { useWatch } from 'react-hook-form';
 import FieldFrame from '../../../components/ui/FieldFrame.js';
 import RadioChips from '../../../components/ui/RadioChips.js';
 
-const KIND_OPTIONS = Object.entries(FEATURE_KIND_LABELS).map(([value, label]) => ({ value, label }));
+const KIND_OPTIONS = createOptions(FEATURE_KIND_LABELS);
 const GEOMETRY_OPTIONS = [
   { value: 'polygon', label: 'Polygon' },
   { value: 'line', label: 'Line' },

@@ -1,12 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import RadioChips from '../../../components/ui/RadioChips.js';
 import FieldLabel from './FieldLabel.js';
 import { useAnswerField } from './useAnswerField.js';
-
-const YES_NO_OPTIONS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
+import YesNoChips from './YesNoChips.js';
 
 /** Field type `yesNo`. A second tap on the chosen answer clears it. */
 export default function YesNoField({ field }) {
@@ -15,13 +10,7 @@ export default function YesNoField({ field }) {
   return (
     <FieldLabel field={field}>
       <View style={styles.options}>
-        <RadioChips
-          label={field.label}
-          options={YES_NO_OPTIONS}
-          value={value}
-          disabled={isReadOnly}
-          onChange={(choice) => setValue(choice === value ? null : choice)}
-        />
+        <YesNoChips label={field.label} value={value} disabled={isReadOnly} onChange={setValue} />
       </View>
     </FieldLabel>
   );

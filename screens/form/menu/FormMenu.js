@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { createOptions } from '@sedgeline/domain/forms/fieldBuilders.js';
 import { REGION_NAMES } from '@sedgeline/domain/regions.js';
 import { useState } from 'react';
 import ActionMenu from '../../../components/ui/ActionMenu.js';
@@ -9,7 +10,7 @@ import { useFormState, useIsReadOnly } from '../formState.js';
 import RegionChangeDialog from './RegionChangeDialog.js';
 import { useDeleteAction } from './useDeleteAction.js';
 
-const REGION_OPTIONS = Object.entries(REGION_NAMES).map(([value, label]) => ({ value, label }));
+const REGION_OPTIONS = createOptions(REGION_NAMES);
 
 /** The header's menu of actions on the sheet and its point. */
 export default function FormMenu({ samplePoint }) {

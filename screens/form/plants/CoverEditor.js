@@ -1,18 +1,13 @@
 import { validateValue } from '@sedgeline/domain/forms/fields.js';
 import { COVER_FIELD } from '@sedgeline/domain/forms/plants/plantRows.js';
-import Chip from '../../../components/ui/Chip.js';
-import EqualColumns from '../../../components/ui/EqualColumns.js';
 import FieldError from '../../../components/ui/FieldError.js';
 import FieldLabel from '../fields/FieldLabel.js';
 import FieldStack from '../fields/FieldStack.js';
 import NumberInput from '../fields/NumberInput.js';
+import PresetGrid from '../fields/PresetGrid.js';
 
-const PRESET_ROWS = [
-  [1, 2, 3, 5, 10],
-  [15, 20, 25, 30, 35],
-  [40, 45, 50, 60, 70],
-  [75, 80, 90, 95, 100],
-];
+const COVER_PRESETS = [1, 2, 3, 5, 10, 15, 20, 25, 30, 35, 40, 45, 50, 60, 70, 75, 80, 90, 95, 100];
+const PRESET_COLUMN_COUNT = 5;
 
 /**
  * A plant's absolute cover, typed or chosen from presets.
@@ -42,20 +37,14 @@ export default function CoverEditor({ value, onChange, onPresetChosen }) {
         />
       </FieldLabel>
       <FieldError message={error} />
-      {PRESET_ROWS.map((presets) => (
-        <EqualColumns key={presets[0]} isGridRow>
-          {presets.map((percent) => (
-            <Chip
-              key={percent}
-              role="radio"
-              label={String(percent)}
-              aria-label={`${percent}% cover`}
-              isSelected={percent === value}
-              onPress={() => choosePreset(percent)}
-            />
-          ))}
-        </EqualColumns>
-      ))}
+      <PresetGrid
+        label="Cover presets"
+        describePreset={(percent) => `${percent}% cover`}
+        presets={COVER_PRESETS}
+        columnCount={PRESET_COLUMN_COUNT}
+        value={value}
+        onSelect={choosePreset}
+      />
     </FieldStack>
   );
 }

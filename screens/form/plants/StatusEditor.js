@@ -5,13 +5,11 @@ import { describeSubregionalRating, describeUnlistedPlant } from '@sedgeline/dom
 import { View } from 'react-native';
 import RadioChips from '../../../components/ui/RadioChips.js';
 import RadioRow from '../../../components/ui/RadioRow.js';
-import AnswerInput from '../fields/AnswerInput.js';
 import FieldLabel from '../fields/FieldLabel.js';
 import FieldStack from '../fields/FieldStack.js';
+import RemarkField from './RemarkField.js';
 import StateStatusEditor from './StateStatusEditor.js';
 import { useListedPlants } from './useListedPlants.js';
-
-const REMARK_LABEL = 'Reason for this status';
 
 function describeListing(row, listedPlant, region) {
   if (row.listedStatus) {
@@ -60,15 +58,11 @@ function NationalStatusEditor({ field, row, onChange }) {
         onChange={chooseStatus}
       />
       {hasStatusOverride(row) && (
-        <>
-          <FieldLabel field={{ label: REMARK_LABEL }} />
-          <AnswerInput
-            aria-label={REMARK_LABEL}
-            value={row.statusRemark}
-            toAnswer={(text) => text.trim()}
-            onChange={(statusRemark) => onChange({ statusRemark })}
-          />
-        </>
+        <RemarkField
+          label="Reason for this status"
+          value={row.statusRemark}
+          onChange={(statusRemark) => onChange({ statusRemark })}
+        />
       )}
     </FieldStack>
   );

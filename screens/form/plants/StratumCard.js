@@ -4,6 +4,7 @@ import { validateStratumTotal } from '@sedgeline/domain/forms/plants/plantTableF
 import { isEqual } from 'es-toolkit';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AddRow from '../../../components/ui/AddRow.js';
 import AppText from '../../../components/ui/AppText.js';
 import Icon from '../../../components/ui/Icon.js';
 import ListRow from '../../../components/ui/ListRow.js';
@@ -59,12 +60,10 @@ function StratumCard({ field, stratum, rowIds, totalCover, onAdd, onOpenRow }) {
         ))}
         {isReadOnly && rowIds.length === 0 && <ListRow title="No plants" color="textSecondary" />}
         {!isReadOnly && (
-          <ListRow
-            icon="plus"
+          <AddRow
             title="Add species"
             aria-label={`Add species to ${stratum.label}`}
-            color="primary"
-            trailing={null}
+
             onPress={() => onAdd(stratum.id)}
           />
         )}

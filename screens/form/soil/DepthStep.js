@@ -1,7 +1,7 @@
 import { listBottomDepthPresets } from '@sedgeline/domain/forms/soil/layerEdits.js';
 import AppText from '../../../components/ui/AppText.js';
+import PresetGrid from '../fields/PresetGrid.js';
 import MeasurementField from './MeasurementField.js';
-import PresetGrid from './PresetGrid.js';
 import { useLayer } from './useLayer.js';
 
 /** The step of a LayerSheet that takes the top and bottom depths. */
@@ -29,7 +29,7 @@ export default function DepthStep({ fieldId, onDone }) {
       />
       <PresetGrid
         label="Bottom depth presets"
-        unit="in"
+        describePreset={(depth) => `${depth} in`}
         presets={listBottomDepthPresets(row.topDepth)}
         value={row.bottomDepth}
         onSelect={selectPreset}

@@ -4,9 +4,9 @@ import { capitalize } from 'es-toolkit';
 import Badge from '../../../components/ui/Badge.js';
 import FieldFrame from '../../../components/ui/FieldFrame.js';
 import RadioChips from '../../../components/ui/RadioChips.js';
+import PresetGrid from '../fields/PresetGrid.js';
 import ColorRow from './ColorRow.js';
 import MeasurementField from './MeasurementField.js';
-import PresetGrid from './PresetGrid.js';
 import { useLayer } from './useLayer.js';
 
 const PERCENT_PRESETS = [1, 2, 3, 4, 5, 8, 10, 15, 20, 25, 30, 40];
@@ -40,7 +40,7 @@ export default function FeatureStep({ fieldId, index, onOpenStep, onDone }) {
       />
       <PresetGrid
         label="Percent presets"
-        unit="percent"
+        describePreset={(percent) => `${percent} percent`}
         presets={PERCENT_PRESETS}
         value={feature.percent}
         onSelect={(percent) => selectOption({ percent })}

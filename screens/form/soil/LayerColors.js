@@ -4,9 +4,9 @@ import { describeFeatureDetails, formatSoilLayer } from '@sedgeline/domain/forms
 import { findPercentError } from '@sedgeline/domain/forms/soil/validateSoil.js';
 import { capitalize } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
+import AddRow from '../../../components/ui/AddRow.js';
 import Badge from '../../../components/ui/Badge.js';
 import IconButton from '../../../components/ui/IconButton.js';
-import ListRow from '../../../components/ui/ListRow.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
 import SectionLabel from '../../../components/ui/SectionLabel.js';
 import { spacing } from '../../../theme.js';
@@ -21,12 +21,9 @@ export default function LayerColors({ fieldId, onOpenStep }) {
 
   const renderAddRow = (title, step) =>
     step.index < MAX_ENTRY_COUNT && (
-      <ListRow
-        aria-label={title}
-        icon="plus"
+      <AddRow
         title={title}
-        color="primary"
-        trailing={null}
+
         onPress={() => onOpenStep(step)}
       />
     );

@@ -1,14 +1,9 @@
 import { NOT_FOUND } from '@sedgeline/domain/calc/soil/observations.js';
 import Chip from '../../../components/ui/Chip.js';
 import FieldFrame from '../../../components/ui/FieldFrame.js';
-import RadioChips from '../../../components/ui/RadioChips.js';
+import YesNoChips from '../fields/YesNoChips.js';
 import { useIsReadOnly } from '../formState.js';
 import MeasurementField from './MeasurementField.js';
-
-const YES_NO_OPTIONS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
 
 /**
  * Asks for one site or layer observation. A second tap on the chosen answer clears it.
@@ -19,34 +14,28 @@ const YES_NO_OPTIONS = [
  */
 export default function ObservationQuestion({ observation: { type, label, question }, value, onChange }) {
   const isReadOnly = useIsReadOnly();
-  const toggleChoice = (choice) => onChange(choice === value ? null : choice);
+  const isNotFound = value === NOT_FOUND;
 
   return (
     <FieldFrame label={question}>
       {type === 'yesNo' ? (
-        <RadioChips
-          label={label}
-          options={YES_NO_OPTIONS}
-          value={value}
-          disabled={isReadOnly}
-          onChange={toggleChoice}
-        />
+        <YesNoChips label={label} value={value} disabled={isReadOnly} onChange={onChange} />
       ) : (
         <>
           <MeasurementField
             label="Depth (in)"
             aria-label={`${label}, depth in inches`}
             unit="in"
-            value={value === NOT_FOUND ? null : value}
+            value={isNotFound ? null : value}
             readOnly={isReadOnly}
             onChange={onChange}
           />
           <Chip
             role="checkbox"
             label="None found"
-            isSelected={value === NOT_FOUND}
+            isSelected={isNotFound}
             disabled={isReadOnly}
-            onPress={() => toggleChoice(NOT_FOUND)}
+            onPress={() => onChange(isNotFound ? null : NOT_FOUND)}
           />
         </>
       )}

@@ -4,6 +4,7 @@ import { createBottomLayer, createLayerAbove, isLayerEmpty } from '@sedgeline/do
 import { listLayerErrors } from '@sedgeline/domain/forms/soil/validateSoil.js';
 import { listTableRows } from '@sedgeline/domain/forms/tableRows.js';
 import { useState } from 'react';
+import AddRow from '../../../components/ui/AddRow.js';
 import ListRow from '../../../components/ui/ListRow.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
 import SectionLabel from '../../../components/ui/SectionLabel.js';
@@ -73,12 +74,9 @@ export default function SoilProfileField({ field }) {
           />
         ))}
         {canAddLayer && (
-          <ListRow
-            aria-label="Add layer"
-            icon="plus"
+          <AddRow
             title="Add layer"
-            color="primary"
-            trailing={null}
+
             onPress={() => addLayer(createBottomLayer)}
           />
         )}

@@ -1,10 +1,11 @@
 import { TEXTURE_CLASS_LABELS, USDA_TEXTURES, readTextureClass } from '@sedgeline/domain/calc/soil/textures.js';
+import { createOptions } from '@sedgeline/domain/forms/fieldBuilders.js';
 import RadioChips from '../../../components/ui/RadioChips.js';
 import SectionLabel from '../../../components/ui/SectionLabel.js';
 import LayerTextField from './LayerTextField.js';
 import { useLayer } from './useLayer.js';
 
-const CLASS_OPTIONS = Object.entries(TEXTURE_CLASS_LABELS).map(([value, label]) => ({ value, label }));
+const CLASS_OPTIONS = createOptions(TEXTURE_CLASS_LABELS);
 const USDA_OPTIONS = Object.values(USDA_TEXTURES).flatMap((names) =>
   names.map((name) => ({ value: name, label: name })),
 );

@@ -4,24 +4,31 @@ import Chip from '../../../components/ui/Chip.js';
 import EqualColumns from '../../../components/ui/EqualColumns.js';
 import { spacing } from '../../../theme.js';
 
-const COLUMN_COUNT = 6;
+const DEFAULT_COLUMN_COUNT = 6;
 
 /**
  * Numbers to choose at one tap.
  *
  * @param {object} props
  * @param {string} props.label - names the group for screen readers
- * @param {string} props.unit - follows each number for screen readers
+ * @param {(preset: number) => string} props.describePreset - names a number for screen readers
  * @param {number[]} props.presets
  * @param {(preset: number) => void} props.onSelect
  */
-export default function PresetGrid({ label, unit, presets, value, onSelect }) {
+export default function PresetGrid({
+  label,
+  describePreset,
+  presets,
+  columnCount = DEFAULT_COLUMN_COUNT,
+  value,
+  onSelect,
+}) {
   const renderPreset = (preset) => (
     <Chip
       key={preset}
       role="radio"
       label={String(preset)}
-      aria-label={`${preset} ${unit}`}
+      aria-label={describePreset(preset)}
       isSelected={preset === value}
       onPress={() => onSelect(preset)}
       style={styles.preset}
@@ -30,10 +37,10 @@ export default function PresetGrid({ label, unit, presets, value, onSelect }) {
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {chunk(presets, COLUMN_COUNT).map((rowPresets) => (
+      {chunk(presets, columnCount).map((rowPresets) => (
         <EqualColumns key={rowPresets[0]} isGridRow style={styles.grid}>
           {rowPresets.map(renderPreset)}
-          {range(rowPresets.length, COLUMN_COUNT).map((columnIndex) => (
+          {range(rowPresets.length, columnCount).map((columnIndex) => (
             <View key={columnIndex} />
           ))}
         </EqualColumns>
