@@ -6,7 +6,7 @@ import EmptyState from './ui/EmptyState.js';
 import Footer from './ui/Footer.js';
 
 /**
- * Catches a rendering error and offers a way on. Entries are stored as they are made, so remounting loses none.
+ * Catches a rendering error and offers to render the screen again. Entries are stored as they are made, so remounting loses none.
  *
  * @param {object} props
  * @param {() => void} [props.onLeave] - offers "Go back"

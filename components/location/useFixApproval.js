@@ -20,9 +20,9 @@ import { vibrateWarning } from './vibrateWarning.js';
 export function useFixApproval(project) {
   const { phoneLocation } = useServices();
   const tracker = useLocationTracker();
-  const showNotice = useSnackbar();
+  const showSnackbar = useSnackbar();
   const { requestAnswer, dialog } = useDialogAnswer();
-  // A line of flags under one canopy has one reason.
+  // The dialog starts with the previous reason, because consecutive flags usually share one.
   const [previousReason, setPreviousReason] = useState('');
 
   async function offerPreciseLocation() {
@@ -76,7 +76,7 @@ export function useFixApproval(project) {
     vibrateWarning();
     if (assessment === 'rejected') return requestOverride(fix);
     if (assessment === 'missesTarget') return confirmMissedTarget(fix);
-    showNotice({ message: 'There is no current position. Wait for a fix, then try again.' });
+    showSnackbar({ message: 'There is no current position. Wait for a fix, then try again.' });
     return null;
   }
 

@@ -17,6 +17,7 @@ export const FEATURE_KIND_COLORS = {
 
 const FORM_TYPE_OUTLINES = { wetland_regional: 'circle', wetland_state: 'circle', ohwm: 'diamond', stream: 'square' };
 const OUTLINE_COLORS = { circle: 'primary', diamond: 'mapOhwm', square: 'mapStream' };
+const OUTLINE_SIZES = { circle: 19, diamond: 16, square: 16 };
 const OUTCOME_FILLS = { positive: 'solid', negative: 'hollow', undetermined: 'dot' };
 
 export const OBSERVATION_SYMBOL = { outline: 'triangle', color: 'mapOther', size: 18 };
@@ -24,7 +25,7 @@ export const OBSERVATION_SYMBOL = { outline: 'triangle', color: 'mapOther', size
 /** Returns the symbol of a sheet: its outline shows `formType`, and its fill the outcome's `tone`. */
 export function createSheetSymbol(formType = 'wetland_regional', tone = 'undetermined') {
   const outline = FORM_TYPE_OUTLINES[formType];
-  return { outline, color: OUTLINE_COLORS[outline], fill: OUTCOME_FILLS[tone], size: outline === 'circle' ? 19 : 16 };
+  return { outline, color: OUTLINE_COLORS[outline], fill: OUTCOME_FILLS[tone], size: OUTLINE_SIZES[outline] };
 }
 
 /** Returns the symbol of a vertex of a feature of `kind`. */

@@ -27,6 +27,7 @@ function createCameraState(camera, size) {
  */
 export function useMapCamera(initialBoundsOptions) {
   const [size, setSize] = useState(null);
+  // `optionIndex` is the index of the initial bounds in use. A user's move sets it to 0, which no option replaces.
   const [state, setState] = useState({ camera: null, cameraBounds: null, optionIndex: Infinity });
   const viewport = useMemo(() => state.camera && { ...state.camera, ...size }, [state.camera, size]);
 

@@ -7,7 +7,7 @@ import FieldError from '../../components/ui/FieldError.js';
 import RadioChips from '../../components/ui/RadioChips.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
 import { spacing } from '../../theme.js';
-import { LEFT_OUT } from './useCopyPlan.js';
+import { EXCLUDED_STRATUM_ID } from './useCopyPlan.js';
 
 function PlantCard({ plant: { fieldId, row, sourceStratum, stratumId }, options, showsErrors, onChange }) {
   const details = [
@@ -40,7 +40,7 @@ export default function PlantStrata({ template, plants, ...cardProps }) {
   const strata = listStrata({});
   const options = [
     ...strata.map(({ id, label, shortLabel }) => ({ value: id, label: shortLabel ?? label })),
-    { value: LEFT_OUT, label: 'Leave out' },
+    { value: EXCLUDED_STRATUM_ID, label: 'Leave out' },
   ];
 
   return (

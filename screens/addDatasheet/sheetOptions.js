@@ -8,6 +8,12 @@ import { readSavedStatuses } from '../../db/savedStatuses.js';
 import { getDefaultRegion, suggestSite } from '../../location/suggestSite.js';
 import { ratePlant } from '../../reference/ratePlant.js';
 
+function findSourceSheet(sheets) {
+  const orderedSheets = sortBy(sheets, [({ formType }) => FORM_TYPES.indexOf(formType)]);
+  const sheet = orderedSheets.find(({ templateVersion }) => getTemplate(templateVersion));
+  return sheet ? { ...sheet, template: getTemplate(sheet.templateVersion) } : null;
+}
+
 async function findSite(samplePoint, project, source) {
   const state = samplePoint.state ?? project.state;
   if (source?.template.region) return { state, region: source.template.region };
@@ -27,10 +33,7 @@ export async function readSheetOptions(store, samplePointId) {
   if (!samplePoint || samplePoint.deleted) return null;
 
   const sheets = await store.listRecords('datasheet', { parentId: samplePointId });
-  const source =
-    sortBy(sheets, [({ formType }) => FORM_TYPES.indexOf(formType)])
-      .map((sheet) => ({ ...sheet, template: getTemplate(sheet.templateVersion) }))
-      .find((sheet) => sheet.template) ?? null;
+  const source = findSourceSheet(sheets);
 
   const site = await findSite(samplePoint, await store.getRecord('project', samplePoint.projectId), source);
   const choices = listFormChoices(site).filter(({ formType }) => sheets.every((sheet) => sheet.formType !== formType));
@@ -43,7 +46,7 @@ export async function readSheetOptions(store, samplePointId) {
  * @param {object} options.source - from readSheetOptions
  * @param {object} options.template - of the new sheet
  * @param {Array<{fieldId: string, row: object, stratumId: string}>} options.plants - with their confirmed strata
- * @returns {Promise<object>} answers; a plant is rated afresh unless both sheets use the same list
+ * @returns {Promise<object>} answers; a plant is rated again unless both sheets use the same list
  */
 export async function copyPlants(store, { source, template, plants }) {
   const [sourceTable, targetTable] = [source.template, template].map(findPlantTable);

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { copyPlants } from './sheetOptions.js';
 
 /** The `stratumId` of a plant that is not copied. */
-export const LEFT_OUT = 'left_out';
+export const EXCLUDED_STRATUM_ID = 'excluded';
 
 function listParts(source, template) {
   if (!source || !template) return [];
@@ -37,7 +37,7 @@ export function useCopyPlan(source, template) {
     .map((plant) => ({ ...plant, stratumId: stratumIds[getStratumKey(plant.fieldId)] ?? plant.sameStratumId }));
 
   async function copyAnswers(store) {
-    const keptPlants = plants.filter((plant) => plant.stratumId !== LEFT_OUT);
+    const keptPlants = plants.filter((plant) => plant.stratumId !== EXCLUDED_STRATUM_ID);
     const plantAnswers = keptPlants.length > 0 ? await copyPlants(store, { source, template, plants: keptPlants }) : {};
     return Object.assign(plantAnswers, ...copiedParts.map((part) => part.answers));
   }

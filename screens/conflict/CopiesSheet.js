@@ -11,7 +11,8 @@ import RadioChips from '../../components/ui/RadioChips.js';
 export default function CopiesSheet({ entity, copies, pointLabels, onClose }) {
   const [copyIndex, setCopyIndex] = useState(0);
   const fieldLists = copies.map(({ copy }) => describeAllFields({ entity, record: copy.record, pointLabels }));
-  const otherTexts = new Map(fieldLists[1 - copyIndex].map(({ key, text }) => [key, text]));
+  const otherIndex = copyIndex === 0 ? 1 : 0;
+  const otherTexts = new Map(fieldLists[otherIndex].map(({ key, text }) => [key, text]));
   const isDifferent = ({ key, text }) => text !== otherTexts.get(key);
   const fields = partition(fieldLists[copyIndex], isDifferent).flat();
   const options = copies.map(({ name }, index) => ({ value: index, label: name }));

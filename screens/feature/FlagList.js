@@ -11,7 +11,7 @@ import SectionLabel from '../../components/ui/SectionLabel.js';
 import { formatCoordinates } from '../../location/fixLabels.js';
 import { VERTEX_METHOD_ICONS } from './vertexIcons.js';
 
-const PAGE_FLAG_COUNT = 25;
+const INITIAL_FLAG_COUNT = 25;
 
 function describeFlag(flag) {
   const override = flag.overrideReason && `Accuracy override: ${flag.overrideReason}`;
@@ -35,7 +35,7 @@ function summarizeUnnumberedVertices(feature) {
 
 /** Where the positions of `feature` came from: each flag with its source and accuracy, and a summary of the rest. */
 export default function FlagList({ feature }) {
-  const [shownCount, setShownCount] = useState(PAGE_FLAG_COUNT);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_FLAG_COUNT);
   const flags = listFlags(feature);
   const summaries = summarizeUnnumberedVertices(feature);
   if (flags.length === 0 && summaries.length === 0) return null;
@@ -47,7 +47,7 @@ export default function FlagList({ feature }) {
         {summaries.map((summary) => (
           <ListRow key={summary.title} {...summary} />
         ))}
-        {flags.slice(0, shownCount).map((flag) => (
+        {flags.slice(0, visibleCount).map((flag) => (
           <ListRow
             key={`${flag.inclusionIndex}:${flag.vertexIndex}`}
             accessible
@@ -56,8 +56,8 @@ export default function FlagList({ feature }) {
             subtitle={describeFlag(flag)}
           />
         ))}
-        {flags.length > shownCount && (
-          <Button variant="text" label="Show more flags" onPress={() => setShownCount(shownCount * 2)} />
+        {flags.length > visibleCount && (
+          <Button variant="text" label="Show more flags" onPress={() => setVisibleCount(visibleCount * 2)} />
         )}
       </RowGroup>
     </>

@@ -19,8 +19,8 @@ export default function FormActions({ pointLabel }) {
   const isComplete = useFormState((state) => state.storedRecord.status === 'complete');
   const [warnings, setWarnings] = useState([]);
 
-  async function leaveOnceSaved(save, message) {
-    const isSaved = await save;
+  async function leaveOnceSaved(savePromise, message) {
+    const isSaved = await savePromise;
     // A second tap must not also close the screen below.
     if (!isSaved || !navigation.isFocused()) return;
     showSnackbar({ message });

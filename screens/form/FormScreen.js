@@ -13,7 +13,7 @@ function FormStoreProvider({ datasheet, fieldId, children }) {
   const [formStore] = useState(() => createFormStore({ datasheet, recordStore }));
 
   useEffect(() => {
-    formStore.getState().noticeRecord(datasheet);
+    formStore.getState().reloadIfChanged(datasheet);
   }, [formStore, datasheet]);
 
   useEffect(() => {

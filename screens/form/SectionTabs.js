@@ -11,7 +11,7 @@ import { contentColumn, radius, sizes, spacing } from '../../theme.js';
 import { selectErrors } from './formMessages.js';
 import { useFormState, useFormStore } from './formState.js';
 
-/** Every sheet has this tab. It is no section of a template, so it is never validated, copied or printed as one. */
+/** Every sheet has this tab. It is not a template section, so it is never validated, copied or printed as one. */
 export const PHOTOS_TAB = { id: 'photos', title: 'Photos' };
 
 function selectTabs(state) {

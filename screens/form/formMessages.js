@@ -13,8 +13,10 @@ function memoizeByAnswers(listMessages) {
   };
 }
 
+/** Returns the `{ fieldId, message }` of each error that blocks Mark complete. */
 export const selectErrors = memoizeByAnswers((template, answers) => template.validateAnswers(answers));
 
+/** Returns the `{ fieldId, message }` of each review warning. */
 export const selectWarnings = memoizeByAnswers((template, answers, context) => template.listWarnings(answers, context));
 
 function listFieldMessages(messages, fieldId) {
@@ -36,11 +38,7 @@ export function selectFieldErrors(state, fieldId) {
   return message ? [message] : [];
 }
 
-/**
- * @param {object} state
- * @param {string} fieldId
- * @returns {string[]}
- */
+/** Returns the warning messages of `fieldId`, or none until `state.showsWarnings` is set. */
 export function selectFieldWarnings(state, fieldId) {
   return state.showsWarnings ? listFieldMessages(selectWarnings(state), fieldId) : [];
 }

@@ -24,24 +24,18 @@ function deriveState(datasheet, previousState = {}) {
   return { datasheet, template, answers, results: template.calculateResults(answers) };
 }
 
-/**
- * @param {object} state
- * @returns {boolean}
- */
+/** Returns whether the sheet is locked or its project is read-only. */
 export function selectIsReadOnly(state) {
   return state.isProjectReadOnly || state.datasheet.status === 'synced_locked';
 }
 
-/**
- * @param {object} state
- * @returns {object} the open section
- */
+/** Returns the open section of the template. */
 export function selectSection({ template, sectionId }) {
   return template.sections.find((section) => section.id === sectionId) ?? template.sections[0];
 }
 
 function createStorageActions(set, get, { recordStore, initialRecord }) {
-  // Reads and writes take turns, so that a read never delivers a record older than the last write.
+  // Reads and writes are serialized, so that a read never delivers a record older than the last write.
   const mutex = new Mutex();
   // The sheet on which the unsaved changes were made. A row is written whole, so a change that lands on top of a pull
   // that the user has not seen must reach the server as stale, and keep the teammate's values in a conflict.
@@ -98,7 +92,7 @@ function createStorageActions(set, get, { recordStore, initialRecord }) {
     setAnswers: (answers) => get().editSheet({ answers }),
 
     /** `record` may be older than the last write, so it only prompts a fresh read. */
-    noticeRecord(record) {
+    reloadIfChanged(record) {
       if (!isEqual(record, get().storedRecord)) saveChanges();
     },
   };

@@ -1,4 +1,3 @@
-import { takeWhile } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/ui/Chip.js';
 import ChipRow from '../../components/ui/ChipRow.js';
@@ -9,9 +8,12 @@ import { sizes, spacing } from '../../theme.js';
 const INDICATOR_CODE_PATTERN = /^[A-Z]+\d+$/;
 
 function listChapters(sections) {
-  return sections.flatMap((section, index) =>
-    section.isEntry ? [] : { ...section, entries: takeWhile(sections.slice(index + 1), (next) => next.isEntry) },
-  );
+  const chapters = [];
+  for (const section of sections) {
+    if (section.isEntry) chapters.at(-1)?.entries.push(section);
+    else chapters.push({ ...section, entries: [] });
+  }
+  return chapters;
 }
 
 /**

@@ -87,7 +87,7 @@ function LoadedMap({ project, scene }) {
   );
 }
 
-/** The map of the project `projectId`. A tap selects a record or an imported shape, and shows the way to it. */
+/** The map of the project `projectId`. A tap selects a record or an imported shape, and shows its bearing. */
 export default function MapTab({ projectId }) {
   const projectQuery = useRecord('project', projectId);
   const scene = useProjectScene(projectId);

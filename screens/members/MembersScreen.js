@@ -26,7 +26,7 @@ export default function MembersScreen({ route }) {
   const [isAdding, setIsAdding] = useState(false);
   const [memberToRemove, setMemberToRemove] = useState(null);
 
-  // A change goes out at once, so that an unknown email is reported and a removed member loses access without delay.
+  // A change syncs immediately, so that an unknown email is reported and a removed member loses access.
   function sendChanges() {
     if (isOnline) engine.startSync();
   }

@@ -25,7 +25,7 @@ const TYPED_FIELDS = ['label', 'note', 'resourceNames'];
  * @param {object} [props.source] - `{ mode, datasheetId, samplePoint, template }` of the sheet to duplicate or pair
  */
 export default function NewSamplePointForm({ title, project, samplePoints, nextLabel, source }) {
-  const showNotice = useSnackbar();
+  const showSnackbar = useSnackbar();
   const { capturePosition, positionFields, positionDialogs, coordinates, hasTypedPosition } = usePositionCapture({
     project,
     samplePoints,
@@ -45,7 +45,7 @@ export default function NewSamplePointForm({ title, project, samplePoints, nextL
     const { error } = schema.safeParse(form.getValues());
     if (error) {
       // The field that shows the error can be scrolled out of view.
-      showNotice({ message: error.issues[0].message });
+      showSnackbar({ message: error.issues[0].message });
       await form.trigger(undefined, { shouldFocus: true });
       return null;
     }

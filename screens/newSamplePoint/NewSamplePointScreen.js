@@ -19,11 +19,11 @@ export default function NewSamplePointScreen({ route }) {
   const sourcePointQuery = useRecord('samplePoint', sourceSheetQuery.data?.samplePointId);
 
   const sourceQueries = sourceDatasheetId ? [sourceSheetQuery, sourcePointQuery] : [];
-  const emptyQuery = [projectQuery, samplePointsQuery, ...sourceQueries].find((query) => !query.data);
-  if (emptyQuery || nextLabel === null) {
+  const pendingQuery = [projectQuery, samplePointsQuery, ...sourceQueries].find((query) => !query.data);
+  if (pendingQuery || nextLabel === null) {
     return (
       <Screen title={title}>
-        <QueryPlaceholder query={emptyQuery ?? { isPending: true }} />
+        <QueryPlaceholder query={pendingQuery ?? { isPending: true }} />
       </Screen>
     );
   }

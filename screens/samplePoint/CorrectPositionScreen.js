@@ -55,11 +55,11 @@ export default function CorrectPositionScreen({ route }) {
   const pointQuery = useRecord('samplePoint', samplePointId);
   const pointsQuery = useRecords('samplePoint', { projectId });
 
-  const emptyQuery = [projectQuery, pointQuery, pointsQuery].find((query) => !query.data);
-  if (emptyQuery) {
+  const pendingQuery = [projectQuery, pointQuery, pointsQuery].find((query) => !query.data);
+  if (pendingQuery) {
     return (
       <Screen title={TITLE}>
-        <QueryPlaceholder query={emptyQuery} />
+        <QueryPlaceholder query={pendingQuery} />
       </Screen>
     );
   }

@@ -14,7 +14,7 @@ const THEME_OPTIONS = [
   { value: 'dark', label: 'Dark' },
 ];
 
-/** The theme, and the way to Location settings, Account and About. */
+/** The theme, and links to Location settings, Account and About. */
 export default function SettingsScreen({ navigation }) {
   const { user } = useSession();
   const [themePreference, setThemePreference] = useThemePreference();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import Button from '../../components/ui/Button.js';
 import PromptDialog from '../../components/ui/PromptDialog.js';
 
-/** Discards the unsynced work of the record or project `name` for good, after asking. `onDiscard` returns a promise. */
+/** Permanently discards the unsynced work of `name`, after a confirmation. `onDiscard` returns a promise. */
 export default function DiscardButton({ name, title, message, onDiscard }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutate, isPending } = useMutation({ mutationFn: onDiscard, onSettled: () => setIsConfirming(false) });

@@ -35,12 +35,12 @@ export default function SyncStatusScreen() {
   const conflictsQuery = useOpenConflicts();
   const projectsQuery = useReadOnlyProjects();
   const drawingsQuery = useUnsavedDrawings();
-  const unloadedQuery = [workQuery, conflictsQuery, projectsQuery, drawingsQuery].find((query) => !query.data);
+  const pendingQuery = [workQuery, conflictsQuery, projectsQuery, drawingsQuery].find((query) => !query.data);
 
   return (
     <Screen title="Sync status" isRoot actions={<OfflineBadge />}>
-      {unloadedQuery ? (
-        <QueryPlaceholder query={unloadedQuery} />
+      {pendingQuery ? (
+        <QueryPlaceholder query={pendingQuery} />
       ) : (
         <ContentList
           data={listStatusItems({

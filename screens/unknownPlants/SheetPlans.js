@@ -39,7 +39,7 @@ function DraftRow({ plan, isChecked, onToggle }) {
 }
 
 /**
- * The sheets that have the unknown plant: the drafts with their verdict changes, then those that are left alone.
+ * The sheets that have the unknown plant: the drafts with their verdict changes, then those that are skipped.
  *
  * @param {object} props
  * @param {object[]} props.plans - from planReplacement

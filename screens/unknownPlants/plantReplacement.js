@@ -48,7 +48,7 @@ export async function planReplacement(store, replacement) {
 }
 
 /**
- * Replaces the plant in one transaction, which plans again so that a sheet completed since the preview is left alone.
+ * Replaces the plant in one transaction, which plans again so that a sheet completed since the preview is skipped.
  *
  * @param {object} recordStore
  * @param {object} replacement - as for planReplacement

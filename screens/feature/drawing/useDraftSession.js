@@ -21,10 +21,9 @@ export function useDraftSession(target, drafts) {
 
   const { rings, fields } = draft;
   const { geometryType } = fields;
-  const { geometry, ...results } = useMemo(() => {
-    const shape = convertDraftToFeature({ fields: { geometryType }, rings });
-    return { geometry: shape, measurement: measureFeature(shape), problem: validateFeatureGeometry(shape) };
-  }, [geometryType, rings]);
+  const geometry = useMemo(() => convertDraftToFeature({ fields: { geometryType }, rings }), [geometryType, rings]);
+  const measurement = useMemo(() => measureFeature(geometry), [geometry]);
+  const problem = useMemo(() => validateFeatureGeometry(geometry), [geometry]);
 
-  return { ...session, ...results, draft, feature: { ...fields, ...geometry }, writeError };
+  return { ...session, measurement, problem, draft, feature: { ...fields, ...geometry }, writeError };
 }

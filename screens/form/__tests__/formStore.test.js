@@ -35,7 +35,7 @@ it('is not set back by a record that was read before the last write', async () =
   actions.setAnswers({ landform: 'Swale' });
   await actions.saveChanges();
 
-  actions.noticeRecord(staleRecord);
+  actions.reloadIfChanged(staleRecord);
   await actions.saveChanges();
 
   expect(formStore.getState().answers).toEqual({ landform: 'Swale' });

@@ -32,8 +32,8 @@ function NationalStatusEditor({ field, row, onChange }) {
   function chooseStatus(status) {
     const indicatorStatus = status === row.indicatorStatus ? (row.listedStatus ?? null) : status;
     // A remark that a one-tap choice wrote is not true of another status. One that the user typed is kept.
-    const isStockRemark = statusChoices.some((choice) => choice.statusRemark === row.statusRemark);
-    onChange({ indicatorStatus, hasAdaptations: false, ...(isStockRemark && { statusRemark: '' }) });
+    const isPresetRemark = statusChoices.some((choice) => choice.statusRemark === row.statusRemark);
+    onChange({ indicatorStatus, hasAdaptations: false, ...(isPresetRemark && { statusRemark: '' }) });
   }
 
   return (

@@ -11,7 +11,7 @@ import { getChipColors } from './chipColors.js';
 const MAX_COLUMN_COUNT = 6;
 const CHIP_GAP = 6;
 
-const listPaintedRows = memoize((page) => {
+const listChipRows = memoize((page) => {
   const rows = listChartRows(page).map((chips) => chips.map((chip) => chip && { ...chip, ...getChipColors(chip) }));
   return rows[0].length > MAX_COLUMN_COUNT ? unzip(rows) : rows;
 });
@@ -47,7 +47,7 @@ function ColorChip({ chip, showsHue, isSelected, onPress }) {
 export default function ChipGrid({ page, selectedNotation, onSelect }) {
   return (
     <View role="radiogroup" aria-label={`${page.name} chips`} style={styles.grid}>
-      {listPaintedRows(page).map((chips, rowIndex) => (
+      {listChipRows(page).map((chips, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {chips.map((chip, columnIndex) => (
             <View key={columnIndex} style={styles.cell}>

@@ -40,7 +40,7 @@ function IndicatorRow({ box, onOpen }) {
   );
 }
 
-// Every soil edit evaluates all boxes again, and most of them come out the same.
+// Every soil edit evaluates all boxes again, and most results are unchanged.
 export default memo(IndicatorRow, isEqual);
 
 const styles = StyleSheet.create({

@@ -15,7 +15,8 @@ import IndicatorSheet from './IndicatorSheet.js';
 
 // A checked box stays visible while its group is collapsed.
 function CollapsibleGroup({ title, boxes, isExpandedByDefault = false, renderRow }) {
-  const [isExpanded = isExpandedByDefault, setIsExpanded] = useState();
+  const [isExpandedByUser, setIsExpandedByUser] = useState(null);
+  const isExpanded = isExpandedByUser ?? isExpandedByDefault;
   if (boxes.length === 0) return null;
 
   return (
@@ -25,7 +26,7 @@ function CollapsibleGroup({ title, boxes, isExpandedByDefault = false, renderRow
         aria-expanded={isExpanded}
         title={`${title} · ${boxes.length}`}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => setIsExpandedByUser(!isExpanded)}
       />
       {boxes.filter((box) => isExpanded || box.isChecked).map(renderRow)}
     </RowGroup>
@@ -40,7 +41,7 @@ export default function SoilIndicatorsField({ field }) {
 
   const hasLayers = readSoilLayers(answers).length > 0;
   const { supported, questioned, other, problematic } = groupSoilBoxes(boxes, { hasLayers });
-  // One indicator is enough, so requests for more observations recede once one is met.
+  // One indicator is enough, so requests for more observations are collapsed once one is met.
   const needsIndicator = hasLayers && supported.every((box) => box.isProblematic);
   const location = describeLocation(readLocation({ lrr: answers.lrr }));
   const openBox = boxes.find((box) => box.id === openBoxId);
