@@ -51,7 +51,7 @@ describe('appState', () => {
     return reports;
   }
 
-  it('reports a trip to the background and back', () => {
+  it('reports entering and leaving the background', () => {
     expect(listReports(['inactive', 'background', 'active'])).toEqual([false, true]);
   });
 

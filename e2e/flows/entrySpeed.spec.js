@@ -38,7 +38,7 @@ function getShorthand(species) {
   return genus.slice(0, 2) + epithet.slice(0, 2);
 }
 
-async function typeInto(phone, label, text) {
+async function typeKeystrokes(phone, label, text) {
   await phone.pressControl(label, 'textbox');
   await phone.page.keyboard.type(text);
 }
@@ -63,9 +63,9 @@ async function fillHydrology(phone) {
   await phone.pressControl('Hydrology', 'tab');
   await answerYesNo(phone, 'surfaceWaterPresent', 'No');
   await answerYesNo(phone, 'waterTablePresent', 'Yes');
-  await typeInto(phone, 'Water table depth (in)', '10');
+  await typeKeystrokes(phone, 'Water table depth (in)', '10');
   await answerYesNo(phone, 'saturationPresent', 'Yes');
-  await typeInto(phone, 'Saturation depth (in)', '4');
+  await typeKeystrokes(phone, 'Saturation depth (in)', '4');
   for (const name of ['High Water Table (A2)', 'Saturation (A3)', 'FAC-Neutral Test (D5)']) {
     await phone.pressControl(name, 'checkbox');
   }
@@ -106,7 +106,7 @@ async function addFirstSheet(store, plants) {
 }
 
 /** Counts the events that the page receives, so that no tap or keystroke of the flow can go uncounted. */
-async function startCounting(page) {
+async function startInputEventCounter(page) {
   await page.evaluate(() => {
     window.inputEventCount = 0;
     for (const type of ['pointerdown', 'keydown']) {
@@ -124,7 +124,7 @@ for (const { name, areSpeciesRecent, maxCount } of [
     await team.seed((store) => addFirstSheet(store, areSpeciesRecent ? PLANTS : []));
     const phone = await openPhone(TEST_LOGINS.lead);
     await phone.pressControl(/Cedar Run Solar/);
-    const getCount = await startCounting(phone.page);
+    const getEventCount = await startInputEventCounter(phone.page);
 
     await phone.pressControl('Add point');
     await expect(phone.getText(/^42\.\d+/)).toBeVisible();
@@ -138,7 +138,7 @@ for (const { name, areSpeciesRecent, maxCount } of [
     await phone.pressControl('Complete anyway');
 
     await expect(phone.getText('SP-2 is complete.')).toBeVisible();
-    const count = await getCount();
+    const count = await getEventCount();
     console.log(`Taps and keystrokes with ${name}: ${count}`);
     expect(count).toBeLessThanOrEqual(maxCount);
   });

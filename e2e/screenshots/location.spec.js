@@ -26,7 +26,7 @@ test('location settings', async ({ openPhone }) => {
   await phone.page.evaluate(() => window.phoneControls.bluetooth.setAdapterState('off'));
   await phone.getText(/^Classic Bluetooth/).scrollIntoViewIfNeeded();
   await phone.saveScreenshot('location-details');
-  await phone.getText(/^Receiver disconnected/).scrollIntoViewIfNeeded({ timeout: 15_000 });
+  await phone.getText(/^Receiver disconnected/).scrollIntoViewIfNeeded();
   await phone.saveScreenshot('location-fallback');
 });
 
@@ -38,7 +38,7 @@ test('a new point from a fix', async ({ openPhone, team }) => {
   await phone.saveScreenshot('new-point');
 
   await phone.pressControl('Average');
-  await expect(phone.getText('3')).toBeVisible();
+  await expect(phone.page.getByLabel(/^Fixes averaged: ([3-9]|\d{2,})$/)).toBeVisible();
   await phone.saveScreenshot('new-point-averaging');
   await phone.pressControl('Cancel averaging');
 

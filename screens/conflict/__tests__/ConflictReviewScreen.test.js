@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createWetlandAnswers } from '../../../dev/sampleAnswers.js';
 import { navigateToSheet, openSheet } from '../../../dev/testing/formTest.js';
 import { createConflict } from '../../../dev/testing/sampleConflicts.js';
@@ -83,10 +83,10 @@ it('accepts a merge with nothing to decide in one tap', async () => {
   await pressControl('Accept 1 merge');
 
   await screen.findByText('Conflict review · Cedar Run Solar');
-  expect(screen.queryByText('Conflicts · 1')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Conflicts · 1')).toBeNull());
 });
 
-describe('an edit that a lock kept out', () => {
+describe('an edit that a lock rejected', () => {
   beforeEach(() => createSheetConflict({ status: 'complete' }, { 'answers.landform': 'Terrace' }));
 
   it('reopens the sheet when the lead picks it', async () => {

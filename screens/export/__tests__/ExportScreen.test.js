@@ -19,33 +19,44 @@ async function openExport(addRecords) {
 
 const waitForSharedFiles = (count) => waitFor(() => expect(app.phone.sharedFiles).toHaveLength(count));
 
-it('shares the chosen contents, and shares them again', async () => {
+it('shares the chosen contents', async () => {
   await openExport();
   await screen.findByText('Nothing is missing or unfinished.');
 
   for (const label of ['Data sheets', 'Tables', 'GIS files']) await pressControl(label, 'checkbox');
   await pressControl('Export zip');
-  await pressControl('Share again');
 
-  await waitForSharedFiles(2);
-  expect(Object.keys(unzipSync(app.phone.sharedFiles[1].bytes))).toEqual([
+  await waitForSharedFiles(1);
+  expect(Object.keys(unzipSync(app.phone.sharedFiles[0].bytes))).toEqual([
     'Cedar Run Solar - Site map.pdf',
     'Export notes.txt',
   ]);
 });
 
-it('shares a selected sheet as one PDF', async () => {
-  await openExport();
+describe('a selected sheet', () => {
+  beforeEach(async () => {
+    await openExport();
 
-  await pressControl('Selected sheets', 'radio');
-  await pressControl('SP-2 Corps sheet', 'checkbox');
-  await pressControl('Use 1 sheet');
-  await pressControl('Export PDF');
+    await pressControl('Selected sheets', 'radio');
+    await pressControl('SP-2 Corps sheet', 'checkbox');
+    await pressControl('Use 1 sheet');
+    await pressControl('Export PDF');
+  });
 
-  await waitForSharedFiles(1);
-  expect(app.phone.sharedFiles[0]).toMatchObject({
-    name: 'SP-2 Corps sheet - Cedar Run Solar.pdf',
-    mimeType: 'application/pdf',
+  it('is shared as one PDF', async () => {
+    await waitForSharedFiles(1);
+    expect(app.phone.sharedFiles[0]).toMatchObject({
+      name: 'SP-2 Corps sheet - Cedar Run Solar.pdf',
+      mimeType: 'application/pdf',
+    });
+  });
+
+  it('is shared again on request', async () => {
+    await pressControl('Share again');
+
+    await waitForSharedFiles(2);
+    const [firstFile, secondFile] = app.phone.sharedFiles;
+    expect(secondFile).toEqual(firstFile);
   });
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { getMapQueries, layOutMap, tapMap } from '../../../dev/testing/mapDriver.js';
 import { addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
@@ -151,6 +151,8 @@ describe('walking', () => {
     await pressControl('Walk', 'radio');
     await pressControl('Start walking');
     await screen.findByText(/^Recording/);
+    // The effect that keeps the screen awake also subscribes to fixes.
+    await waitFor(() => expect(app.phone.services.keepAwake.isActive()).toBe(true));
   });
 
   it('resumes with 40 vertices after the app is killed', async () => {
@@ -183,9 +185,7 @@ describe('walking', () => {
     expect(screen.getByLabelText('Points: 1')).toBeOnTheScreen();
   });
 
-  it('keeps the screen awake until it is paused', async () => {
-    expect(app.phone.services.keepAwake.isActive()).toBe(true);
-
+  it('stops keeping the screen awake when it is paused', async () => {
     await pressControl('Pause');
 
     expect(app.phone.services.keepAwake.isActive()).toBe(false);

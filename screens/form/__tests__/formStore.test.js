@@ -29,7 +29,7 @@ it('stores a keystroke that is typed while the previous one is being written', a
   expect(storage.record.answers).toEqual({ landform: 'Sw' });
 });
 
-it('is not set back by a record that was read before the last write', async () => {
+it('is not reverted by a record that was read before the last write', async () => {
   const { storage, formStore, actions } = createTestForm();
   const staleRecord = storage.record;
   actions.setAnswers({ landform: 'Swale' });

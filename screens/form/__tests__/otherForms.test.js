@@ -131,8 +131,7 @@ describe.each([MASSACHUSETTS, FLORIDA, NEW_JERSEY, OHWM, STREAM])('$sheet.templa
     await pressControl('Mark complete');
     await screen.findByText('SP-1 is complete.');
     await pressControl(/SP-1/);
-    app.phone.controls.network.setOnline(false);
-    app.phone.controls.network.setOnline(true);
+    app.reconnect();
     await screen.findByText('This sheet is complete, synced and locked.');
 
     const teammate = await app.addTeammate();

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Mutex } from 'async-mutex';
 import { buildKml, buildMbtiles, buildParcelKml } from '../../../dev/testing/layerFiles.js';
+import { makePausable } from '../../../dev/testing/pausableMethod.js';
 import { addProject } from '../../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
@@ -59,15 +59,13 @@ describe('import', () => {
   });
 
   it('adds no layer when it is canceled', async () => {
-    const openMutex = new Mutex();
-    const resumeOpening = await openMutex.acquire();
-    const { openDatabaseFile } = app.phone.services;
-    app.phone.services.openDatabaseFile = (uri) => openMutex.runExclusive(() => openDatabaseFile(uri));
+    const fileOpening = makePausable(app.phone.services, 'openDatabaseFile');
+    fileOpening.pause();
     await openMapLayers();
     await importFile('Aerial.mbtiles', await buildMbtiles());
 
     await pressControl('Cancel import');
-    resumeOpening();
+    fileOpening.resume();
 
     await screen.findByRole('button', { name: 'Import layer' });
     expect(screen.queryByText(/Aerial/)).not.toBeOnTheScreen();
@@ -150,8 +148,7 @@ describe("a teammate's imagery", () => {
     await screen.findByText('Not on this phone');
     app.server.switches.reset();
 
-    app.phone.controls.network.setOnline(false);
-    app.phone.controls.network.setOnline(true);
+    app.reconnect();
 
     expect(await screen.findByText('Available offline')).toBeOnTheScreen();
   });

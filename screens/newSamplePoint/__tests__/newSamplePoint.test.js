@@ -35,8 +35,8 @@ async function openNewPointWithFix(addRecords) {
   await waitForFix();
 }
 
-/** Syncs the phone, and returns a teammate's records once the point with `label` has reached them. */
-async function readSyncedRecords(label = 'SP-1') {
+/** Syncs the phone, and returns a teammate's records once they include the point `label` and its sheets. */
+async function readSyncedRecords({ label = 'SP-1', sheetCount = 1 } = {}) {
   const { store, syncNow } = await app.addTeammate();
   app.reconnect();
 
@@ -44,14 +44,18 @@ async function readSyncedRecords(label = 'SP-1') {
     await syncNow();
     const points = await store.listRecords('samplePoint', {});
     const point = points.find((candidate) => candidate.label === label);
-    return { points, point, sheets: await store.listRecords('datasheet', { parentId: point.id }) };
+    expect(point).toBeDefined();
+
+    const sheets = await store.listRecords('datasheet', { parentId: point.id });
+    expect(sheets).toHaveLength(sheetCount);
+    return { points, point, sheets };
   });
 }
 
 async function createPointWith(buttonName, label) {
   await pressControl(buttonName);
   await waitForFormScreen();
-  return readSyncedRecords(label);
+  return readSyncedRecords({ label });
 }
 
 describe('creating a point', () => {
@@ -114,7 +118,7 @@ describe('creating a point', () => {
     await pressControl('Create point');
     await waitFor(() => expect(screen.queryByText('New sample point')).toBeNull());
 
-    expect(await readSyncedRecords()).toMatchObject({
+    expect(await readSyncedRecords({ sheetCount: 0 })).toMatchObject({
       point: { observationType: 'culvert', note: '24 in. steel pipe' },
       sheets: [],
     });

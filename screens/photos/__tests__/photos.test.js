@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { navigateToSheet, openSheet } from '../../../dev/testing/formTest.js';
+import { makePausable } from '../../../dev/testing/pausableMethod.js';
 import { addScenePhoto } from '../../../dev/testing/samplePhotos.js';
 import { addDatasheet, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
@@ -103,15 +104,22 @@ describe('the viewer', () => {
 });
 
 describe('the grid', () => {
-  it('shows the latest 12 photos and links to the rest', async () => {
-    await seedPhotos(13);
-    await app.signIn();
-    await openPhotosTab();
-    expect(await screen.findAllByRole('button', { name: /^Photo: / })).toHaveLength(12);
+  describe('with 13 photos', () => {
+    beforeEach(async () => {
+      await seedPhotos(13);
+      await app.signIn();
+      await openPhotosTab();
+    });
 
-    await pressControl('Show all 13 photos');
+    it('shows 12 tiles', async () => {
+      expect(await screen.findAllByRole('button', { name: /^Photo: / })).toHaveLength(12);
+    });
 
-    expect(await findTile('View 1', 'Uploaded')).toBeOnTheScreen();
+    it('links to a list that has the oldest', async () => {
+      await pressControl('Show all 13 photos');
+
+      expect(await findTile('View 1', 'Uploaded')).toBeOnTheScreen();
+    });
   });
 
   it("loads a teammate's photo when the network returns", async () => {
@@ -134,10 +142,11 @@ describe('the grid', () => {
     await openSheetCamera();
     await takePhoto();
     await pressControl('Done');
-    // Each press makes one attempt, without waiting for the backoff.
-    for (const attemptIndex of range(5)) {
+    // Each press makes one attempt, without waiting for the backoff, whose timer can also make one.
+    while (uploadFile.mock.calls.length < 5) {
+      const attemptCount = uploadFile.mock.calls.length;
       await pressControl('Upload');
-      await waitFor(() => expect(uploadFile.mock.calls.length).toBeGreaterThan(attemptIndex));
+      await waitFor(() => expect(uploadFile.mock.calls.length).toBeGreaterThan(attemptCount));
     }
     await findTile('No caption', 'Upload failed');
     app.server.switches.reset();
@@ -170,15 +179,22 @@ describe('Download photos', () => {
     expect(await screen.findByRole('img', { name: 'View 3' })).toBeOnTheScreen();
   });
 
-  it('keeps what was downloaded before Cancel', async () => {
+  it('keeps the photo that was downloading at Cancel', async () => {
+    const requests = makePausable(app.phone.services, 'fetch');
     await openUndownloadedPhotos();
-    Object.assign(app.server.switches, { refusalStatus: null, delayMs: 1000 });
+    app.server.switches.reset();
+    requests.pause();
     await pressControl('Download photos');
-    await screen.findByText(/^Downloading \d of 3/);
+    await waitFor(() => expect(requests.countPendingCalls()).toBe(1));
 
     await pressControl('Cancel');
+    await screen.findByRole('button', { name: 'Download photos' });
+    // Only the pending request completes. The grid would otherwise download the other photos for its thumbnails.
+    requests.resume();
+    requests.pause();
 
-    expect(await screen.findByText(/^(2 photos are|1 photo is) not available offline/)).toBeOnTheScreen();
+    expect(await screen.findByText('2 photos are not available offline.')).toBeOnTheScreen();
+    requests.resume();
   });
 
   it('says why a download failed', async () => {

@@ -112,7 +112,7 @@ it("shows a point's new label on its sheet", async () => {
   await pressControl('Back');
 
   await screen.findByRole('button', { name: 'Mark complete' });
-  expect(screen.getByRole('heading', { name: 'W-7' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'W-7' })).toBeOnTheScreen();
 });
 
 it('does not correct the position of a point that has a locked sheet', async () => {

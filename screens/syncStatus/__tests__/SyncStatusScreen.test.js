@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { gzipSync, strToU8 } from 'fflate';
 import { openSheet } from '../../../dev/testing/formTest.js';
+import { makePausable } from '../../../dev/testing/pausableMethod.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
 
@@ -8,8 +9,10 @@ const app = setUpScreenTest();
 const { consultant } = TEST_LOGINS;
 
 let projectId;
+let requests;
 
 beforeEach(async () => {
+  requests = makePausable(app.phone.services, 'fetch');
   ({ projectId } = await openSheet(app, {}, consultant));
   await enterText('Landform', 'Floodplain');
   await pressControl('Save draft');
@@ -36,11 +39,12 @@ it('sends the queue on Retry after the server was unreachable', async () => {
 });
 
 it('shows progress while it sends', async () => {
-  app.server.switches.delayMs = 2000;
+  requests.pause();
 
   await pressControl('Sync now');
 
   expect(await screen.findByText('Sending records: 0 of 1')).toBeOnTheScreen();
+  requests.resume();
 });
 
 it('returns to Sign in when the server refuses the session and its refresh', async () => {

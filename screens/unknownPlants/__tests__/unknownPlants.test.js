@@ -29,18 +29,16 @@ async function identifyFromProjectMenu() {
   await chooseSpecies();
 }
 
-/** Syncs the phone, and returns the species of the sedge's row on each sheet, as a teammate receives them. */
-async function readSyncedSpecies() {
+/** Syncs the phone, and waits until a teammate has `expectedSpecies` in the sedge's row of each sheet. */
+async function expectSyncedSpecies(expectedSpecies) {
   const { store, syncNow } = await app.addTeammate();
   const readSpecies = async ({ id }) => (await store.getRecord('datasheet', id)).answers['plant:9'].species;
-  app.phone.controls.network.setOnline(false);
-  app.phone.controls.network.setOnline(true);
+  app.reconnect();
 
   await waitFor(async () => {
     await syncNow();
-    expect(await readSpecies(datasheets[0])).toBe('Carex stricta');
+    expect(await Promise.all(datasheets.map(readSpecies))).toEqual(expectedSpecies);
   });
-  return Promise.all(datasheets.map(readSpecies));
 }
 
 it('shows which verdicts change, and which sheets are left alone, before it replaces anything', async () => {
@@ -57,7 +55,7 @@ it('replaces the plant on every draft, but not on a locked sheet', async () => {
   await pressControl('Replace on 2 sheets');
   await screen.findByText('Carex sp. 1 is now Carex stricta on 2 sheets.');
 
-  expect(await readSyncedSpecies()).toEqual(['Carex stricta', 'Carex stricta', 'Carex sp. 1']);
+  await expectSyncedSpecies(['Carex stricta', 'Carex stricta', 'Carex sp. 1']);
 });
 
 it('keeps the name on a draft that the user clears', async () => {
@@ -67,7 +65,7 @@ it('keeps the name on a draft that the user clears', async () => {
   await pressControl('Replace on 1 sheet');
   await screen.findByText('Carex sp. 1 is now Carex stricta on 1 sheet.');
 
-  expect(await readSyncedSpecies()).toEqual(['Carex stricta', 'Carex sp. 1', 'Carex sp. 1']);
+  await expectSyncedSpecies(['Carex stricta', 'Carex sp. 1', 'Carex sp. 1']);
 });
 
 it("updates the open sheet when it is started from the plant's details", async () => {
