@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import MapTab from '../screens/map/MapTab.js';
-import ListTab from '../screens/project/ListTab.js';
+import ListTab from '../screens/project/list/ListTab.js';
 import ProjectFrame from '../screens/project/ProjectFrame.js';
 import ProjectTabBar from '../screens/project/ProjectTabBar.js';
 import { ROUTES } from './routes.js';

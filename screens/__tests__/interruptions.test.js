@@ -4,10 +4,10 @@ import { addDays } from 'date-fns/addDays';
 import { createUplandAnswers } from '../../dev/sampleAnswers.js';
 import { navigateToSheet, openSheet } from '../../dev/testing/formTest.js';
 import { layOutMap, tapMap } from '../../dev/testing/mapDriver.js';
+import { openSheetCamera, PICTURE_SIZE } from '../../dev/testing/photoTest.js';
 import { addProject } from '../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest, submitSignIn } from '../../dev/testing/screenTest.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { openSheetCamera, PICTURE_SIZE } from '../photos/__tests__/photoSteps.js';
 
 const app = setUpScreenTest();
 

@@ -5,7 +5,7 @@ import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
-import { formatFileSize } from '../layers/layerLabels.js';
+import { formatFileSize } from '../../formats/formatFileSize.js';
 import FindingList from './FindingList.js';
 
 function FindingSection({ title, projectId, findings }) {

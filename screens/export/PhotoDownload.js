@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import DownloadPanel from '../photos/list/DownloadPanel.js';
-import { useMissingPhotos } from '../photos/list/usePhotoDownload.js';
+import DownloadPanel from '../../components/photos/DownloadPanel.js';
+import { useMissingPhotos } from '../../components/photos/usePhotoDownload.js';
 
 /** Offers to download the missing `photos`, and calls `onDownloaded` once any of them is on the phone. */
 export default function PhotoDownload({ photos, onDownloaded }) {

@@ -4,9 +4,10 @@ import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
+import { formatFileSize } from '../../formats/formatFileSize.js';
 import { MAX_IMAGERY_BYTES, MAX_VECTOR_BYTES } from '../../formats/layers/limits.js';
 import LayerCard from './LayerCard.js';
-import { formatFileSize, LAYER_ICONS } from './layerLabels.js';
+import { LAYER_ICONS } from './layerLabels.js';
 
 /** The project's layers, followed by the kinds of file that can be imported. */
 export default function LayerList({ layers, studyAreaId }) {

@@ -8,7 +8,7 @@ import SectionLabel from '../../components/ui/SectionLabel.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { CATEGORIES } from '../../reference/library/categories.js';
 import { DOCUMENTS } from '../../reference/library/documents.js';
-import { PLANT_LIST_SOURCE, PLANT_LIST_TITLE } from './plantListText.js';
+import { PLANT_LIST_SOURCE, PLANT_LIST_TITLE } from './plants/plantListText.js';
 
 const ROWS = [
   {

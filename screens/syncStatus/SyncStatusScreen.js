@@ -5,16 +5,16 @@ import Screen from '../../components/ui/Screen.js';
 import SectionLabel from '../../components/ui/SectionLabel.js';
 import { useOpenConflicts } from '../../hooks/useConflicts.js';
 import { useReadOnlyProjects, useUnsavedDrawings, useUnsyncedWork } from '../../hooks/useUnsyncedWork.js';
-import AcceptMergesButton from './AcceptMergesButton.js';
-import ConflictRow from './ConflictRow.js';
-import DrawingRow from './DrawingRow.js';
-import PendingRow from './PendingRow.js';
-import ReadOnlyProjectCard from './ReadOnlyProjectCard.js';
-import RefusedItemCard from './RefusedItemCard.js';
-import RetryAllButton from './RetryAllButton.js';
+import AcceptMergesButton from './rows/AcceptMergesButton.js';
+import ConflictRow from './rows/ConflictRow.js';
+import DrawingRow from './rows/DrawingRow.js';
+import PendingRow from './rows/PendingRow.js';
+import ReadOnlyProjectCard from './rows/ReadOnlyProjectCard.js';
+import RefusedItemCard from './rows/RefusedItemCard.js';
+import RetryAllButton from './rows/RetryAllButton.js';
+import UploadRow from './rows/UploadRow.js';
 import { listStatusItems } from './statusItems.js';
 import SyncSummary from './SyncSummary.js';
-import UploadRow from './UploadRow.js';
 
 const ROW_RENDERERS = {
   heading: (title) => <SectionLabel>{title}</SectionLabel>,

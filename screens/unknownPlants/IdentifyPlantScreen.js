@@ -2,6 +2,7 @@ import { formatCount } from '@sedgeline/domain/text.js';
 import { useMutation } from '@tanstack/react-query';
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
+import SpeciesSearchSheet from '../../components/plants/SpeciesSearchSheet.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
 import FieldFrame from '../../components/ui/FieldFrame.js';
@@ -13,7 +14,6 @@ import { getListTopics } from '../../db/topics.js';
 import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { useStoreQuery } from '../../hooks/useStoreQuery.js';
-import SpeciesSearchSheet from '../form/plants/SpeciesSearchSheet.js';
 import { planReplacement, replacePlant } from './plantReplacement.js';
 import SheetPlans from './SheetPlans.js';
 

@@ -1,10 +1,10 @@
 import { readPlants, sumCoverPercent } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { useState } from 'react';
+import SpeciesSearchSheet from '../../../components/plants/SpeciesSearchSheet.js';
 import Button from '../../../components/ui/Button.js';
 import { useFormState } from '../formState.js';
 import { useAddRow } from '../useAddRow.js';
 import NewPlantSheet from './NewPlantSheet.js';
-import SpeciesSearchSheet from './SpeciesSearchSheet.js';
 import StratumChips from './StratumChips.js';
 import { useSearchScope } from './useSearchScope.js';
 

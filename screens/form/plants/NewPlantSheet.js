@@ -1,10 +1,10 @@
 import { isIdentifiedToSpecies } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { useState } from 'react';
 import { View } from 'react-native';
+import PlantName from '../../../components/plants/PlantName.js';
 import Button from '../../../components/ui/Button.js';
 import ModalSheet from '../../../components/ui/ModalSheet.js';
 import CoverEditor from './CoverEditor.js';
-import PlantName from './PlantName.js';
 import StatusEditor from './StatusEditor.js';
 import { usePlantRow } from './usePlantRow.js';
 

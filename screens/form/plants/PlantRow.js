@@ -4,6 +4,7 @@ import { describeRowFlag } from '@sedgeline/domain/forms/plants/plantRatings.js'
 import { COVER_FIELD, isDominantPlant } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import PlantName from '../../../components/plants/PlantName.js';
 import AppText from '../../../components/ui/AppText.js';
 import Badge from '../../../components/ui/Badge.js';
 import Touchable from '../../../components/ui/Touchable.js';
@@ -12,7 +13,6 @@ import { sizes, spacing } from '../../../theme.js';
 import FieldAnchor from '../FieldAnchor.js';
 import NumberInput from '../fields/NumberInput.js';
 import { useFormState, useIsReadOnly } from '../formState.js';
-import PlantName from './PlantName.js';
 import { usePlantRow } from './usePlantRow.js';
 
 /** One plant with its cover. A tap on its name calls `onOpen(fieldId)`. */

@@ -10,8 +10,8 @@ import RowGroup from '../../../components/ui/RowGroup.js';
 import SectionLabel from '../../../components/ui/SectionLabel.js';
 import FieldStack from '../fields/FieldStack.js';
 import { useFormState } from '../formState.js';
-import IndicatorRow from './IndicatorRow.js';
-import IndicatorSheet from './IndicatorSheet.js';
+import IndicatorRow from './indicators/IndicatorRow.js';
+import IndicatorSheet from './indicators/IndicatorSheet.js';
 
 // A checked box stays visible while its group is collapsed.
 function CollapsibleGroup({ title, boxes, isExpandedByDefault = false, renderRow }) {

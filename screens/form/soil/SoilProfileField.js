@@ -14,7 +14,7 @@ import FieldStack from '../fields/FieldStack.js';
 import { useAnswer, useFormState, useFormStore, useIsReadOnly } from '../formState.js';
 import HelpButton from '../HelpButton.js';
 import { useAddRow } from '../useAddRow.js';
-import LayerSheet from './LayerSheet.js';
+import LayerSheet from './layerSheet/LayerSheet.js';
 import LayerSummary from './LayerSummary.js';
 import ProfileDrawing from './ProfileDrawing.js';
 

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createWetlandAnswers } from '../../../dev/sampleAnswers.js';
 import { navigateToSheet, openSheet } from '../../../dev/testing/formTest.js';
+import { findTile, openSheetCamera, PICTURE_SIZE, takePhoto } from '../../../dev/testing/photoTest.js';
 import { addFeature, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
-import { findTile, openSheetCamera, PICTURE_SIZE, takePhoto } from './photoSteps.js';
 
 const app = setUpScreenTest();
 

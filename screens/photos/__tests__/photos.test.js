@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { navigateToSheet, openSheet } from '../../../dev/testing/formTest.js';
 import { makePausable } from '../../../dev/testing/pausableMethod.js';
+import { findTile, openSheetCamera, PICTURE_SIZE, takePhoto } from '../../../dev/testing/photoTest.js';
 import { addScenePhoto } from '../../../dev/testing/samplePhotos.js';
 import { addDatasheet, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { enterText, pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
-import { findTile, openSheetCamera, PICTURE_SIZE, takePhoto } from './photoSteps.js';
 
 const app = setUpScreenTest();
 

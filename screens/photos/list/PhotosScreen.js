@@ -1,9 +1,9 @@
 import { formatCount } from '@sedgeline/domain/text.js';
+import DownloadPanel from '../../../components/photos/DownloadPanel.js';
 import EmptyState from '../../../components/ui/EmptyState.js';
 import QueryPlaceholder from '../../../components/ui/QueryPlaceholder.js';
 import Screen from '../../../components/ui/Screen.js';
 import { usePhotos } from '../../../hooks/usePhotos.js';
-import DownloadPanel from './DownloadPanel.js';
 import PhotoList from './PhotoList.js';
 
 /** All the photos of the project `projectId`, or of its record `parentId`. */
