@@ -21,8 +21,9 @@ const TYPED_NAME_DESCRIPTIONS = {
 };
 
 function describeMatch({ matchedSynonym, requiresConfirmation, isApproximate }) {
-  if (requiresConfirmation)
+  if (requiresConfirmation) {
     return `${matchedSynonym} may mean another plant. Choose this only if it is the one you saw.`;
+  }
   if (matchedSynonym) return `Also called ${matchedSynonym}`;
   return isApproximate ? 'Similar spelling' : null;
 }

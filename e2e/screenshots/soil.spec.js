@@ -61,8 +61,9 @@ test('entering a profile', async ({ openPhone, team }) => {
   await phone.pressControl('clay loam', 'radio');
 
   await phone.pressControl('Add redox feature');
-  for (const name of ['7.5YR', '7.5YR 4/6, strong brown', '10 percent', 'Concentration'])
+  for (const name of ['7.5YR', '7.5YR 4/6, strong brown', '10 percent', 'Concentration']) {
     await phone.pressControl(name, 'radio');
+  }
   await phone.saveScreenshot('soil-feature');
   await phone.pressControl('Matrix', 'radio');
   await phone.saveScreenshot('soil-layer');

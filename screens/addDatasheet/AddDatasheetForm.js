@@ -52,9 +52,9 @@ export default function AddDatasheetForm({ title, samplePoint, source, choices }
   function submitForm() {
     const unconfirmedCount = plants.filter((plant) => plant.stratumId === null).length;
     setShowsErrors(unconfirmedCount > 0);
-    if (unconfirmedCount > 0)
+    if (unconfirmedCount > 0) {
       showSnackbar({ message: `Choose a stratum for ${formatCount(unconfirmedCount, 'plant')}.` });
-    else addSheet({ template, copyAnswers });
+    } else addSheet({ template, copyAnswers });
   }
 
   return (

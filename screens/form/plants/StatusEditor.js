@@ -16,8 +16,9 @@ function describeListing(row, listedPlant, region) {
     const note = describeSubregionalRating(row.species, region) ?? 'Another status needs a reason.';
     return `The plant list rates it ${readText(row.listedStatus)}. ${note}`;
   }
-  if (listedPlant?.listing === 'notRatedInRegion')
+  if (listedPlant?.listing === 'notRatedInRegion') {
     return 'The plant list does not rate it in this region. Use the nearest region’s rating, or UPL.';
+  }
   if (listedPlant?.listing === 'unlisted') return describeUnlistedPlant(listedPlant);
   return 'Sedgeline has no rating for this name, though the national list may. Leave it without a status, or set one and give your reason.';
 }

@@ -14,8 +14,9 @@ export default function CameraScreen({ route }) {
   const parentQuery = usePhotoParent(parentId);
   const parent = parentQuery.data;
 
-  if (parent && isGranted)
+  if (parent && isGranted) {
     return <CameraSession filter={{ projectId, parentId }} parent={parent} isActive={isActive} />;
+  }
 
   return (
     <Screen title="Take photos" subtitle={parent?.title}>
