@@ -28,7 +28,6 @@ export default function DatasheetList({ samplePointId, datasheets, isReadOnly })
         {!isReadOnly && (
           <AddRow
             title="Add a data sheet"
-
             onPress={() => navigation.navigate(ROUTES.addDatasheet, { samplePointId })}
           />
         )}

@@ -21,6 +21,14 @@ function movePhone(offsetM, changes) {
   app.phone.controls.phoneLocation.setPosition({ ...buildLocation(offsetM), ...changes });
 }
 
+async function startWalking() {
+  await pressControl('Walk', 'radio');
+  await pressControl('Start walking');
+  await screen.findByText(/^Recording/);
+  // The effect that keeps the screen awake also subscribes to fixes.
+  await waitFor(() => expect(app.phone.services.keepAwake.isActive()).toBe(true));
+}
+
 async function drawInclusion(path) {
   tapMap(SQUARE);
   await pressControl('Drawing actions');
@@ -147,13 +155,7 @@ describe('flagging', () => {
 });
 
 describe('walking', () => {
-  beforeEach(async () => {
-    await pressControl('Walk', 'radio');
-    await pressControl('Start walking');
-    await screen.findByText(/^Recording/);
-    // The effect that keeps the screen awake also subscribes to fixes.
-    await waitFor(() => expect(app.phone.services.keepAwake.isActive()).toBe(true));
-  });
+  beforeEach(startWalking);
 
   it('resumes with 40 vertices after the app is killed', async () => {
     for (const stepNumber of range(1, 40)) movePhone([stepNumber * 5, stepNumber ** 2 / 10]);

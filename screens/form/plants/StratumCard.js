@@ -63,7 +63,6 @@ function StratumCard({ field, stratum, rowIds, totalCover, onAdd, onOpenRow }) {
           <AddRow
             title="Add species"
             aria-label={`Add species to ${stratum.label}`}
-
             onPress={() => onAdd(stratum.id)}
           />
         )}

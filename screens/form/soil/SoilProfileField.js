@@ -73,13 +73,7 @@ export default function SoilProfileField({ field }) {
             onPress={() => setOpenFieldId(fieldId)}
           />
         ))}
-        {canAddLayer && (
-          <AddRow
-            title="Add layer"
-
-            onPress={() => addLayer(createBottomLayer)}
-          />
-        )}
+        {canAddLayer && <AddRow title="Add layer" onPress={() => addLayer(createBottomLayer)} />}
         {isReadOnly && fieldIds.length === 0 && <ListRow title="No layers were described." color="textSecondary" />}
       </RowGroup>
       {openIndex >= 0 && !isReadOnly && (

@@ -142,7 +142,7 @@ describe('the grid', () => {
     await openSheetCamera();
     await takePhoto();
     await pressControl('Done');
-    // Each press makes one attempt, without waiting for the backoff, whose timer can also make one.
+    // Each press makes one attempt. The backoff timer can also make one, so the loop counts attempts, not presses.
     while (uploadFile.mock.calls.length < 5) {
       const attemptCount = uploadFile.mock.calls.length;
       await pressControl('Upload');

@@ -29,16 +29,11 @@ async function identifyFromProjectMenu() {
   await chooseSpecies();
 }
 
-/** Syncs the phone, and waits until a teammate has `expectedSpecies` in the sedge's row of each sheet. */
-async function expectSyncedSpecies(expectedSpecies) {
-  const { store, syncNow } = await app.addTeammate();
-  const readSpecies = async ({ id }) => (await store.getRecord('datasheet', id)).answers['plant:9'].species;
-  app.reconnect();
-
-  await waitFor(async () => {
-    await syncNow();
-    expect(await Promise.all(datasheets.map(readSpecies))).toEqual(expectedSpecies);
-  });
+/** Syncs `teammate`, and returns the species of the sedge's row on each of its sheets. */
+async function pullSpecies({ store, syncNow }) {
+  await syncNow();
+  const sheets = await Promise.all(datasheets.map(({ id }) => store.getRecord('datasheet', id)));
+  return sheets.map((sheet) => sheet.answers['plant:9'].species);
 }
 
 it('shows which verdicts change, and which sheets are left alone, before it replaces anything', async () => {
@@ -55,7 +50,10 @@ it('replaces the plant on every draft, but not on a locked sheet', async () => {
   await pressControl('Replace on 2 sheets');
   await screen.findByText('Carex sp. 1 is now Carex stricta on 2 sheets.');
 
-  await expectSyncedSpecies(['Carex stricta', 'Carex stricta', 'Carex sp. 1']);
+  app.reconnect();
+  const teammate = await app.addTeammate();
+  const expectedSpecies = ['Carex stricta', 'Carex stricta', 'Carex sp. 1'];
+  await waitFor(async () => expect(await pullSpecies(teammate)).toEqual(expectedSpecies));
 });
 
 it('keeps the name on a draft that the user clears', async () => {
@@ -65,7 +63,10 @@ it('keeps the name on a draft that the user clears', async () => {
   await pressControl('Replace on 1 sheet');
   await screen.findByText('Carex sp. 1 is now Carex stricta on 1 sheet.');
 
-  await expectSyncedSpecies(['Carex stricta', 'Carex sp. 1', 'Carex sp. 1']);
+  app.reconnect();
+  const teammate = await app.addTeammate();
+  const expectedSpecies = ['Carex stricta', 'Carex sp. 1', 'Carex sp. 1'];
+  await waitFor(async () => expect(await pullSpecies(teammate)).toEqual(expectedSpecies));
 });
 
 it("updates the open sheet when it is started from the plant's details", async () => {

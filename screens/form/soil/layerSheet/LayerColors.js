@@ -20,13 +20,7 @@ export default function LayerColors({ fieldId, onOpenStep }) {
   const { matrixColors, redoxFeatures } = formatSoilLayer(row);
 
   const renderAddRow = (title, step) =>
-    step.index < MAX_ENTRY_COUNT && (
-      <AddRow
-        title={title}
-
-        onPress={() => onOpenStep(step)}
-      />
-    );
+    step.index < MAX_ENTRY_COUNT && <AddRow title={title} onPress={() => onOpenStep(step)} />;
   const renderRemoveButton = (listName, index, name) => (
     <IconButton
       icon="close"
