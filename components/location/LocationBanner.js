@@ -35,7 +35,7 @@ const NOTICES = {
  * @param {object} props
  * @param {boolean} [props.linksToLocationSettings] - false on that screen itself
  */
-export default function LocationBanner({ linksToLocationSettings = true, style }) {
+export default function LocationBanner({ linksToLocationSettings = true }) {
   const navigation = useNavigation();
   const { phoneLocation } = useServices();
   const tracker = useLocationTracker();
@@ -60,7 +60,7 @@ export default function LocationBanner({ linksToLocationSettings = true, style }
   };
 
   return (
-    <View style={[styles.banners, style]}>
+    <View style={styles.banners}>
       {notices.map(({ message, action }) => (
         <Banner key={message} message={message} {...actions[action]} />
       ))}

@@ -17,7 +17,7 @@ export const AnchorContext = createContext(null);
  * @param {string} props.fieldId
  * @param {string|null} [props.error] - shown without waiting for Mark complete
  */
-export default function FieldAnchor({ fieldId, error, style, children }) {
+export default function FieldAnchor({ fieldId, error, children }) {
   const anchors = use(AnchorContext);
   const fieldErrors = useFormState((state) => selectFieldErrors(state, fieldId));
   const warnings = useFormState((state) => selectFieldWarnings(state, fieldId));
@@ -32,7 +32,7 @@ export default function FieldAnchor({ fieldId, error, style, children }) {
   );
 
   return (
-    <View ref={registerAnchor} collapsable={false} testID={`field-${fieldId}`} style={style}>
+    <View ref={registerAnchor} collapsable={false} testID={`field-${fieldId}`}>
       {children}
       {errors.length + warnings.length > 0 && (
         <View style={styles.messages}>
