@@ -83,7 +83,7 @@ it('accepts a merge with nothing to decide in one tap', async () => {
   await pressControl('Accept 1 merge');
 
   await screen.findByText('Conflict review · Cedar Run Solar');
-  await waitFor(() => expect(screen.queryByText('Conflicts · 1')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Conflicts · 1')).not.toBeOnTheScreen());
 });
 
 describe('an edit that a lock rejected', () => {

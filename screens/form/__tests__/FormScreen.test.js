@@ -28,7 +28,7 @@ describe('storing entries', () => {
 
     app.phone.disk.isFull = false;
     await pressControl('Retry');
-    await waitFor(() => expect(screen.queryByText(/not saved yet/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/not saved yet/)).not.toBeOnTheScreen());
     await app.launch();
     await navigateToSheet();
 

@@ -117,7 +117,7 @@ describe('plants', () => {
     await pressControl('OBL', 'checkbox');
 
     expect(await screen.findByText('Acorus americanus')).toBeOnTheScreen();
-    expect(screen.queryByText('Abies balsamea')).toBeNull();
+    expect(screen.queryByText('Abies balsamea')).not.toBeOnTheScreen();
   });
 });
 

@@ -63,5 +63,5 @@ it("takes the project off a removed member's phone", async () => {
 it('does not offer to remove the lead', async () => {
   await screen.findByRole('button', { name: `Remove ${consultant.email}` });
 
-  expect(screen.queryByRole('button', { name: `Remove ${lead.email}` })).toBeNull();
+  expect(screen.queryByRole('button', { name: `Remove ${lead.email}` })).not.toBeOnTheScreen();
 });

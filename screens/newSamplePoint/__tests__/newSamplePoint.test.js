@@ -116,7 +116,7 @@ describe('creating a point', () => {
     await pressControl('Culvert', 'radio');
     await enterText('Note (optional)', '24 in. steel pipe');
     await pressControl('Create point');
-    await waitFor(() => expect(screen.queryByText('New sample point')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('New sample point')).not.toBeOnTheScreen());
 
     expect(await readSyncedRecords({ sheetCount: 0 })).toMatchObject({
       point: { observationType: 'culvert', note: '24 in. steel pipe' },

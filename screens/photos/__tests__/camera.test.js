@@ -204,7 +204,7 @@ describe('after a failed save', () => {
     await pressControl('Take photo');
 
     await pressControl('Discard photo');
-    await waitFor(() => expect(screen.queryByText(/^The last photo is not saved/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^The last photo is not saved/)).not.toBeOnTheScreen());
     await takePhoto();
 
     await pressControl('Done');

@@ -99,7 +99,7 @@ describe('Project editor', () => {
 
     await screen.findByRole('button', { name: 'Members' });
 
-    expect(screen.queryByRole('button', { name: 'Edit project' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Edit project' })).not.toBeOnTheScreen();
   });
 });
 

@@ -63,7 +63,7 @@ describe('an observation point', () => {
     await replacePosition();
 
     expect(await screen.findByText(/42\.70*\D+73\.80*/)).toBeOnTheScreen();
-    expect(screen.queryByText('Dense canopy')).toBeNull();
+    expect(screen.queryByText('Dense canopy')).not.toBeOnTheScreen();
   });
 
   it('needs a reason for a new fix that is worse than 30 m', async () => {
