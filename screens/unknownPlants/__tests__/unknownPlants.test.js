@@ -39,7 +39,7 @@ async function pullSpecies({ store, syncNow }) {
 it('shows which verdicts change, and which sheets are left alone, before it replaces anything', async () => {
   await identifyFromProjectMenu();
 
-  expect(withinPlan('SP-1').getByText('Vegetation: No → Yes')).toBeOnTheScreen();
+  expect(withinPlan('SP-1').getByText('Vegetation: Undetermined → Yes')).toBeOnTheScreen();
   expect(withinPlan('SP-2').getByText('No verdict changes')).toBeOnTheScreen();
   expect(withinPlan('SP-3').getByText('Locked')).toBeOnTheScreen();
 });
