@@ -1,4 +1,4 @@
-import { buildExportProject, RECEIVER_FIX, SPECIAL_TEXT } from '../dev/testing/exportProject.js';
+import { buildExportProject, RECEIVER_FIX, SPECIAL_TEXT } from '../dev/testing/export/projectData.js';
 import { SITE_ORIGIN } from '../dev/testing/siteGeometry.js';
 import { buildFlagCsvFiles, buildGeoJsonFiles, buildKmlFiles, buildShapefileFiles } from '../formats/gis/index.js';
 import { buildTableCsvFiles, buildWorkbookFiles } from '../formats/tables/index.js';

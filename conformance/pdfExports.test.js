@@ -2,9 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { listTemplates } from '@sedgeline/domain/forms/registry.js';
 import { difference } from 'es-toolkit';
 import { createPlantAnswers } from '../dev/sampleAnswers.js';
-import { SPECIAL_TEXT } from '../dev/testing/exportProject.js';
-import { createOverfullAnswers, findMarkers } from '../dev/testing/overfullAnswers.js';
-import { writeTestSheet } from '../dev/testing/sheetPdfs.js';
+import { SPECIAL_TEXT } from '../dev/testing/export/projectData.js';
+import { createOverfullAnswers, findMarkers } from '../dev/testing/export/overfullAnswers.js';
+import { writeTestSheet } from '../dev/testing/export/sheetPdfs.js';
 
 const extractText = (bytes) => execFileSync('pdftotext', ['-layout', '-', '-'], { input: bytes, encoding: 'utf8' });
 

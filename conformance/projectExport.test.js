@@ -1,5 +1,5 @@
-import { SPECIAL_TEXT } from '../dev/testing/exportProject.js';
-import { setUpExportTest } from '../dev/testing/exportTest.js';
+import { SPECIAL_TEXT } from '../dev/testing/export/projectData.js';
+import { setUpExportTest } from '../dev/testing/export/exportTest.js';
 import { createGdalDirectory } from './gdal.js';
 
 const SQUARE_METERS_PER_ACRE = 4046.8564224;

@@ -7,7 +7,7 @@ import { ROUTES } from '../../navigation/routes.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import QueryPlaceholder from '../ui/QueryPlaceholder.js';
-import SectionLabel from '../ui/SectionLabel.js';
+import SectionHeading from '../ui/SectionHeading.js';
 import PhotoRow from './PhotoRow.js';
 import UploadSummary from './UploadSummary.js';
 import { useColumnCount } from './useColumnCount.js';
@@ -33,7 +33,7 @@ export default function PhotoSection({ projectId, parentId }) {
 
   return (
     <>
-      <SectionLabel>{joinDetails(['Photos', photos.length])}</SectionLabel>
+      <SectionHeading>{joinDetails(['Photos', photos.length])}</SectionHeading>
       {!isReadOnly && (
         <Button
           variant="outlined"

@@ -9,7 +9,7 @@ import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
 import ListRow from '../ui/ListRow.js';
 import QueryPlaceholder from '../ui/QueryPlaceholder.js';
-import SectionLabel from '../ui/SectionLabel.js';
+import SectionHeading from '../ui/SectionHeading.js';
 import Touchable from '../ui/Touchable.js';
 import PlantName from './PlantName.js';
 import { useSavedStatuses } from './useSavedStatuses.js';
@@ -80,7 +80,7 @@ export default function SpeciesResults({ scope: { plantTable, recentNames, added
     <View>
       {!search.data && <QueryPlaceholder query={search} />}
       {!isSearching && listedPlants.length > 0 && (
-        <SectionLabel style={styles.recentLabel}>Recent in this project</SectionLabel>
+        <SectionHeading style={styles.recentLabel}>Recent in this project</SectionHeading>
       )}
       {search.data && listedPlants.length === 0 && (
         <AppText color="textSecondary" style={styles.emptyText}>

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import CheckboxRow from '../../components/ui/CheckboxRow.js';
 import RadioChips from '../../components/ui/RadioChips.js';
 import RowGroup from '../../components/ui/RowGroup.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 
 const SCENE_OPTIONS = [
   { value: 'marsh', label: 'Marsh' },
@@ -17,7 +17,7 @@ export default function CameraControls({ camera }) {
 
   return (
     <>
-      <SectionLabel>Camera</SectionLabel>
+      <SectionHeading>Camera</SectionHeading>
       <RadioChips label="Camera scene" options={SCENE_OPTIONS} value={scene} onChange={camera.setScene} />
       <RowGroup>
         <CheckboxRow

@@ -3,7 +3,7 @@ import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
 import CheckboxRow from '../../components/ui/CheckboxRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import CameraControls from './CameraControls.js';
 import LocationControls from './LocationControls.js';
@@ -15,7 +15,7 @@ export default function ControlPanel({ controls }) {
 
   return (
     <>
-      <SectionLabel>Test logins</SectionLabel>
+      <SectionHeading>Test logins</SectionHeading>
       <Card>
         {Object.values(TEST_LOGINS).map(({ email, password }) => (
           <AppText key={email} selectable variant="smallNumber">
@@ -26,7 +26,7 @@ export default function ControlPanel({ controls }) {
           A second browser profile is a second phone.
         </AppText>
       </Card>
-      <SectionLabel>Phone</SectionLabel>
+      <SectionHeading>Phone</SectionHeading>
       <RowGroup>
         <CheckboxRow label="Network on" isChecked={isOnline} onChange={controls.network.setOnline} />
         <CheckboxRow label="App in the foreground" isChecked={isActive} onChange={controls.appState.setActive} />

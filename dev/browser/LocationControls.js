@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import CheckboxRow from '../../components/ui/CheckboxRow.js';
 import RadioChips from '../../components/ui/RadioChips.js';
 import RowGroup from '../../components/ui/RowGroup.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import TextField from '../../components/ui/TextField.js';
 import { FIX_QUALITY_LABELS, formatCoordinates } from '../../location/fixLabels.js';
 import { parseCoordinates } from '../../location/parseCoordinates.js';
@@ -40,7 +40,7 @@ export default function LocationControls({ controls: { appState, bluetooth, phon
 
   return (
     <>
-      <SectionLabel>Simulated GPS</SectionLabel>
+      <SectionHeading>Simulated GPS</SectionHeading>
       <TextField label="Move to" defaultValue={formatCoordinates(DEFAULT_POSITION)} onChangeText={changePosition} />
       <RadioChips
         label="Simulated error"
@@ -59,7 +59,7 @@ export default function LocationControls({ controls: { appState, bluetooth, phon
         />
       </RowGroup>
 
-      <SectionLabel>Simulated receiver</SectionLabel>
+      <SectionHeading>Simulated receiver</SectionHeading>
       <RowGroup>
         <CheckboxRow
           label="Bluetooth on"

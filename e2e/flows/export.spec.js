@@ -1,5 +1,5 @@
-import { addFinishedProject } from '../../dev/testing/finishedProject.js';
-import { readPdfPages } from '../../dev/testing/pdfFiles.js';
+import { addFinishedProject } from '../../dev/testing/export/finishedProject.js';
+import { readPdfPages } from '../../dev/testing/export/pdfFiles.js';
 import { addDatasheet, addProject, addSamplePoint } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { expect, test } from '../support/fixtures.js';

@@ -1,6 +1,6 @@
 /** A two-person crew's day, from an empty server to the report appendix, through the screens alone. */
 import { buildMbtiles, buildParcelKml } from '../../dev/testing/layerFiles.js';
-import { readPdfPages } from '../../dev/testing/pdfFiles.js';
+import { readPdfPages } from '../../dev/testing/export/pdfFiles.js';
 import { buildPath, buildPosition } from '../../dev/testing/siteGeometry.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { expect, test } from '../support/fixtures.js';

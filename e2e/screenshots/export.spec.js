@@ -1,5 +1,5 @@
-import { buildPipelineSite } from '../../dev/testing/delineatedSites.js';
-import { addFinishedProject } from '../../dev/testing/finishedProject.js';
+import { buildPipelineSite } from '../../dev/testing/export/delineatedSites.js';
+import { addFinishedProject } from '../../dev/testing/export/finishedProject.js';
 import { addDatasheet, addPhoto, addProject, addSamplePoint } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { expect, test } from '../support/fixtures.js';

@@ -2,8 +2,8 @@ import { range } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 import { createPlantAnswers } from '../../dev/sampleAnswers.js';
 import { SAMPLE_SHEETS } from '../../dev/sampleFormAnswers.js';
-import { setUpExportTest } from '../../dev/testing/exportTest.js';
-import { readPdfPages } from '../../dev/testing/pdfFiles.js';
+import { setUpExportTest } from '../../dev/testing/export/exportTest.js';
+import { readPdfPages } from '../../dev/testing/export/pdfFiles.js';
 import { addDatasheet, addPhoto, addSamplePoint } from '../../dev/testing/sampleRecords.js';
 
 const fixture = setUpExportTest();

@@ -4,7 +4,7 @@ import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useServices } from '../../hooks/useServices.js';
 import { PLANT_LIST_SUMMARY } from '../../reference/plantSearch.js';
 
@@ -31,7 +31,7 @@ export default function AboutScreen() {
             Sedgeline calculates and suggests; the determination is yours. No agency has reviewed or endorsed this app.
           </AppText>
         </Card>
-        <SectionLabel>Data credits</SectionLabel>
+        <SectionHeading>Data credits</SectionHeading>
         <RowGroup>
           {Object.entries(DATA_CREDITS).map(([title, credit]) => (
             <ListRow key={title} title={title} subtitle={credit} />

@@ -4,7 +4,7 @@ import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useSession } from '../../hooks/useSession.js';
 import ChangePasswordDialog from './ChangePasswordDialog.js';
 import DataDeletionCard from './DataDeletionCard.js';
@@ -22,7 +22,7 @@ export default function AccountScreen() {
           <ListRow icon="account-circle-outline" title={user.displayName} subtitle={user.email} />
           <ListRow icon="key-outline" title="Change password" onPress={() => setIsChangingPassword(true)} />
         </RowGroup>
-        <SectionLabel>Your data</SectionLabel>
+        <SectionHeading>Your data</SectionHeading>
         <DataDeletionCard />
       </ScrollContent>
       {isChangingPassword && <ChangePasswordDialog onClose={() => setIsChangingPassword(false)} />}

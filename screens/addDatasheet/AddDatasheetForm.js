@@ -10,7 +10,7 @@ import RadioRow from '../../components/ui/RadioRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useCreateDatasheet } from '../../hooks/useCreateDatasheet.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
@@ -64,7 +64,7 @@ export default function AddDatasheetForm({ title, samplePoint, source, choices }
       footer={<Button icon="plus" label="Add sheet" disabled={!template} isBusy={isAdding} onPress={submitForm} />}
     >
       <ScrollContent>
-        <SectionLabel>Form type</SectionLabel>
+        <SectionHeading>Form type</SectionHeading>
         <RowGroup role="radiogroup" aria-label="Form type">
           {choices.map((formChoice) => (
             <RadioRow
@@ -79,7 +79,7 @@ export default function AddDatasheetForm({ title, samplePoint, source, choices }
         {unavailableMessage && <Banner message={unavailableMessage} />}
         {parts.length > 0 && (
           <>
-            <SectionLabel>{`Copy from the ${FORM_TYPE_LABELS[source.formType]}`}</SectionLabel>
+            <SectionHeading>{`Copy from the ${FORM_TYPE_LABELS[source.formType]}`}</SectionHeading>
             <RowGroup>
               {parts.map(({ id, label, isCopied }) => (
                 <CheckboxRow key={id} label={label} isChecked={isCopied} onChange={() => togglePart(id)} />

@@ -5,7 +5,7 @@ import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
 import FieldError from '../../components/ui/FieldError.js';
 import RadioChips from '../../components/ui/RadioChips.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { spacing } from '../../theme.js';
 import { EXCLUDED_STRATUM_ID } from './useCopyPlan.js';
 
@@ -45,7 +45,7 @@ export default function PlantStrata({ template, plants, ...cardProps }) {
 
   return (
     <>
-      <SectionLabel>Confirm each plant’s stratum</SectionLabel>
+      <SectionHeading>Confirm each plant’s stratum</SectionHeading>
       <View style={styles.notes}>
         {strata.map(({ id, label, definition }) => (
           <AppText key={id} variant="caption" color="textSecondary">

@@ -9,7 +9,7 @@ import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { GEOMETRY_KEY } from '../../db/conflictFields.js';
 import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -62,9 +62,9 @@ export default function ConflictReview({ review }) {
       <ScrollContent>
         <ConflictBanners review={review} />
         {decisions.length > 0 && (
-          <SectionLabel>
+          <SectionHeading>
             {conflict.wasLocked ? 'Changed after it was locked' : 'Changed by both'} · {decisions.length}
-          </SectionLabel>
+          </SectionHeading>
         )}
         {decisions.some(({ key }) => key === GEOMETRY_KEY) && (
           <ShapeComparison projectId={conflict.projectId} copies={copies} />
@@ -80,7 +80,7 @@ export default function ConflictReview({ review }) {
         ))}
         {combinedChanges.length > 0 && (
           <>
-            <SectionLabel>Already combined · {combinedChanges.length}</SectionLabel>
+            <SectionHeading>Already combined · {combinedChanges.length}</SectionHeading>
             <RowGroup>
               {combinedChanges.map(({ key, label, text, name }) => (
                 <ListRow key={key} title={label} subtitle={text} trailing={<Badge label={name} />} />

@@ -3,7 +3,7 @@ import { xor } from 'es-toolkit';
 import CheckboxRow from '../../components/ui/CheckboxRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { EXPORT_CONTENTS } from '../../formats/export/contents.js';
 import ExportCheck from './ExportCheck.js';
 import ScopeField from './ScopeField.js';
@@ -28,10 +28,10 @@ export default function ExportOptions({ request, onChangeSheets, onChangeContent
         onChange={onChangeSheets}
       />
 
-      <SectionLabel>Before you export</SectionLabel>
+      <SectionHeading>Before you export</SectionHeading>
       <ExportCheck projectId={projectId} query={checkQuery} />
 
-      <SectionLabel>Contents</SectionLabel>
+      <SectionHeading>Contents</SectionHeading>
       <RowGroup>
         {contents.map(({ id, label, description }) => (
           <CheckboxRow

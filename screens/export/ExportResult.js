@@ -4,7 +4,7 @@ import Button from '../../components/ui/Button.js';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { formatFileSize } from '../../formats/formatFileSize.js';
 import FindingList from './FindingList.js';
 
@@ -12,7 +12,7 @@ function FindingSection({ title, projectId, findings }) {
   if (findings.length === 0) return null;
   return (
     <>
-      <SectionLabel>{title}</SectionLabel>
+      <SectionHeading>{title}</SectionHeading>
       <FindingList projectId={projectId} findings={findings} />
     </>
   );

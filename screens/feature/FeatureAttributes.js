@@ -8,7 +8,7 @@ import {
 import { joinDetails } from '@sedgeline/domain/text.js';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { ROUTES } from '../../navigation/routes.js';
 
@@ -31,7 +31,7 @@ export default function FeatureAttributes({ feature }) {
 
   return (
     <>
-      <SectionLabel>Details</SectionLabel>
+      <SectionHeading>Details</SectionHeading>
       <RowGroup>
         {hasSamplePoint && (
           <ListRow

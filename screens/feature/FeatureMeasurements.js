@@ -9,7 +9,7 @@ import Badge from '../../components/ui/Badge.js';
 import Card from '../../components/ui/Card.js';
 import ChipRow from '../../components/ui/ChipRow.js';
 import EqualColumns from '../../components/ui/EqualColumns.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import StatTile from '../../components/ui/StatTile.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useStudyArea } from '../../hooks/useStudyArea.js';
@@ -34,7 +34,7 @@ export default function FeatureMeasurements({ feature }) {
 
   return (
     <>
-      <SectionLabel>Measurements</SectionLabel>
+      <SectionHeading>Measurements</SectionHeading>
       <Card>
         <EqualColumns>
           {isPolygon && <StatTile label="Area" value={formatAcres(feature.areaM2)} />}

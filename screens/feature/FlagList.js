@@ -7,7 +7,7 @@ import { describeVertex } from '../../components/map/describeVertex.js';
 import Button from '../../components/ui/Button.js';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { formatCoordinates } from '../../location/fixLabels.js';
 import { VERTEX_METHOD_ICONS } from './vertexIcons.js';
 
@@ -42,7 +42,7 @@ export default function FlagList({ feature }) {
 
   return (
     <>
-      <SectionLabel>{flags.length > 0 ? `Flags · ${flags.length}` : 'Points'}</SectionLabel>
+      <SectionHeading>{flags.length > 0 ? `Flags · ${flags.length}` : 'Points'}</SectionHeading>
       <RowGroup>
         {summaries.map((summary) => (
           <ListRow key={summary.title} {...summary} />

@@ -2,7 +2,7 @@ import { isFieldVisible, splitIntoGroups } from '@sedgeline/domain/forms/fields.
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/ui/Card.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { spacing } from '../../theme.js';
 import FieldAnchor from './FieldAnchor.js';
 import { FIELD_EDITORS } from './fieldTypes.js';
@@ -28,7 +28,7 @@ function FieldGroup({ title, fields }) {
 
   return (
     <>
-      <SectionLabel>{title}</SectionLabel>
+      <SectionHeading>{title}</SectionHeading>
       <Card style={styles.card}>{formFields}</Card>
     </>
   );

@@ -3,7 +3,7 @@ import EmptyState from '../../components/ui/EmptyState.js';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { formatFileSize } from '../../formats/formatFileSize.js';
 import { MAX_IMAGERY_BYTES, MAX_VECTOR_BYTES } from '../../formats/layers/limits.js';
 import LayerCard from './LayerCard.js';
@@ -19,13 +19,13 @@ export default function LayerList({ layers, studyAreaId }) {
           message="No layers yet. Import a study area, parcels or aerial imagery, and your whole crew has it offline after they sync."
         />
       ) : (
-        <SectionLabel>{`Layers · ${layers.length}`}</SectionLabel>
+        <SectionHeading>{`Layers · ${layers.length}`}</SectionHeading>
       )}
       {sortByLabel(layers, (layer) => layer.name).map((layer) => (
         <LayerCard key={layer.id} layer={layer} isStudyArea={layer.id === studyAreaId} />
       ))}
 
-      <SectionLabel>Files you can import</SectionLabel>
+      <SectionHeading>Files you can import</SectionHeading>
       <RowGroup>
         <ListRow
           icon={LAYER_ICONS.vector}

@@ -4,7 +4,7 @@ import { Fragment } from 'react';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { CATEGORIES } from '../../reference/library/categories.js';
 import { DOCUMENTS } from '../../reference/library/documents.js';
@@ -31,7 +31,7 @@ export default function DocumentList() {
     <ScrollContent keyboardDismissMode="on-drag">
       {categories.map(([category, { label, icon }]) => (
         <Fragment key={category}>
-          <SectionLabel>{label}</SectionLabel>
+          <SectionHeading>{label}</SectionHeading>
           <RowGroup>
             {ROWS_BY_CATEGORY[category].map(({ id, title, summary, routeName, params }) => (
               <ListRow

@@ -5,7 +5,7 @@ import RadioRow from '../../components/ui/RadioRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useLocation, useLocationTracker } from '../../hooks/useLocation.js';
 import LiveFixCard from './LiveFixCard.js';
 import OtherReceiversCard from './OtherReceiversCard.js';
@@ -41,10 +41,10 @@ export default function LocationSettingsScreen() {
         )}
         <LocationBanner linksToLocationSettings={false} />
 
-        <SectionLabel>Live fix</SectionLabel>
+        <SectionHeading>Live fix</SectionHeading>
         <LiveFixCard fix={fix} activeSource={activeSource} />
 
-        <SectionLabel>Source</SectionLabel>
+        <SectionHeading>Source</SectionHeading>
         <RowGroup role="radiogroup" aria-label="Source">
           {SOURCE_OPTIONS.map(({ source, ...rowProps }) => (
             <RadioRow
@@ -56,7 +56,7 @@ export default function LocationSettingsScreen() {
           ))}
         </RowGroup>
 
-        {usesReceiver && <SectionLabel>Receiver</SectionLabel>}
+        {usesReceiver && <SectionHeading>Receiver</SectionHeading>}
         {usesReceiver && settings.receiver && (
           <PairedReceiver
             name={settings.receiver.name}
@@ -66,10 +66,10 @@ export default function LocationSettingsScreen() {
         )}
         {usesReceiver && !settings.receiver && <ReceiverScanner onPair={(receiver) => updateSettings({ receiver })} />}
 
-        <SectionLabel>Saved with each receiver position</SectionLabel>
+        <SectionHeading>Saved with each receiver position</SectionHeading>
         <ReceiverDetailsCard key={settings.receiver?.id} settings={settings} onChange={updateSettings} />
 
-        <SectionLabel>Receiver not listed?</SectionLabel>
+        <SectionHeading>Receiver not listed?</SectionHeading>
         <OtherReceiversCard />
       </ScrollContent>
     </Screen>

@@ -12,7 +12,7 @@ import MapSymbol from '../../components/map/MapSymbol.js';
 import AppText from '../../components/ui/AppText.js';
 import Icon from '../../components/ui/Icon.js';
 import ModalSheet from '../../components/ui/ModalSheet.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { spacing } from '../../theme.js';
 
 const POINT_SYMBOLS = {
@@ -52,13 +52,13 @@ export default function LegendButton() {
       <MapButton icon="map-legend" label="Legend" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ModalSheet title="Legend" onClose={() => setIsOpen(false)}>
-          <SectionLabel>Points</SectionLabel>
+          <SectionHeading>Points</SectionHeading>
           {Object.entries(POINT_SYMBOLS).map(([label, symbol]) => (
             <LegendRow key={label} label={label}>
               <MapSymbol {...symbol} />
             </LegendRow>
           ))}
-          <SectionLabel>Lines</SectionLabel>
+          <SectionHeading>Lines</SectionHeading>
           {Object.entries(FEATURE_KIND_LABELS).map(([kind, label]) => (
             <LineRow key={kind} label={label} color={FEATURE_KIND_COLORS[kind]} />
           ))}

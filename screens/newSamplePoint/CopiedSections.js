@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import AppText from '../../components/ui/AppText.js';
 import CheckboxRow from '../../components/ui/CheckboxRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { listCopyableSections } from './formValues.js';
 
 /** Chooses the sections of the `source` sheet that the new sheet starts from. */
@@ -12,7 +12,7 @@ export default function CopiedSections({ control, source }) {
 
   return (
     <>
-      <SectionLabel>{`Copy from ${source.samplePoint.label}`}</SectionLabel>
+      <SectionHeading>{`Copy from ${source.samplePoint.label}`}</SectionHeading>
       <RowGroup>
         {listCopyableSections(source.template).map((section) => (
           <CheckboxRow

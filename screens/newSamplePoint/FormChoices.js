@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import Banner from '../../components/ui/Banner.js';
 import RadioRow from '../../components/ui/RadioRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { OBSERVATION } from './formValues.js';
 import ObservationFields from './ObservationFields.js';
 import SiteFields from './SiteFields.js';
@@ -32,7 +32,7 @@ export default function FormChoices({ control, project, coordinates }) {
 
   return (
     <>
-      <SectionLabel>Form type</SectionLabel>
+      <SectionHeading>Form type</SectionHeading>
       <RowGroup role="radiogroup" aria-label="Form type">
         {choices.map(({ formType, label, description }) => (
           <RadioRow

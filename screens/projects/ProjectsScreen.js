@@ -7,7 +7,7 @@ import EmptyState from '../../components/ui/EmptyState.js';
 import ProgressBar from '../../components/ui/ProgressBar.js';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
 import Screen from '../../components/ui/Screen.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useManualSync } from '../../hooks/useManualSync.js';
 import { useProjectSummaries } from '../../hooks/useRecords.js';
 import { useSync } from '../../hooks/useSync.js';
@@ -37,7 +37,7 @@ export default function ProjectsScreen({ navigation }) {
           )}
           refreshing={isRequestPending}
           onRefresh={requestSync}
-          ListHeaderComponent={projects.length > 0 && <SectionLabel>Projects · {projects.length}</SectionLabel>}
+          ListHeaderComponent={projects.length > 0 && <SectionHeading>Projects · {projects.length}</SectionHeading>}
           ListEmptyComponent={EmptyProjectList}
           ListFooterComponent={<View style={styles.buttonClearance} />}
         />

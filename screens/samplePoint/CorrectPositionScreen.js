@@ -6,7 +6,7 @@ import Button from '../../components/ui/Button.js';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useRecord, useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { useSubmission } from '../../hooks/useSubmission.js';
 import { correctPosition } from './correctPosition.js';
@@ -37,9 +37,9 @@ function PositionForm({ project, samplePoint, samplePoints }) {
       footer={<Button icon="map-marker-check" label="Replace position" isBusy={isBusy} onPress={() => submit()} />}
     >
       <ScrollContent>
-        <SectionLabel>New position</SectionLabel>
+        <SectionHeading>New position</SectionHeading>
         {positionFields}
-        <SectionLabel>Replaces</SectionLabel>
+        <SectionHeading>Replaces</SectionHeading>
         <PositionCard samplePoint={samplePoint} />
       </ScrollContent>
       {positionDialogs}

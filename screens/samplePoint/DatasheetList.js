@@ -5,7 +5,7 @@ import DatasheetBadges from '../../components/DatasheetBadges.js';
 import AddRow from '../../components/ui/AddRow.js';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { ROUTES } from '../../navigation/routes.js';
 
 /** A sample point's data sheets. */
@@ -14,7 +14,7 @@ export default function DatasheetList({ samplePointId, datasheets, isReadOnly })
 
   return (
     <>
-      <SectionLabel>Data sheets · {datasheets.length}</SectionLabel>
+      <SectionHeading>Data sheets · {datasheets.length}</SectionHeading>
       <RowGroup>
         {datasheets.map(({ id, formType, templateVersion, status, results }) => (
           <ListRow

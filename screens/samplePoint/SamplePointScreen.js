@@ -5,7 +5,7 @@ import Card from '../../components/ui/Card.js';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useProjectAccess, useRecord, useRecords } from '../../hooks/useRecords.js';
 import { useUpdateRecord } from '../../hooks/useUpdateRecord.js';
 import CorrectPositionButton from './CorrectPositionButton.js';
@@ -57,7 +57,7 @@ export default function SamplePointScreen({ route }) {
             disabled={isReadOnly}
           />
         </Card>
-        <SectionLabel>Position</SectionLabel>
+        <SectionHeading>Position</SectionHeading>
         <PositionCard samplePoint={samplePoint} />
         {!isReadOnly && <CorrectPositionButton samplePoint={samplePoint} datasheets={datasheets} />}
       </ScrollContent>

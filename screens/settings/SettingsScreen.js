@@ -3,7 +3,7 @@ import RadioChips from '../../components/ui/RadioChips.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import Screen from '../../components/ui/Screen.js';
 import ScrollContent from '../../components/ui/ScrollContent.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useThemePreference } from '../../hooks/useThemePreference.js';
 import { ROUTES } from '../../navigation/routes.js';
@@ -48,7 +48,7 @@ export default function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate(ROUTES.about)}
           />
         </RowGroup>
-        <SectionLabel>Theme</SectionLabel>
+        <SectionHeading>Theme</SectionHeading>
         <RadioChips label="Theme" options={THEME_OPTIONS} value={themePreference} onChange={setThemePreference} />
       </ScrollContent>
     </Screen>

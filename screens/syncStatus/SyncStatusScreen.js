@@ -2,7 +2,7 @@ import OfflineBadge from '../../components/OfflineBadge.js';
 import ContentList from '../../components/ui/ContentList.js';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder.js';
 import Screen from '../../components/ui/Screen.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { useOpenConflicts } from '../../hooks/useConflicts.js';
 import { useReadOnlyProjects, useUnsavedDrawings, useUnsyncedWork } from '../../hooks/useUnsyncedWork.js';
 import AcceptMergesButton from './rows/AcceptMergesButton.js';
@@ -17,7 +17,7 @@ import { listStatusItems } from './statusItems.js';
 import SyncSummary from './SyncSummary.js';
 
 const ROW_RENDERERS = {
-  heading: (title) => <SectionLabel>{title}</SectionLabel>,
+  heading: (title) => <SectionHeading>{title}</SectionHeading>,
   conflict: (review) => <ConflictRow review={review} />,
   acceptMerges: (mergeCount) => <AcceptMergesButton mergeCount={mergeCount} />,
   readOnlyProject: (project) => <ReadOnlyProjectCard key={project.id} project={project} />,

@@ -8,7 +8,7 @@ import CheckboxRow from '../../components/ui/CheckboxRow.js';
 import ChipRow from '../../components/ui/ChipRow.js';
 import ListRow from '../../components/ui/ListRow.js';
 import RowGroup from '../../components/ui/RowGroup.js';
-import SectionLabel from '../../components/ui/SectionLabel.js';
+import SectionHeading from '../../components/ui/SectionHeading.js';
 import { spacing } from '../../theme.js';
 
 function VerdictChanges({ plan: { identity, verdictChanges } }) {
@@ -53,7 +53,7 @@ export default function SheetPlans({ plans, excludedIds, onToggle }) {
     <>
       {draftPlans.length > 0 && (
         <>
-          <SectionLabel>Draft sheets · {draftPlans.length}</SectionLabel>
+          <SectionHeading>Draft sheets · {draftPlans.length}</SectionHeading>
           <RowGroup>
             {draftPlans.map((plan) => (
               <DraftRow
@@ -71,7 +71,7 @@ export default function SheetPlans({ plans, excludedIds, onToggle }) {
       )}
       {skippedPlans.length > 0 && (
         <>
-          <SectionLabel>Left alone · {skippedPlans.length}</SectionLabel>
+          <SectionHeading>Left alone · {skippedPlans.length}</SectionHeading>
           <RowGroup>
             {skippedPlans.map(({ sheet }) => (
               <ListRow

@@ -1,5 +1,5 @@
 import { UNPAIRED_WETLAND_MESSAGE } from '@sedgeline/domain/forms/pairedUpland.js';
-import { setUpExportTest } from '../../../dev/testing/exportTest.js';
+import { setUpExportTest } from '../../../dev/testing/export/exportTest.js';
 import { createConflict } from '../../../dev/testing/sampleConflicts.js';
 import { addDatasheet, addFeature, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { loadExportData } from '../../../files/exportData.js';

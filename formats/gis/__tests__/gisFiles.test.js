@@ -5,7 +5,7 @@ import {
   buildExportProject,
   RECEIVER_FIX,
   SPECIAL_TEXT,
-} from '../../../dev/testing/exportProject.js';
+} from '../../../dev/testing/export/projectData.js';
 import { SITE_ORIGIN } from '../../../dev/testing/siteGeometry.js';
 import { CORRECTION_DATUMS } from '../../../location/locationSettings.js';
 import { readVectorFile } from '../../layers/readLayerFile.js';

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { readFontArchive, readPdfPages } from '../../../dev/testing/pdfFiles.js';
+import { readFontArchive, readPdfPages } from '../../../dev/testing/export/pdfFiles.js';
 import { createPdf } from '../createPdf.js';
 import { joinColumns } from '../layout/columns.js';
 import { addPages, paginateRows } from '../layout/pages.js';

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
-import { readPdfPages } from '../../../dev/testing/pdfFiles.js';
-import { writeTestSheet } from '../../../dev/testing/sheetPdfs.js';
+import { readPdfPages } from '../../../dev/testing/export/pdfFiles.js';
+import { writeTestSheet } from '../../../dev/testing/export/sheetPdfs.js';
 
 /** Resolves to the pages of one sheet. The parameters are those of buildPdfSheet. */
 export async function printSheet(answers, options) {

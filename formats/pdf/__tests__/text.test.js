@@ -1,4 +1,4 @@
-import { readFontArchive, readPdfPages } from '../../../dev/testing/pdfFiles.js';
+import { readFontArchive, readPdfPages } from '../../../dev/testing/export/pdfFiles.js';
 import { createPdf, LETTER_PORTRAIT } from '../createPdf.js';
 import { FONT_STYLES } from '../typeface.js';
 import { wrapText } from '../wrapText.js';

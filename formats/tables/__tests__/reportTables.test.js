@@ -8,7 +8,7 @@ import {
   buildExportProject,
   buildExportSheet,
   SPECIAL_TEXT,
-} from '../../../dev/testing/exportProject.js';
+} from '../../../dev/testing/export/projectData.js';
 import { buildPolygon, buildSquare } from '../../../dev/testing/siteGeometry.js';
 import { buildTableCsvFiles, buildWorkbookFiles, listReportTables } from '../index.js';
 import { writeCsv } from '../writeCsv.js';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
-import { addFinishedProject } from '../../../dev/testing/finishedProject.js';
+import { addFinishedProject } from '../../../dev/testing/export/finishedProject.js';
 import { addDatasheet, addPhoto, addProject, addSamplePoint } from '../../../dev/testing/sampleRecords.js';
 import { pressControl, setUpScreenTest } from '../../../dev/testing/screenTest.js';
 

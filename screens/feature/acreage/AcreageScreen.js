@@ -9,7 +9,7 @@ import EmptyState from '../../../components/ui/EmptyState.js';
 import QueryPlaceholder from '../../../components/ui/QueryPlaceholder.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
 import Screen from '../../../components/ui/Screen.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import { useRecord, useRecords } from '../../../hooks/useRecords.js';
 import { useStudyAreaStatus } from '../../../hooks/useStudyArea.js';
 import { ROUTES } from '../../../navigation/routes.js';
@@ -63,7 +63,7 @@ function AcreageList({ project, features }) {
       {!isPending && !studyArea && <Banner tone="neutral" message={NO_STUDY_AREA_MESSAGE} />}
       {overlaps.length > 0 && <Banner message={describeOverlaps(overlaps)} />}
       <ProjectTotals rows={rows} hasStudyArea={studyArea !== null} />
-      <SectionLabel>{`Features · ${rows.length}`}</SectionLabel>
+      <SectionHeading>{`Features · ${rows.length}`}</SectionHeading>
     </View>
   );
   return (

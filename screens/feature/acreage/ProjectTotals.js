@@ -4,14 +4,14 @@ import { formatCount } from '@sedgeline/domain/text.js';
 import Card from '../../../components/ui/Card.js';
 import EqualColumns from '../../../components/ui/EqualColumns.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import StatTile from '../../../components/ui/StatTile.js';
 import AcreageRow from './AcreageRow.js';
 
 function Totals({ label, sums, isEmphasized }) {
   return (
     <>
-      <SectionLabel>{label}</SectionLabel>
+      <SectionHeading>{label}</SectionHeading>
       <EqualColumns>
         <StatTile label="Area" value={formatAcres(sums.areaM2 ?? 0)} isEmphasized={isEmphasized} />
         <StatTile label="Streams" value={formatFeet(sums.lengthM ?? 0)} isEmphasized={isEmphasized} />
@@ -33,7 +33,7 @@ export default function ProjectTotals({ rows, hasStudyArea }) {
       </Card>
       {classSums.length > 0 && (
         <>
-          <SectionLabel>By Cowardin class</SectionLabel>
+          <SectionHeading>By Cowardin class</SectionHeading>
           <RowGroup>
             {classSums.map((sums) => (
               <AcreageRow

@@ -5,7 +5,7 @@ import CheckboxRow from '../../../components/ui/CheckboxRow.js';
 import Chip from '../../../components/ui/Chip.js';
 import FieldError from '../../../components/ui/FieldError.js';
 import FormTextField from '../../../components/ui/FormTextField.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import SelectField from '../../../components/ui/SelectField.js';
 import CodeField from './CodeField.js';
 
@@ -59,7 +59,7 @@ export default function ResourceFields({ control, projectId }) {
           />
         )}
       />
-      <SectionLabel>Aquatic resources table</SectionLabel>
+      <SectionHeading>Aquatic resources table</SectionHeading>
       <ResourceNameField control={control} projectId={projectId} />
       <Controller
         control={control}

@@ -2,7 +2,7 @@ import { listCheckedItems } from '@sedgeline/domain/forms/fields.js';
 import { memo } from 'react';
 import AppText from '../../../components/ui/AppText.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import FieldAnchor from '../FieldAnchor.js';
 import { useFormState } from '../formState.js';
 import CheckboxField from './CheckboxField.js';
@@ -39,9 +39,9 @@ export default function ChecklistField({ field }) {
 
   return (
     <FieldStack>
-      <SectionLabel trailing={<CheckedCount items={field.items} />}>
+      <SectionHeading trailing={<CheckedCount items={field.items} />}>
         {field.hint ? `${field.label} · ${field.hint}` : field.label}
-      </SectionLabel>
+      </SectionHeading>
       <RowGroup>
         {field.items.map((item) => (
           <ChecklistItem key={item.id} item={item} suggestion={suggestions[item.id]} />

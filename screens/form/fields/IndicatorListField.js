@@ -1,7 +1,7 @@
 import { shouldShowDetails, createCheckChanges } from '@sedgeline/domain/forms/indicatorList.js';
 import { StyleSheet, View } from 'react-native';
 import RowGroup from '../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import { spacing } from '../../../theme.js';
 import FieldAnchor from '../FieldAnchor.js';
 import { useFormState, useSetAnswers } from '../formState.js';
@@ -50,9 +50,9 @@ export default function IndicatorListField({ field }) {
 
   return (
     <FieldStack>
-      <SectionLabel trailing={field.helpTopic && <HelpButton topic={field.helpTopic} subject={field.label} />}>
+      <SectionHeading trailing={field.helpTopic && <HelpButton topic={field.helpTopic} subject={field.label} />}>
         {field.label}
-      </SectionLabel>
+      </SectionHeading>
       <RowGroup>
         {indicators.map((indicator) => (
           <View key={indicator.id}>

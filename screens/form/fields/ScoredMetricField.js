@@ -4,7 +4,7 @@ import CheckboxRow from '../../../components/ui/CheckboxRow.js';
 import Chip from '../../../components/ui/Chip.js';
 import ListRow from '../../../components/ui/ListRow.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import { spacing } from '../../../theme.js';
 import FieldAnchor from '../FieldAnchor.js';
 import HelpButton from '../HelpButton.js';
@@ -29,9 +29,9 @@ function ScoreCard({ field, scoreField }) {
 
   return (
     <FieldStack>
-      <SectionLabel trailing={<HelpButton topic={field.helpTopic} subject={scoreField.label} />}>
+      <SectionHeading trailing={<HelpButton topic={field.helpTopic} subject={scoreField.label} />}>
         {scoreField.label}
-      </SectionLabel>
+      </SectionHeading>
       <RowGroup>
         {field.bands.map(({ description, scores }) => (
           <ListRow

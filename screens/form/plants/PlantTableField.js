@@ -1,7 +1,7 @@
 import { readPlants, sumCoverPercent } from '@sedgeline/domain/forms/plants/plantRows.js';
 import { useState } from 'react';
 import RowGroup from '../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import FieldStack from '../fields/FieldStack.js';
 import { useFormState, useIsReadOnly } from '../formState.js';
 import AddPlantsSheet from './AddPlantsSheet.js';
@@ -34,7 +34,7 @@ export default function PlantTableField({ field }) {
     <FieldStack>
       {unassignedRowIds.length > 0 && (
         <>
-          <SectionLabel>Not in a stratum of this sheet · tap to move</SectionLabel>
+          <SectionHeading>Not in a stratum of this sheet · tap to move</SectionHeading>
           <RowGroup>
             {unassignedRowIds.map((rowId) => (
               <PlantRow key={rowId} fieldId={rowId} onOpen={setOpenRowId} />

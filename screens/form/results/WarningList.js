@@ -9,7 +9,7 @@ import Icon from '../../../components/ui/Icon.js';
 import IconButton from '../../../components/ui/IconButton.js';
 import ListRow from '../../../components/ui/ListRow.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import { spacing } from '../../../theme.js';
 import FieldStack from '../fields/FieldStack.js';
 import { selectWarnings } from '../formMessages.js';
@@ -29,7 +29,7 @@ export default function WarningList() {
 
   return (
     <FieldStack>
-      <SectionLabel>Review warnings · {warnings.length}</SectionLabel>
+      <SectionHeading>Review warnings · {warnings.length}</SectionHeading>
       <RowGroup>
         {warnings.length === 0 && <ListRow icon="check-circle-outline" title="The checks found nothing to question." />}
         {warnings.map(({ fieldId, message }) => (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { radius, spacing } from '../../../theme.js';
 import FieldStack from '../fields/FieldStack.js';
@@ -43,7 +43,7 @@ function WorksheetRow({ cells: [label, ...values], barFraction = null, isHeader 
 export default function Worksheet({ worksheet: { title, helpTopic, columns, rows, barFractions, note } }) {
   return (
     <FieldStack>
-      <SectionLabel trailing={helpTopic && <HelpButton topic={helpTopic} subject={title} />}>{title}</SectionLabel>
+      <SectionHeading trailing={helpTopic && <HelpButton topic={helpTopic} subject={title} />}>{title}</SectionHeading>
       <RowGroup>
         {columns && <WorksheetRow isHeader cells={columns} />}
         {rows.map((cells, rowIndex) => (

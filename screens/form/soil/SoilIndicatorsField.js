@@ -7,7 +7,7 @@ import Banner from '../../../components/ui/Banner.js';
 import Icon from '../../../components/ui/Icon.js';
 import ListRow from '../../../components/ui/ListRow.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import FieldStack from '../fields/FieldStack.js';
 import { useFormState } from '../formState.js';
 import IndicatorRow from './indicators/IndicatorRow.js';
@@ -49,7 +49,7 @@ export default function SoilIndicatorsField({ field }) {
 
   return (
     <FieldStack>
-      <SectionLabel>{`Indicators this profile supports${location && ` · ${location}`}`}</SectionLabel>
+      <SectionHeading>{`Indicators this profile supports${location && ` · ${location}`}`}</SectionHeading>
       {supported.map((box) => (
         <RowGroup key={box.id}>{renderRow(box)}</RowGroup>
       ))}

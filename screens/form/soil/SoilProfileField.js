@@ -7,7 +7,7 @@ import { useState } from 'react';
 import AddRow from '../../../components/ui/AddRow.js';
 import ListRow from '../../../components/ui/ListRow.js';
 import RowGroup from '../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import Touchable from '../../../components/ui/Touchable.js';
 import FieldAnchor from '../FieldAnchor.js';
 import FieldStack from '../fields/FieldStack.js';
@@ -60,9 +60,9 @@ export default function SoilProfileField({ field }) {
 
   return (
     <FieldStack>
-      <SectionLabel trailing={<HelpButton topic={field.helpTopic} subject="soil colors" />}>
+      <SectionHeading trailing={<HelpButton topic={field.helpTopic} subject="soil colors" />}>
         Profile · inches
-      </SectionLabel>
+      </SectionHeading>
       <RowGroup>
         {fieldIds.map((fieldId, index) => (
           <LayerRow

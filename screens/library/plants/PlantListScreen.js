@@ -13,7 +13,7 @@ import ContentList from '../../../components/ui/ContentList.js';
 import EmptyState from '../../../components/ui/EmptyState.js';
 import QueryPlaceholder from '../../../components/ui/QueryPlaceholder.js';
 import Screen from '../../../components/ui/Screen.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import SelectField from '../../../components/ui/SelectField.js';
 import { listRegionPlants, searchPlants, PARTIAL_LIST_NOTICE } from '../../../reference/plantSearch.js';
 import { spacing } from '../../../theme.js';
@@ -45,7 +45,7 @@ function PlantFilters({ region, onRegionChange, statuses, onStatusesChange, plan
         ))}
       </ChipRow>
       {PARTIAL_LIST_NOTICE && <Banner tone="neutral" message={PARTIAL_LIST_NOTICE} />}
-      <SectionLabel>{formatCount(plantCount, 'plant')}</SectionLabel>
+      <SectionHeading>{formatCount(plantCount, 'plant')}</SectionHeading>
     </View>
   );
 }

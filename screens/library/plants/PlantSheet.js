@@ -8,7 +8,7 @@ import AppText from '../../../components/ui/AppText.js';
 import Banner from '../../../components/ui/Banner.js';
 import ModalSheet from '../../../components/ui/ModalSheet.js';
 import QueryPlaceholder from '../../../components/ui/QueryPlaceholder.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import { STATUS_DEFINITIONS } from '../../../reference/indicatorStatuses.js';
 import { findPlant } from '../../../reference/plantSearch.js';
 import { spacing } from '../../../theme.js';
@@ -34,7 +34,7 @@ function PlantDetails({ plant, region }) {
       <AppText color="textSecondary">{subtitle}</AppText>
       <Banner tone={plant.listing === 'rated' ? 'neutral' : 'warning'} message={describeRating(plant, region)} />
       {subregionalNote && <Banner tone="warning" message={subregionalNote} />}
-      {ratedRegions.length > 0 && <SectionLabel>Ratings · {plant.listEdition} list</SectionLabel>}
+      {ratedRegions.length > 0 && <SectionHeading>Ratings · {plant.listEdition} list</SectionHeading>}
       {ratedRegions.map((code) => (
         <View key={code} accessible style={styles.rating}>
           <AppText variant="label" style={styles.regionName}>
@@ -45,7 +45,7 @@ function PlantDetails({ plant, region }) {
       ))}
       {plant.synonyms.length > 0 && (
         <>
-          <SectionLabel>Other names</SectionLabel>
+          <SectionHeading>Other names</SectionHeading>
           <AppText variant="caption" color="textSecondary">
             {plant.synonyms.join(', ')}
           </AppText>

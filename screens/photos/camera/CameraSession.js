@@ -11,7 +11,7 @@ import { usePhotos } from '../../../hooks/usePhotos.js';
 import { buildPhotoMetadata } from '../../../location/photoMetadata.js';
 import CaptionChips from '../CaptionChips.js';
 import ShutterBar from './ShutterBar.js';
-import { usePhotoCapture } from './usePhotoCapture.js';
+import { useTakePhoto } from './useTakePhoto.js';
 import Viewfinder from './Viewfinder.js';
 
 /**
@@ -34,7 +34,7 @@ export default function CameraSession({ filter, parent, isActive }) {
 
   // A caption serves one photo, so that "Facing north" never labels the next view. One chosen meanwhile is kept.
   const clearUsedCaption = (photo) => setCaption((current) => (current === photo.caption ? null : current));
-  const { takePhoto, retrySave, discardUnsavedPhoto, hasUnsavedPhoto, isBusy, error } = usePhotoCapture(
+  const { takePhoto, retrySave, discardUnsavedPhoto, hasUnsavedPhoto, isBusy, error } = useTakePhoto(
     cameraRef,
     clearUsedCaption,
   );

@@ -4,7 +4,7 @@ import PhotoRow from '../../../components/photos/PhotoRow.js';
 import UploadSummary from '../../../components/photos/UploadSummary.js';
 import { useColumnCount } from '../../../components/photos/useColumnCount.js';
 import ContentList from '../../../components/ui/ContentList.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 
 function buildListItems(photos, columnCount) {
   return Object.entries(groupBy(photos, (photo) => photo.parentId)).flatMap(([parentId, parentPhotos]) => [
@@ -19,7 +19,7 @@ export default function PhotoList({ photos, filter }) {
   const items = useMemo(() => buildListItems(photos, columnCount), [photos, columnCount]);
 
   function renderItem({ item }) {
-    if (item.type === 'heading') return <SectionLabel>{item.title}</SectionLabel>;
+    if (item.type === 'heading') return <SectionHeading>{item.title}</SectionHeading>;
     return <PhotoRow photos={item.rowPhotos} filter={filter} />;
   }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Banner from '../../../components/ui/Banner.js';
 import ContentList from '../../../components/ui/ContentList.js';
 import EmptyState from '../../../components/ui/EmptyState.js';
-import SectionLabel from '../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../components/ui/SectionHeading.js';
 import { spacing } from '../../../theme.js';
 import FeatureRow from './FeatureRow.js';
 import ListFilter from './ListFilter.js';
@@ -32,7 +32,7 @@ export default function RecordList({ projectId, samplePoints, features }) {
   function renderItem({ item: { type, title, name, record } }) {
     switch (type) {
       case 'heading':
-        return <SectionLabel>{title}</SectionLabel>;
+        return <SectionHeading>{title}</SectionHeading>;
       case 'resource':
         return <ResourceHeading projectId={projectId} name={name} projectFeatures={features} />;
       case 'feature':

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
-import { SPECIAL_TEXT } from '../../../../dev/testing/exportProject.js';
-import { readFontArchive, readPdfPages } from '../../../../dev/testing/pdfFiles.js';
+import { SPECIAL_TEXT } from '../../../../dev/testing/export/projectData.js';
+import { readFontArchive, readPdfPages } from '../../../../dev/testing/export/pdfFiles.js';
 import { listPhotoVolumes, MAX_VOLUME_PHOTO_COUNT, writePhotoLogPdf } from '../writePhotoLogPdf.js';
 
 const PHOTO = {

@@ -1,9 +1,9 @@
 import { calculateBounds } from '@sedgeline/domain/calc/geometryBounds.js';
 import { compact, range } from 'es-toolkit';
 import fc from 'fast-check';
-import { buildPipelineSite, buildSite, buildSolarSite } from '../../../../dev/testing/delineatedSites.js';
-import { buildExportFeature, buildExportPoint } from '../../../../dev/testing/exportProject.js';
-import { readFontArchive, readPdfPages } from '../../../../dev/testing/pdfFiles.js';
+import { buildPipelineSite, buildSite, buildSolarSite } from '../../../../dev/testing/export/delineatedSites.js';
+import { buildExportFeature, buildExportPoint } from '../../../../dev/testing/export/projectData.js';
+import { readFontArchive, readPdfPages } from '../../../../dev/testing/export/pdfFiles.js';
 import { buildPath, buildPolygon, buildSquare } from '../../../../dev/testing/siteGeometry.js';
 import { createLabelPlacer } from '../labelPlacer.js';
 import { createMapView, POINTS_PER_INCH } from '../mapView.js';

@@ -7,7 +7,7 @@ import AppText from '../../../../components/ui/AppText.js';
 import Button from '../../../../components/ui/Button.js';
 import ModalSheet from '../../../../components/ui/ModalSheet.js';
 import RowGroup from '../../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../../components/ui/SectionHeading.js';
 import { ROUTES } from '../../../../navigation/routes.js';
 import { useAnswerField } from '../../fields/useAnswerField.js';
 import ObservationQuestion from '../ObservationQuestion.js';
@@ -61,7 +61,7 @@ export default function IndicatorSheet({ box, onClose }) {
       {box.observationKeys?.map((key) => (
         <SiteQuestion key={key} observationKey={key} />
       ))}
-      <SectionLabel>Criteria</SectionLabel>
+      <SectionHeading>Criteria</SectionHeading>
       <AppText>{box.criteria}</AppText>
       <Button variant="text" icon="book-open-variant" label="Open in the library" onPress={openLibrary} />
     </ModalSheet>

@@ -8,7 +8,7 @@ import AddRow from '../../../../components/ui/AddRow.js';
 import Badge from '../../../../components/ui/Badge.js';
 import IconButton from '../../../../components/ui/IconButton.js';
 import RowGroup from '../../../../components/ui/RowGroup.js';
-import SectionLabel from '../../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../../components/ui/SectionHeading.js';
 import { spacing } from '../../../../theme.js';
 import NumberInput from '../../fields/NumberInput.js';
 import { useLayer } from '../useLayer.js';
@@ -33,7 +33,7 @@ export default function LayerColors({ fieldId, onOpenStep }) {
 
   return (
     <>
-      <SectionLabel>Matrix · percent</SectionLabel>
+      <SectionHeading>Matrix · percent</SectionHeading>
       <RowGroup>
         {readEntries(row.matrixColors).map(({ percent }, index) => (
           <ColorRow
@@ -56,7 +56,7 @@ export default function LayerColors({ fieldId, onOpenStep }) {
         {renderAddRow('Add matrix color', { name: 'matrixColor', index: matrixColors.length })}
       </RowGroup>
 
-      <SectionLabel>Redox features</SectionLabel>
+      <SectionHeading>Redox features</SectionHeading>
       <RowGroup>
         {redoxFeatures.map((feature, index) => (
           <ColorRow

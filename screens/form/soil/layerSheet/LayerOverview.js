@@ -5,7 +5,7 @@ import Button from '../../../../components/ui/Button.js';
 import EqualColumns from '../../../../components/ui/EqualColumns.js';
 import FieldError from '../../../../components/ui/FieldError.js';
 import PickerButton from '../../../../components/ui/PickerButton.js';
-import SectionLabel from '../../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../../components/ui/SectionHeading.js';
 import { useFormState } from '../../formState.js';
 import { useRemoveRow } from '../../useRemoveRow.js';
 import MeasurementField from '../MeasurementField.js';
@@ -55,7 +55,7 @@ export default function LayerOverview({ fieldId, onOpenStep, onAddAbove, onDelet
         />
       )}
 
-      <SectionLabel>Optional</SectionLabel>
+      <SectionHeading>Optional</SectionHeading>
       <LayerTextField fieldId={fieldId} name="remarks" label="Layer remarks" />
       <LayerTextField
         fieldId={fieldId}

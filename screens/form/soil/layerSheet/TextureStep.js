@@ -1,7 +1,7 @@
 import { TEXTURE_CLASS_LABELS, USDA_TEXTURES, readTextureClass } from '@sedgeline/domain/calc/soil/textures.js';
 import { createOptions } from '@sedgeline/domain/forms/fieldBuilders.js';
 import RadioChips from '../../../../components/ui/RadioChips.js';
-import SectionLabel from '../../../../components/ui/SectionLabel.js';
+import SectionHeading from '../../../../components/ui/SectionHeading.js';
 import { useLayer } from '../useLayer.js';
 import LayerTextField from './LayerTextField.js';
 
@@ -29,9 +29,9 @@ export default function TextureStep({ fieldId, onDone }) {
 
   return (
     <>
-      <SectionLabel>Class</SectionLabel>
+      <SectionHeading>Class</SectionHeading>
       <RadioChips label="Texture class" options={CLASS_OPTIONS} value={readTextureClass(row)} onChange={selectClass} />
-      <SectionLabel>Or USDA texture</SectionLabel>
+      <SectionHeading>Or USDA texture</SectionHeading>
       <RadioChips label="USDA texture" options={USDA_OPTIONS} value={row.textureText} onChange={selectUsdaTexture} />
       <LayerTextField
         fieldId={fieldId}

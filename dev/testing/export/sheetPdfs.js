@@ -1,5 +1,5 @@
-import { writeSheetsPdf } from '../../formats/pdf/writeSheetsPdf.js';
-import { buildExportPoint } from './exportProject.js';
+import { writeSheetsPdf } from '../../../formats/pdf/writeSheetsPdf.js';
+import { buildExportPoint } from './projectData.js';
 import { readFontArchive } from './pdfFiles.js';
 
 /**

@@ -2,7 +2,7 @@
 import { isFieldVisible, listFields } from '@sedgeline/domain/forms/fields.js';
 import { findPlantTable } from '@sedgeline/domain/forms/plants/plantRatings.js';
 import { omit, range } from 'es-toolkit';
-import { createPlantAnswers } from '../sampleAnswers.js';
+import { createPlantAnswers } from '../../sampleAnswers.js';
 
 const MARKER_FRACTION = 0.125;
 const MARKER_PATTERN = /m\d+z|\d+\.125/g;

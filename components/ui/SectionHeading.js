@@ -3,7 +3,7 @@ import { spacing } from '../../theme.js';
 import AppText from './AppText.js';
 
 /** The small capital label above a card. `trailing` is a node at its right, such as a total. */
-export default function SectionLabel({ children, trailing, style }) {
+export default function SectionHeading({ children, trailing, style }) {
   return (
     <View style={[styles.row, style]}>
       <AppText role="heading" variant="overline" color="textSecondary" style={styles.label}>

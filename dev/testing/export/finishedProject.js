@@ -1,6 +1,6 @@
 import { ENTITIES } from '@sedgeline/domain/records/entities.js';
 import { buildSolarSite } from './delineatedSites.js';
-import { addFeature, addProject } from './sampleRecords.js';
+import { addFeature, addProject } from '../sampleRecords.js';
 
 const COMPLETION = { status: 'complete', completedAt: '2026-05-04T16:00:00.000Z' };
 

@@ -1,14 +1,14 @@
 /** Invented delineations with natural shapes, as input for the site map. Lengths are in meters. */
 import { range } from 'es-toolkit';
-import { createUplandAnswers, createWetlandAnswers } from '../sampleAnswers.js';
+import { createUplandAnswers, createWetlandAnswers } from '../../sampleAnswers.js';
 import {
   buildExportFeature,
   buildExportPoint,
   buildExportProject,
   buildExportSheet,
   RECEIVER_FIX,
-} from './exportProject.js';
-import { buildLocation, buildPath, buildPolygon, buildPosition } from './siteGeometry.js';
+} from './projectData.js';
+import { buildLocation, buildPath, buildPolygon, buildPosition } from '../siteGeometry.js';
 
 const COWARDIN_CLASSES = ['PFO', 'PEM', 'PSS'];
 

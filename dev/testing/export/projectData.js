@@ -2,8 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { calculateDerivedFields } from '@sedgeline/domain/records/derivedFields.js';
 import { ENTITIES } from '@sedgeline/domain/records/entities.js';
-import { createUplandAnswers, createWetlandAnswers } from '../sampleAnswers.js';
-import { buildPath, buildSquare, SITE_ORIGIN } from './siteGeometry.js';
+import { createUplandAnswers, createWetlandAnswers } from '../../sampleAnswers.js';
+import { buildPath, buildSquare, SITE_ORIGIN } from '../siteGeometry.js';
 
 /** Text that breaks a writer which mishandles Unicode, markup, quoting or formulas. */
 export const SPECIAL_TEXT = '=ʻōhiʻa, "Peñasco" ≤ <b>5</b> & more';

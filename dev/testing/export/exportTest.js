@@ -1,13 +1,13 @@
 import { unzipSync } from 'fflate';
-import { exportProject } from '../../files/exportProject.js';
-import { getExportDirectoryUri } from '../../files/recordFiles.js';
-import { PROJECT_CONTENT_IDS } from '../../formats/export/contents.js';
-import { TEST_LOGINS } from '../testLogins.js';
+import { exportProject } from '../../../files/exportProject.js';
+import { getExportDirectoryUri } from '../../../files/recordFiles.js';
+import { PROJECT_CONTENT_IDS } from '../../../formats/export/contents.js';
+import { TEST_LOGINS } from '../../testLogins.js';
 import { addFinishedProject } from './finishedProject.js';
 import { readFontArchive } from './pdfFiles.js';
-import { addScenePhoto } from './samplePhotos.js';
-import { startTestServer } from './startTestServer.js';
-import { createTeam } from './testPhone.js';
+import { addScenePhoto } from '../samplePhotos.js';
+import { startTestServer } from '../startTestServer.js';
+import { createTeam } from '../testPhone.js';
 
 /**
  * Gives each test of the file a headless `phone` with the records of addFinishedProject.

@@ -12,7 +12,7 @@ import { useServices } from '../../../hooks/useServices.js';
  * @param {(photo: object) => void} onSaved
  * @returns {object} those values, with `isBusy` and `error`
  */
-export function usePhotoCapture(cameraRef, onSaved) {
+export function useTakePhoto(cameraRef, onSaved) {
   const services = useServices();
   const store = useRecordStore();
 
