@@ -31,7 +31,7 @@ it.each([
 // Jest cannot change the time zone of its own process.
 it.each(['Pacific/Pago_Pago', 'Pacific/Guam'])('prints the stored sampling date in %s', (timeZone) => {
   const script = `
-    import { writeTestSheet } from './dev/testing/sheetPdfs.js';
+    import { writeTestSheet } from './dev/testing/export/sheetPdfs.js';
     process.stdout.write(await writeTestSheet({ samplingDate: '2026-05-04' }));`;
 
   const bytes = execFileSync(process.execPath, ['--input-type=module', '--eval', script], {

@@ -11,7 +11,7 @@ import { createProjection } from './viewport.js';
 
 export const MAX_MARKER_COUNT = 200;
 export const SYMBOL_FRAME_PX = 28;
-export const CLUSTER_FRAME_PX = 40;
+const CLUSTER_FRAME_PX = 40;
 export const LABEL_FONT_SIZE_PX = 12;
 export const LABEL_HEIGHT_PX = 18;
 

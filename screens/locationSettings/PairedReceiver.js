@@ -8,7 +8,7 @@ const STATUS_LABELS = { connected: 'Connected', connecting: 'Connecting. Keep it
 /**
  * @param {object} props
  * @param {string} props.name
- * @param {string} props.status - see location/receiverConnection.js
+ * @param {string} props.status - see location/receiver/receiverConnection.js
  * @param {() => void} props.onForget
  */
 export default function PairedReceiver({ name, status, onForget }) {
