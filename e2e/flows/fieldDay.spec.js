@@ -12,7 +12,7 @@ import {
   confirmPoint,
   createPoint,
 } from '../support/previewForm.js';
-import { importLayer } from '../support/previewMap.js';
+import { importLayer, moveOnMap } from '../support/previewMap.js';
 import { createSharedProject, downloadExport, reconnectAndSync } from '../support/previewProject.js';
 
 const STUDY_AREA = buildPath('-60,-50 70,-50 70,60 -60,60 -60,-50');
@@ -20,9 +20,6 @@ const SITE_TILES = { zoom: 18, column: 77_250, row: 165_474, tileCount: 4 };
 const FLAG_POSITIONS = buildPath('-22,0 -10,20 16,18 24,-6 0,-22');
 const UPLAND_POSITION = buildPosition([4, 32]);
 const STREAM_POSITION = buildPosition([45, -30]);
-
-// The receiver reports once a second, and the drawing screen shows no coordinates to wait for.
-const FLAG_OCCUPATION_MS = 3000;
 
 async function importSiteLayers(phone) {
   await phone.pressControl('Import a study area or imagery');
@@ -112,8 +109,7 @@ async function completeSheet(phone, pointLabel) {
 }
 
 async function addFlag(phone, flagNumber) {
-  await phone.setPosition(FLAG_POSITIONS[flagNumber - 1]);
-  await phone.page.waitForTimeout(FLAG_OCCUPATION_MS);
+  await moveOnMap(phone, FLAG_POSITIONS[flagNumber - 1]);
   await phone.pressControl(`Add flag A-${flagNumber}`);
 }
 

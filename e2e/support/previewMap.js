@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+// About half a meter.
+const POSITION_DECIMAL_COUNT = 5;
+
 /** Returns the locator of the topmost map of `phone`, a result of createPreviewPhone. */
 export function getMap(phone) {
   return phone.page.getByTestId('map-surface').last();
@@ -12,6 +15,19 @@ export async function clickMap(phone, path) {
     const { width, height } = await getMap(phone).boundingBox();
     await getMap(phone).click({ position: { x: width / 2 + offsetX, y: height / 2 + offsetY } });
   }
+}
+
+/** Moves `phone` to `position`, and waits until its map shows it there. A receiver reports only once a second. */
+export async function moveOnMap(phone, position) {
+  async function readMapPosition() {
+    const positionText = await getMap(phone).getByTestId('map-circle').getAttribute('id');
+    return positionText.split(',').map(Number);
+  }
+
+  await phone.setPosition(position);
+  await expect
+    .poll(readMapPosition)
+    .toEqual(position.map((degrees) => expect.closeTo(degrees, POSITION_DECIMAL_COUNT)));
 }
 
 /** Opens a new drawing in the project Mill Creek on `phone`, and waits until the map is at the phone's position. */

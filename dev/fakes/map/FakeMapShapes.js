@@ -17,7 +17,18 @@ export default function FakeMapShapes({ viewport, polygons, circles, lines }) {
   function renderCircle({ id, position, radiusM, color }) {
     const center = project(position);
     const top = project([position[0], position[1] + radiusM / METERS_PER_DEGREE_LAT]);
-    return <Circle key={id} testID="map-circle" cx={center.x} cy={center.y} r={center.y - top.y} fill={color} />;
+    // A browser test reads the position from the element's id.
+    return (
+      <Circle
+        key={id}
+        id={position.join()}
+        testID="map-circle"
+        cx={center.x}
+        cy={center.y}
+        r={center.y - top.y}
+        fill={color}
+      />
+    );
   }
 
   return (
