@@ -13,13 +13,14 @@ const MIN_LARGE_ITEM_BYTES = 64 * 1024;
 const SEND_ORDER = ['project', MEMBER_ENTITY, ...without(ENTITY_NAMES, 'project')];
 const HEADER_FIELDS = ['id', 'entity', 'entityId', 'projectId', 'op', 'baseVersion', 'updatedAt'];
 
-/** Project creation and member changes go out through their own calls, one at a time. */
-const hasOwnCall = (item) => item.entity === MEMBER_ENTITY || (item.entity === 'project' && item.baseVersion === 0);
+/** Project creation and member changes go out through their own endpoints, one at a time. */
+const hasDedicatedEndpoint = (item) =>
+  item.entity === MEMBER_ENTITY || (item.entity === 'project' && item.baseVersion === 0);
 
 /** Returns the ids of the leading items that fit in one request: at least one, whatever its size. */
 function selectBatchIds(headers, maxByteCount) {
-  const ownCallHeader = headers.find(hasOwnCall);
-  if (ownCallHeader) return [ownCallHeader.id];
+  const dedicatedHeader = headers.find(hasDedicatedEndpoint);
+  if (dedicatedHeader) return [dedicatedHeader.id];
 
   const itemIds = [];
   let byteCount = 0;
@@ -41,8 +42,8 @@ async function takeNextBatch(sql, maxByteCount, deferredRecordIds) {
   return { items: itemIds.map((id) => itemsById[id]), pendingCount: await countPendingItems(sql) };
 }
 
-/** Makes an item's own call, and resolves to a reply in the shape of a push reply. */
-async function sendOwnCall(api, { id, entity, op, projectId, changes }) {
+/** Sends one item to its own endpoint, and resolves to a reply in the shape of a push reply. */
+async function sendToDedicatedEndpoint(api, { id, entity, op, projectId, changes }) {
   if (entity === 'project') {
     const { project } = await api.createProject({ id: projectId, ...changes });
     // A project holds no records at its creation, so its first pull can start there.
@@ -67,7 +68,7 @@ function toWireItem(item, deferredRecordIds) {
 async function sendItems(context, items, { deferredRecordIds, includeProjectList }) {
   const { api, deviceId, getNow } = context;
   try {
-    if (hasOwnCall(items[0])) return await sendOwnCall(api, items[0]);
+    if (hasDedicatedEndpoint(items[0])) return await sendToDedicatedEndpoint(api, items[0]);
 
     const wireItems = items.map((item) => toWireItem(item, deferredRecordIds));
     const sentAt = getNow().toISOString();
@@ -98,12 +99,12 @@ async function advancePullCursors(sql, projects) {
 
 async function saveReply(context, items, { results, projects = [] }) {
   const resultsById = keyBy(results, (result) => result.id);
-  const answers = items.map((item) => ({ item, result: resultsById[item.id] }));
-  if (answers.some(({ result }) => !result)) throw new ApiError('foreignReply');
+  const answeredItems = items.map((item) => ({ item, result: resultsById[item.id] }));
+  if (answeredItems.some(({ result }) => !result)) throw new ApiError('foreignReply');
 
   const changedAtByProject = Object.fromEntries(projects.map(({ id, nextCursor }) => [id, nextCursor.since]));
   await context.database.write(async (sql) => {
-    await savePushResults(sql, context, answers, changedAtByProject);
+    await savePushResults(sql, context, answeredItems, changedAtByProject);
     await advancePullCursors(sql, projects);
   });
 }

@@ -50,7 +50,7 @@ function applyItem(item, workingSet, logger) {
     return { result: { ...conflictResult, version, conflictId: conflictEntry.record.id }, conflictEntry };
   } catch (error) {
     if (error instanceof ApiError) return { result: toRefusalResult(item.id, error) };
-    // This code does no I/O, so the fault would recur. A 500 would then block the phone's whole queue for good.
+    // This code does no I/O, so the fault would recur. A 500 would then block the phone's whole queue permanently.
     logger.error({ err: error, entity: item.entity, entityId: item.entityId }, 'item failed');
     return { result: toRefusalResult(item.id, new ApiError('item_failed')) };
   }

@@ -61,9 +61,10 @@ function checkReferences(item, workingSet) {
     if (!id) continue;
 
     const entry = workingSet.getChildEntry(id);
-    if (entry) checkTarget(item, entry, { field, entities });
-    // A link may name a record that arrives later or never; a parent may not.
-    else if (field === ENTITIES[item.entity].parentField) {
+    if (entry) {
+      checkTarget(item, entry, { field, entities });
+    } else if (field === ENTITIES[item.entity].parentField) {
+      // A link may name a record that arrives later or never; a parent may not.
       throw new ApiError('parent_not_found', `${field}: no record on the server has the id ${id}`);
     }
   }
