@@ -194,7 +194,7 @@ paths:
                   format: date-time
                   description: The client's clock now. The items' times are corrected by its error.
                 items: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/PushItem' } }
-                includeProjects: { type: boolean, default: false, description: Adds `projects` to the reply }
+                includeCursors: { type: boolean, default: false, description: Adds `cursors` to the reply }
                 includeProjectList:
                   type: boolean
                   default: false
@@ -210,7 +210,7 @@ paths:
                 properties:
                   results: { type: array, items: { $ref: '#/components/schemas/PushResult' } }
                   projectList: { $ref: '#/components/schemas/ProjectList' }
-                  projects:
+                  cursors:
                     type: array
                     description: >-
                       Empty unless every item was stored as sent, apart from the fields in its result. A client whose
@@ -218,7 +218,7 @@ paths:
                     items:
                       type: object
                       properties:
-                        id: { type: string, format: uuid }
+                        projectId: { type: string, format: uuid }
                         previousChangedAt: { type: string, format: date-time }
                         nextCursor: { $ref: '#/components/schemas/Cursor' }
         '401': { $ref: '#/components/responses/InvalidToken' }

@@ -50,7 +50,7 @@ async function sendToDedicatedEndpoint(api, { id, entity, op, projectId, changes
     const nextCursor = { since: project.createdAt, afterId: project.id };
     return {
       results: [{ id, statusCode: ACCEPTED_STATUS, version: project.version, record: project }],
-      projects: [{ id: project.id, previousChangedAt: null, nextCursor }],
+      cursors: [{ projectId: project.id, previousChangedAt: null, nextCursor }],
     };
   }
   const changeMember = op === 'delete' ? api.removeMember : api.addMember;
@@ -72,7 +72,7 @@ async function sendItems(context, items, { deferredRecordIds, includeProjectList
 
     const wireItems = items.map((item) => toWireItem(item, deferredRecordIds));
     const sentAt = getNow().toISOString();
-    return await api.pushItems({ deviceId, sentAt, items: wireItems, includeProjects: true, includeProjectList });
+    return await api.pushItems({ deviceId, sentAt, items: wireItems, includeCursors: true, includeProjectList });
   } catch (error) {
     if (!error.isRefusal) throw error;
     if (items.length === 1) {
@@ -88,24 +88,26 @@ async function sendItems(context, items, { deferredRecordIds, includeProjectList
 }
 
 /** The reply lists a project when the phone can reproduce all that the push changed, so the pull can start after it. */
-async function advancePullCursors(sql, projects) {
-  const cursors = await getPullCursors(sql);
-  for (const { id, previousChangedAt, nextCursor } of projects) {
-    const cursor = cursors.get(id) ?? { since: null, hasMore: false };
+async function advancePullCursors(sql, replyCursors) {
+  const storedCursors = await getPullCursors(sql);
+  for (const { projectId, previousChangedAt, nextCursor } of replyCursors) {
+    const cursor = storedCursors.get(projectId) ?? { since: null, hasMore: false };
     const wasCurrent = cursor.since === previousChangedAt && !cursor.hasMore;
-    if (wasCurrent) await savePullCursor(sql, id, { ...nextCursor, hasMore: false });
+    if (wasCurrent) await savePullCursor(sql, projectId, { ...nextCursor, hasMore: false });
   }
 }
 
-async function saveReply(context, items, { results, projects = [] }) {
+async function saveReply(context, items, { results, cursors = [] }) {
   const resultsById = keyBy(results, (result) => result.id);
   const answeredItems = items.map((item) => ({ item, result: resultsById[item.id] }));
   if (answeredItems.some(({ result }) => !result)) throw new ApiError('foreignReply');
 
-  const changedAtByProject = Object.fromEntries(projects.map(({ id, nextCursor }) => [id, nextCursor.since]));
+  const changedAtByProject = Object.fromEntries(
+    cursors.map(({ projectId, nextCursor }) => [projectId, nextCursor.since]),
+  );
   await context.database.write(async (sql) => {
     await savePushResults(sql, context, answeredItems, changedAtByProject);
-    await advancePullCursors(sql, projects);
+    await advancePullCursors(sql, cursors);
   });
 }
 

@@ -152,24 +152,24 @@ describe.each(STORE_TYPES)('GET /sync/pull on the %s store', (storeType) => {
     expect(body.projectList).toEqual({ projects: await lead.listProjects(), serverTime: expect.any(String) });
   });
 
-  describe('the cursor that a push returns for includeProjects', () => {
-    const pushForCursors = async (items) => (await lead.sendPush(items, { includeProjects: true })).body.projects;
+  describe('the cursor that a push returns for includeCursors', () => {
+    const pushForCursors = async (items) => (await lead.sendPush(items, { includeCursors: true })).body.cursors;
 
     it('is the one that a pull would return', async () => {
       const [{ changedAt: previousChangedAt }] = await lead.listProjects();
 
-      const projects = await pushForCursors([...buildPoints(3), buildSheet(point, { status: 'draft' })]);
+      const cursors = await pushForCursors([...buildPoints(3), buildSheet(point, { status: 'draft' })]);
 
       const { nextCursor } = await lead.pullPage({ projectId });
-      expect(projects).toEqual([{ id: projectId, previousChangedAt, nextCursor }]);
+      expect(cursors).toEqual([{ projectId, previousChangedAt, nextCursor }]);
     });
 
     it('comes with the status of a sheet that the push locked', async () => {
       const sheet = buildSheet(point, { answers: createWetlandAnswers(), status: 'complete' });
 
-      const { body } = await lead.sendPush([sheet], { includeProjects: true });
+      const { body } = await lead.sendPush([sheet], { includeCursors: true });
 
-      expect(body).toMatchObject({ results: [{ status: 'synced_locked' }], projects: [{ id: projectId }] });
+      expect(body).toMatchObject({ results: [{ status: 'synced_locked' }], cursors: [{ projectId }] });
     });
 
     it.each([

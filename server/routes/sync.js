@@ -14,7 +14,7 @@ const pushSchema = z.object({
   sentAt: phoneTimeSchema,
   // Each item is validated on its own, so that a bad one never blocks another.
   items: z.array(z.unknown()).max(MAX_PUSH_ITEM_COUNT),
-  includeProjects: z.boolean().default(false),
+  includeCursors: z.boolean().default(false),
   includeProjectList: z.boolean().default(false),
 });
 
@@ -35,10 +35,10 @@ export function createSyncRoutes(context) {
   const router = Router();
 
   router.post('/sync/push', requireUser(context), readJsonBody(MAX_REQUEST_BYTES), async (request, response) => {
-    const { includeProjects, includeProjectList, ...push } = parseInput(pushSchema, request.body);
-    const { results, projects } = await pushItems(context, request.user, push);
+    const { includeCursors, includeProjectList, ...push } = parseInput(pushSchema, request.body);
+    const { results, cursors } = await pushItems(context, request.user, push);
     const reply = { results };
-    if (includeProjects) reply.projects = projects;
+    if (includeCursors) reply.cursors = cursors;
     if (includeProjectList) reply.projectList = await getProjectList(context, request.user);
     response.json(reply);
   });

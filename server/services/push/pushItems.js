@@ -14,7 +14,7 @@ import { WorkingSet } from './workingSet.js';
  * @param {object} context
  * @param {object} user - the caller
  * @param {{deviceId: string, sentAt: string, items: Array<*>}} push - the items are not yet validated
- * @returns {Promise<{results: object[], projects: object[]}>} one result per item. `projects` has the pull cursor past
+ * @returns {Promise<{results: object[], cursors: object[]}>} one result per item. `cursors` has the pull cursor past
  *   this push for each changed project, and is empty unless the phone can skip downloading what it sent.
  */
 export function pushItems({ store, clock, logger }, user, { deviceId, sentAt, items: rawItems }) {
@@ -27,7 +27,7 @@ export function pushItems({ store, clock, logger }, user, { deviceId, sentAt, it
     const workingSet = new WorkingSet(await transaction.lockProjects(projectIds, 'update'));
     const pushContext = { transaction, workingSet, logger, userId: user.id };
     const { storedResults, newResults } = await answerSubmissions(pushContext, submissions);
-    const projects = await workingSet.saveChanges(transaction, clock);
+    const cursors = await workingSet.saveChanges(transaction, clock);
     await transaction.insertItemResults(user.id, newResults);
 
     const resultsById = new Map([...storedResults, ...newResults].map((result) => [result.id, result]));
@@ -35,7 +35,7 @@ export function pushItems({ store, clock, logger }, user, { deviceId, sentAt, it
     const canRead = (conflict) => isMember(workingSet.getProjectEntry(conflict.projectId)?.record, user.id);
     return {
       results: await attachConflicts(transaction, results, canRead),
-      projects: isAppliedAsSent(submissions, newResults) ? projects : [],
+      cursors: isAppliedAsSent(submissions, newResults) ? cursors : [],
     };
   });
 }

@@ -64,19 +64,19 @@ export class WorkingSet {
     this.#changedChildIds.add(id);
   }
 
-  /** @returns {Promise<Array<{id: string, previousChangedAt: string, nextCursor: object}>>} the changed projects */
+  /** @returns {Promise<Array<{projectId: string, previousChangedAt: string, nextCursor: object}>>} one per changed project */
   async saveChanges(transaction, clock) {
     const changedEntries = [...this.#changedChildIds].map((id) => this.#childEntries.get(id));
     const entriesByProject = groupBy(changedEntries, (entry) => entry.record.projectId);
-    const projects = [];
+    const cursors = [];
 
     for (const id of this.#changedProjectIds) {
       const projectEntry = this.#projectEntries.get(id);
       const entries = entriesByProject[id] ?? [];
       const since = await saveProjectChanges(transaction, clock, projectEntry, entries);
       const afterId = [id, ...entries.map((entry) => entry.record.id)].sort().at(-1);
-      projects.push({ id, previousChangedAt: projectEntry.record.changedAt, nextCursor: { since, afterId } });
+      cursors.push({ projectId: id, previousChangedAt: projectEntry.record.changedAt, nextCursor: { since, afterId } });
     }
-    return projects;
+    return cursors;
   }
 }
