@@ -24,6 +24,7 @@ const STREAM_POSITION = buildPosition([45, -30]);
 async function importSiteLayers(phone) {
   await phone.pressControl('Import a study area or imagery');
   await importLayer(phone, 'Aerial.mbtiles', await buildMbtiles(SITE_TILES));
+  await expect(phone.getControl('Actions for Aerial')).toBeVisible();
   await importLayer(phone, 'Lease area.kml', buildParcelKml({ coordinateText: STUDY_AREA.join(' ') }));
   await phone.pressControl('Actions for Lease area');
   await phone.pressControl('Use as study area');

@@ -16,6 +16,7 @@ test('map layers', async ({ openPhone, team }) => {
   await phone.saveScreenshot('layers-empty');
 
   await importLayer(phone, 'Aerial 2026.mbtiles', await buildMbtiles({ tileCount: 40 }));
+  await expect(phone.getControl('Actions for Aerial 2026')).toBeVisible();
   await importLayer(phone, 'Lease area.kml', buildParcelKml());
   await phone.pressControl('Actions for Lease area');
   await phone.saveScreenshot('layers-actions');

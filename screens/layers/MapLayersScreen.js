@@ -10,18 +10,19 @@ import { useLayerImport } from './useLayerImport.js';
 function ImportControls({ projectId }) {
   const { pickFile, cancelImport, progress, errorMessage } = useLayerImport(projectId);
 
+  // The keys stop React from reusing one button, which would let a press that began on Import end as Cancel.
   if (progress) {
     return (
       <>
         <ProgressBar label={`Importing ${progress.fileName}`} fraction={progress.fraction} />
-        <Button variant="outlined" label="Cancel import" onPress={cancelImport} />
+        <Button key="cancel" variant="outlined" label="Cancel import" onPress={cancelImport} />
       </>
     );
   }
   return (
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
-      <Button icon="plus" label="Import layer" onPress={pickFile} />
+      <Button key="import" icon="plus" label="Import layer" onPress={pickFile} />
     </>
   );
 }
