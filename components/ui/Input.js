@@ -15,6 +15,8 @@ export default function Input(props) {
   const { colors, dark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [shownText, showTypedText] = useOptimistic(value);
+  // The selection can come after the first keystroke, on Android at the next layout, and the second one then replaces it.
+  const hasTextToReplace = !isFocused && value !== '';
 
   // Inside a Portal, `value` arrives one render late. TextInput would restore the old text meanwhile, which moves the
   // cursor and interrupts the keyboard's composition.
@@ -36,8 +38,7 @@ export default function Input(props) {
   return (
     <TextInput
       value={shownText}
-      // While this is set, Android selects all again at the next layout, and the next digit replaces the typed ones.
-      selectTextOnFocus={selectTextOnFocus && !isFocused}
+      selectTextOnFocus={selectTextOnFocus && hasTextToReplace}
       inputMode={isNumeric && !inputProps.keyboardType ? 'decimal' : undefined}
       keyboardAppearance={dark ? 'dark' : 'light'}
       placeholderTextColor={colors.textSecondary}

@@ -15,8 +15,8 @@ const nativeCommands = Platform.select({ android: androidCommands, ios: iosComma
 const setNativeText = jest.spyOn(nativeCommands, 'setTextAndSelection').mockImplementation(noop);
 const listWrittenTexts = () => setNativeText.mock.calls.map(([, , text]) => text);
 
-function PortalInput({ convertText = String, ...inputProps }) {
-  const [text, setText] = useState('2');
+function PortalInput({ initialText = '2', convertText = String, ...inputProps }) {
+  const [text, setText] = useState(initialText);
   return (
     <Portal>
       <Input aria-label="Cover" value={text} onChangeText={(typed) => setText(convertText(typed))} {...inputProps} />
@@ -51,6 +51,18 @@ it('shows the value when that differs from the typed text', () => {
   typeText('pem');
 
   expect(listWrittenTexts()).toEqual(['PEM']);
+});
+
+it('selects an existing value on focus', () => {
+  renderInput({ selectTextOnFocus: true });
+
+  expect(getInput()).toHaveProp('selectTextOnFocus', true);
+});
+
+it('requests no selection in an empty input, where it could only replace the first typed digit', () => {
+  renderInput({ selectTextOnFocus: true, initialText: '' });
+
+  expect(getInput()).toHaveProp('selectTextOnFocus', false);
 });
 
 it('turns selectTextOnFocus off once it has the focus', () => {
