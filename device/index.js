@@ -21,6 +21,7 @@ import { openDatabaseFile } from './openDatabaseFile.js';
 import PdfView from './PdfView.js';
 import { phoneLocation } from './phoneLocation.js';
 import { pickDocument } from './pickDocument.js';
+import { postGzipped } from './postGzipped.js';
 import { secureStore } from './secureStore.js';
 import { shareFile } from './shareFile.js';
 import { uploadFile } from './uploadFile.js';
@@ -50,6 +51,7 @@ export function createDeviceServices() {
     phoneLocation,
     PdfView,
     pickDocument,
+    postGzipped,
     secureStore,
     settingsStore: AsyncStorage,
     shareFile,

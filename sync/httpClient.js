@@ -1,5 +1,4 @@
 import { attempt, isNil, omitBy } from 'es-toolkit';
-import { gzipSync, strToU8 } from 'fflate';
 import { ApiError, createReplyError } from './ApiError.js';
 
 // Below this size, gzip's header and the Content-Encoding line cost more than compression saves.
@@ -21,15 +20,6 @@ function parseReply(status, text, expectedKey) {
   const isExpectedBody = expectedKey ? !isNil(body?.[expectedKey]) : body !== null || text === '';
   if (isSuccessStatus(status) && isExpectedBody) return body;
   throw createReplyError(status, body);
-}
-
-function encodeBody(value) {
-  if (value === undefined) return { headers: {} };
-
-  const headers = { 'Content-Type': 'application/json' };
-  const json = JSON.stringify(value);
-  if (json.length < MIN_GZIP_BYTES) return { headers, body: json };
-  return { headers: { ...headers, 'Content-Encoding': 'gzip' }, body: gzipSync(strToU8(json), { mtime: 0 }) };
 }
 
 function buildAuthorizationHeader(accessToken) {
@@ -85,25 +75,32 @@ function assertCompleteBody(response, byteCount) {
 /**
  * Creates the three kinds of request. Each takes `{ path, query?, accessToken?, signal? }` and throws an ApiError.
  *
- * @param {{apiBaseUrl: string, fetch: Function, uploadFile: Function, fileSystem: object}} services
+ * @param {{apiBaseUrl: string, fetch: Function, postGzipped: Function, uploadFile: Function, fileSystem: object}} services
  * @param {number} timeoutMs - the limit on a whole JSON request, and on a file transfer's time without progress
  */
-export function createHttpClient({ apiBaseUrl, fetch, uploadFile, fileSystem }, timeoutMs) {
+export function createHttpClient({ apiBaseUrl, fetch, postGzipped, uploadFile, fileSystem }, timeoutMs) {
   function buildUrl({ path, query = {} }) {
     const search = new URLSearchParams(omitBy(query, isNil)).toString();
     return search ? `${apiBaseUrl}${path}?${search}` : apiBaseUrl + path;
   }
 
+  async function fetchText({ url, method = 'GET', text, headers, signal }) {
+    const response = await fetch(url, { method, headers, body: text, signal });
+    return { status: response.status, body: await response.text() };
+  }
+
   return {
-    /** Resolves to the reply's body, which must have `request.expectedKey` if that is set. */
+    /** Only a POST has a `request.body`. Resolves to the reply's body, which must have any `request.expectedKey`. */
     requestJson(request) {
-      const { headers: bodyHeaders, body } = encodeBody(request.body);
+      const text = JSON.stringify(request.body);
+      const bodyHeaders = text ? { 'Content-Type': 'application/json' } : {};
       const headers = { ...bodyHeaders, ...request.headers, ...buildAuthorizationHeader(request.accessToken) };
+      const sendText = text?.length >= MIN_GZIP_BYTES ? postGzipped : fetchText;
 
       return runWithTimeout(timeoutMs, request.signal, async (signal) => {
-        const options = { method: request.method ?? 'GET', headers, body, signal };
-        const response = await fetch(buildUrl(request), options).catch(throwUnreachable);
-        return parseReply(response.status, await response.text().catch(throwUnreachable), request.expectedKey);
+        const options = { url: buildUrl(request), method: request.method, text, headers, signal };
+        const { status, body } = await sendText(options).catch(throwUnreachable);
+        return parseReply(status, body, request.expectedKey);
       });
     },
 

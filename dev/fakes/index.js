@@ -8,6 +8,7 @@ import { createFakeKeepAwake } from './keepAwake.js';
 import { createFakeKeyValueStore } from './keyValueStore.js';
 import { createFakeNetwork } from './network.js';
 import { createFakePhoneLocation } from './phoneLocation.js';
+import { createFakePostGzipped } from './postGzipped.js';
 import { createFakeUploadFile } from './uploadFile.js';
 
 /**
@@ -17,10 +18,11 @@ import { createFakeUploadFile } from './uploadFile.js';
  * @param {string} options.apiBaseUrl
  * @param {Function} options.fetch - the host's own
  * @param {Map<string, Uint8Array>} [options.files] - the file system's contents
+ * @param {Function} [options.gzipText] - see createFakePostGzipped
  * @param {(svg: string) => Promise<Uint8Array>} [options.renderJpeg] - the host's own, needed for photos
  * @returns {{services: object, controls: object}} `controls` changes what the fakes report
  */
-export function createFakeServices({ apiBaseUrl, fetch, files, renderJpeg }) {
+export function createFakeServices({ apiBaseUrl, fetch, files, gzipText, renderJpeg }) {
   const appState = createFakeAppState();
   const fileSystem = createFakeFileSystem(files);
   const network = createFakeNetwork(fetch);
@@ -44,6 +46,7 @@ export function createFakeServices({ apiBaseUrl, fetch, files, renderJpeg }) {
       keepAwake: createFakeKeepAwake(),
       networkMonitor: network.networkMonitor,
       phoneLocation,
+      postGzipped: createFakePostGzipped(network.fetch, gzipText),
       secureStore: createFakeKeyValueStore(),
       settingsStore: createFakeKeyValueStore(),
       uploadFile: createFakeUploadFile(fileSystem, network.fetch),
