@@ -67,8 +67,9 @@ export function createSession({ http, secureStore, getNow, onRevoked }) {
   async function sendAuthorized(userId, sendRequest, canRefresh = true) {
     // A sync that outlives its user's session must never send with the next user's token.
     if (!isSignedInAs(userId)) throw new ApiError('signedOut');
+    const { accessToken } = credentials;
     try {
-      const reply = await sendRequest(credentials.accessToken);
+      const reply = await sendRequest(accessToken);
       if (isSignedInAs(userId) && Math.abs(getTimeSinceVerificationMs()) > VERIFICATION_INTERVAL_MS) {
         await saveCredentials(credentials);
       }
@@ -76,6 +77,9 @@ export function createSession({ http, secureStore, getNow, onRevoked }) {
     } catch (error) {
       if (error.status !== UNAUTHORIZED_STATUS || !isSignedInAs(userId)) throw error;
     }
+
+    // A concurrent request has refreshed the token. Further refreshes would revoke the one that it now uses.
+    if (credentials.accessToken !== accessToken) return sendAuthorized(userId, sendRequest, canRefresh);
 
     await (canRefresh ? refreshTokens() : revokeSession());
     return sendAuthorized(userId, sendRequest, false);

@@ -5,12 +5,14 @@ import {
   dropReply,
   dropRequest,
   interceptRoute,
+  LIST_PROJECTS,
   listRequestRoutes,
   listRequests,
   PUSH,
   REFRESH,
   replyWithError,
   replyWithPortalPage,
+  runInFlight,
 } from '../../sync/__tests__/support/network.js';
 import { getAnswers, listRefusedItems, setAnswers, setUpServer } from '../../sync/__tests__/support/team.js';
 import { SIGNED_OUT_REASONS } from '../../sync/client.js';
@@ -82,6 +84,16 @@ describe('a 401', () => {
     const { listDeletionRequests } = phone.workspace.api;
 
     await Promise.all([listDeletionRequests(), listDeletionRequests()]);
+
+    expect(listRequests(phone, REFRESH)).toHaveLength(1);
+  });
+
+  it('needs no second refresh when it arrives after another request has refreshed the token', async () => {
+    const { lead: phone } = await startTeam();
+    interceptRoute(phone, LIST_PROJECTS, replyWithError(401));
+    interceptRoute(phone, LIST_PROJECTS, runInFlight(phone.workspace.api.listProjects, replyWithError(401)));
+
+    await phone.workspace.api.listProjects();
 
     expect(listRequests(phone, REFRESH)).toHaveLength(1);
   });
