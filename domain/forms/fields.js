@@ -62,20 +62,21 @@ export function validateValue(field, value) {
   return ANSWER_TYPES[field.type]?.validate(value, field) ?? null;
 }
 
-function validateField(field, answers) {
-  if (!isFieldVisible(field, answers)) return [];
+function collectFieldErrors(field, answers, errors) {
+  if (!isFieldVisible(field, answers)) return;
 
   // A table or another composite editor validates the answers that it owns.
   const answerType = ANSWER_TYPES[field.type];
-  if (!answerType) return field.validateRows?.(answers) ?? [];
+  if (!answerType) {
+    errors.push(...(field.validateRows?.(answers) ?? []));
+    return;
+  }
 
   const value = answers[field.id];
   const isMissing = field.required && !isAnswered(value);
   const message = isMissing ? (field.requiredMessage ?? answerType.requiredMessage) : validateValue(field, value);
-  return [
-    ...(message ? [{ fieldId: field.id, message }] : []),
-    ...(field.subfields ?? []).flatMap((subfield) => validateField(subfield, answers)),
-  ];
+  if (message) errors.push({ fieldId: field.id, message });
+  for (const subfield of field.subfields ?? []) collectFieldErrors(subfield, answers, errors);
 }
 
 /**
@@ -86,7 +87,11 @@ function validateField(field, answers) {
  * @returns {Array<{fieldId: string, message: string}>}
  */
 export function validateFields(sections, answers) {
-  return sections.flatMap((section) => section.fields).flatMap((field) => validateField(field, answers));
+  const errors = [];
+  for (const { fields } of sections) {
+    for (const field of fields) collectFieldErrors(field, answers, errors);
+  }
+  return errors;
 }
 
 /**

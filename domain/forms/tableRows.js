@@ -2,6 +2,7 @@
  * A table row (a plant, a soil layer) is one answer, `<rowPrefix>:<rowId>`, so that two people who add rows to one
  * sheet both keep them.
  */
+import { copyObject } from '../copyObject.js';
 import { readNumber } from './parseNumber.js';
 
 const getSortIndex = (row) => readNumber(row.sortIndex) ?? 0;
@@ -28,7 +29,7 @@ export function listTableRows(answers, rowPrefix) {
   const fieldIdPrefix = `${rowPrefix}:`;
   return Object.keys(answers)
     .filter((fieldId) => fieldId.startsWith(fieldIdPrefix) && isTableRow(answers[fieldId]))
-    .map((fieldId) => ({ ...answers[fieldId], fieldId }))
+    .map((fieldId) => copyObject(answers[fieldId], { fieldId }))
     .sort(compareRows);
 }
 

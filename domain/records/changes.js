@@ -2,6 +2,8 @@
  * A change set maps field paths to new values. A path is a record's field name, or `answers.<fieldId>` for one answer
  * of a datasheet, so that two edits to different answers never overlap. A null answer clears its entry.
  */
+import { isEqual, union } from 'es-toolkit';
+import { copyObject } from '../copyObject.js';
 
 const ANSWER_PATH_PREFIX = 'answers.';
 
@@ -40,7 +42,7 @@ export function getFieldValue(record, path) {
  * @returns {object} a copy of `record` with `changes` applied
  */
 export function applyChanges(record, changes) {
-  const changedRecord = { ...record };
+  const changedRecord = copyObject(record);
   let answers = null;
 
   for (const [path, value] of Object.entries(changes)) {
@@ -49,9 +51,24 @@ export function applyChanges(record, changes) {
       changedRecord[path] = value;
       continue;
     }
-    answers ??= { ...record.answers };
+    answers ??= copyObject(record.answers);
     if (value === null) delete answers[fieldId];
     else answers[fieldId] = value;
   }
-  return answers ? { ...changedRecord, answers } : changedRecord;
+  if (answers) changedRecord.answers = answers;
+  return changedRecord;
+}
+
+/**
+ * @param {object} previousRecord
+ * @param {object} record
+ * @returns {object} the change set that turns `previousRecord` into `record`
+ */
+export function diffRecords(previousRecord, record) {
+  const changes = {};
+  for (const path of union(Object.keys(flattenFields(previousRecord)), Object.keys(flattenFields(record)))) {
+    const value = getFieldValue(record, path);
+    if (!isEqual(value, getFieldValue(previousRecord, path))) changes[path] = value;
+  }
+  return changes;
 }

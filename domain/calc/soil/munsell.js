@@ -31,6 +31,7 @@ const SPACES_AND_COMMAS = /[\s,]+/g;
 const SLASH_VARIANTS = / ?[/\\⁄] ?/g;
 
 function normalizeText(text) {
+  if (CHROMATIC_PATTERN.test(text)) return text;
   return text
     .normalize('NFKC')
     .toUpperCase()

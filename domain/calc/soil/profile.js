@@ -134,7 +134,7 @@ export function buildProfile({ layers: rows, depthUnit, observations }) {
     if (layer.top > depth) {
       layers.push(createUndescribedLayer(depth, layer.top, `Describe the soil from ${depth} to ${layer.top} ${unit}.`));
     }
-    layers.push({ ...layer, label });
+    layers.push({ label, ...layer });
     depth = layer.bottom;
   }
 

@@ -3,8 +3,9 @@
  * listEdition, statusRemark, hasAdaptations, coverPercent }`. It keeps the status that it was entered with, so a later
  * plant list never changes a stored result.
  */
-import { groupBy, sumBy, uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 import { convertCoverToPercent, convertPercentToCover } from '../../calc/cover.js';
+import { copyObject } from '../../copyObject.js';
 import { readText } from '../answerTypes.js';
 import { validateValue } from '../fields.js';
 import { readNumber } from '../parseNumber.js';
@@ -37,13 +38,14 @@ export function findStratum(strata, stratumId) {
  * @returns {object[]} rows with their `fieldId`; an invalid `coverPercent`, or a `stratum` outside `strata`, is null
  */
 export function readPlants(answers, strata) {
-  return listTableRows(answers, PLANT_ROW_PREFIX).map((row) => ({
-    ...row,
-    species: readText(row.species),
-    indicatorStatus: readText(row.indicatorStatus) || null,
-    stratum: findStratum(strata, row.stratum)?.id ?? null,
-    coverPercent: validateValue(COVER_FIELD, row.coverPercent) ? null : readNumber(row.coverPercent),
-  }));
+  return listTableRows(answers, PLANT_ROW_PREFIX).map((row) =>
+    copyObject(row, {
+      species: readText(row.species),
+      indicatorStatus: readText(row.indicatorStatus) || null,
+      stratum: findStratum(strata, row.stratum)?.id ?? null,
+      coverPercent: validateValue(COVER_FIELD, row.coverPercent) ? null : readNumber(row.coverPercent),
+    }),
+  );
 }
 
 /**
@@ -93,8 +95,14 @@ export function isIdentifiedToSpecies(row) {
  * @returns {Array<{plant: object, firstPlant: object}>} each repeat, with the row that it repeats
  */
 export function findDuplicatePlants(plants) {
-  const groups = Object.values(groupBy(plants, (plant) => `${plant.stratum} ${plant.species}`));
-  return groups.flatMap(([firstPlant, ...repeats]) => repeats.map((plant) => ({ plant, firstPlant })));
+  const firstPlants = new Map();
+  const duplicates = [];
+  for (const plant of plants) {
+    const key = `${plant.stratum} ${plant.species}`;
+    if (firstPlants.has(key)) duplicates.push({ plant, firstPlant: firstPlants.get(key) });
+    else firstPlants.set(key, plant);
+  }
+  return duplicates;
 }
 
 /**

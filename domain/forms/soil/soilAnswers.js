@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import { isInArea, readLocation } from '../../calc/soil/areas.js';
 import { evaluateSoilIndicators } from '../../calc/soil/index.js';
 import { SITE_OBSERVATIONS } from '../../calc/soil/observations.js';
+import { copyObject } from '../../copyObject.js';
 import { readText } from '../answerTypes.js';
 import { readNumber } from '../parseNumber.js';
 import { listTableRows } from '../tableRows.js';
@@ -36,11 +37,12 @@ export function getBedrockAnswer({ bedrockDepth, restrictiveLayerType, restricti
  * @returns {object[]} the layer rows in order, with `topDepth` and `bottomDepth` as numbers or null
  */
 export function readSoilLayers(answers) {
-  return listTableRows(answers, LAYER_ROW_PREFIX).map((row) => ({
-    ...row,
-    topDepth: readNumber(row.topDepth),
-    bottomDepth: readNumber(row.bottomDepth),
-  }));
+  return listTableRows(answers, LAYER_ROW_PREFIX).map((row) =>
+    copyObject(row, {
+      topDepth: readNumber(row.topDepth),
+      bottomDepth: readNumber(row.bottomDepth),
+    }),
+  );
 }
 
 /**

@@ -56,6 +56,8 @@ export function evaluateSoilBoxes(answers, boxes) {
  * @returns {object[]} the boxes whose indicator the profile meets
  */
 export function listSupportedSoilBoxes(answers, boxes) {
+  if (!evaluateSoilAnswers(answers, boxes).some(isIndicatorMet)) return [];
+
   const context = createBoxContext(answers, boxes);
   return boxes.filter((box) => isIndicatorMet(evaluateBox(box, context)));
 }

@@ -1,4 +1,4 @@
-import { applyChanges, flattenFields, getFieldValue } from '../changes.js';
+import { applyChanges, diffRecords, flattenFields, getFieldValue } from '../changes.js';
 
 describe('flattenFields', () => {
   it('gives each answer its own path', () => {
@@ -33,5 +33,18 @@ describe('getFieldValue', () => {
 
   it('returns null for an absent answer', () => {
     expect(getFieldValue({ answers: {} }, 'answers.slope')).toBeNull();
+  });
+});
+
+describe('diffRecords', () => {
+  it('lists only the fields and answers that differ', () => {
+    const previousRecord = { version: 1, results: { score: 1 }, answers: { slope: 2, county: 'Tioga' } };
+    const record = { version: 2, results: { score: 1 }, answers: { slope: 3, county: 'Tioga' } };
+
+    expect(diffRecords(previousRecord, record)).toEqual({ version: 2, 'answers.slope': 3 });
+  });
+
+  it('gives a removed answer the value null', () => {
+    expect(diffRecords({ answers: { slope: 2 } }, { answers: {} })).toEqual({ 'answers.slope': null });
   });
 });
