@@ -48,18 +48,22 @@ export function listItemHeaders(sql) {
  * @param {object} sql
  * @param {object} options
  * @param {string[]} options.entityOrder - every entity, in the order in which to send them
+ * @param {string[]} options.activeItemIds - sent items that are left out, because their request is in flight
  * @param {string[]} options.deferredRecordIds - records whose unsent items are left out
  * @param {number} options.maxItemCount
- * @returns {Promise<object[]>} the headers of the sent items, and of the unsent items that do not wait for one
+ * @returns {Promise<object[]>} `{ id, entity, baseVersion, byteCount, parentId }` of the sent items, and of the unsent
+ *   items that do not wait for one
  */
-export function listSendableHeaders(sql, { entityOrder, deferredRecordIds, maxItemCount }) {
+export function listSendableHeaders(sql, { entityOrder, activeItemIds, deferredRecordIds, maxItemCount }) {
   // The inner limit keeps the sort to the first items of each entity, however long the queue is.
   return sql.getAll(
     `WITH ranks (rank, ranked_entity) AS (SELECT key, value FROM json_each(?))
-     SELECT ${HEADER_COLUMNS} FROM ranks CROSS JOIN queue_items ON sequence IN (
+     SELECT id, entity, base_version AS baseVersion, byte_count AS byteCount,
+       (SELECT parent_id FROM records WHERE records.id = entity_id) AS parentId
+     FROM ranks CROSS JOIN queue_items ON sequence IN (
        SELECT sequence FROM queue_items AS item
        WHERE entity = ranked_entity AND (
-         state = 'sent' OR (
+         (state = 'sent' AND id NOT IN ${JSON_LIST}) OR (
            state = 'unsent'
            AND entity_id NOT IN ${JSON_LIST}
            AND NOT EXISTS (SELECT 1 FROM queue_items WHERE entity_id = item.entity_id AND state = 'sent')
@@ -68,7 +72,11 @@ export function listSendableHeaders(sql, { entityOrder, deferredRecordIds, maxIt
        ORDER BY sequence LIMIT ?
      )
      ORDER BY rank, sequence LIMIT ?`,
-    [JSON.stringify(entityOrder), JSON.stringify(deferredRecordIds), maxItemCount, maxItemCount],
+    [
+      ...[entityOrder, activeItemIds, deferredRecordIds].map((list) => JSON.stringify(list)),
+      maxItemCount,
+      maxItemCount,
+    ],
   );
 }
 

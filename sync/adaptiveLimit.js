@@ -1,40 +1,54 @@
+import { clamp } from 'es-toolkit';
+
 // Bounds how long a sync waits on a link that passes nothing. The next sync continues from the reduced limit.
 const MAX_CONSECUTIVE_TIMEOUTS = 3;
 
-// A request that takes at most this share of the timeout would still fit in half of it at twice the size.
-const FAST_REQUEST_FRACTION = 0.25;
-
 /**
- * A request size that halves after a timeout, and doubles again after a request that was large and fast.
+ * A limit on the data in flight. It halves after a timeout, and grows after a request that was large and so fast that
+ * `growthFactor` times the data would take under half of the timeout.
  *
- * @param {{initialSize: number, maxSize: number, timeoutMs: number}} options - sizes are in the caller's unit
+ * @param {{initialSize: number, maxSize: number, growthFactor: number, timeoutMs: number}} options - sizes are in the
+ *   caller's unit
  */
-export function createAdaptiveLimit({ initialSize, maxSize, timeoutMs }) {
+export function createAdaptiveLimit({ initialSize, maxSize, growthFactor, timeoutMs }) {
   let size = initialSize;
-  let timeoutCount = 0;
+  let consecutiveTimeoutCount = 0;
+  let reductionCount = 0;
+
+  function recordSuccess(actualSize, durationMs) {
+    const isFast = durationMs * growthFactor < timeoutMs / 2;
+    // Growing straight after a timeout would return to the size that just failed.
+    if (isFast && consecutiveTimeoutCount === 0) size = clamp(actualSize * growthFactor, size, maxSize);
+    consecutiveTimeoutCount = 0;
+  }
+
+  function recordTimeout(requestSize, error) {
+    size = Math.min(size, Math.ceil(requestSize / 2));
+    reductionCount += 1;
+    consecutiveTimeoutCount += 1;
+    if (consecutiveTimeoutCount % MAX_CONSECUTIVE_TIMEOUTS === 0) throw error;
+  }
 
   return {
     getSize: () => size,
 
     /**
      * Resolves to the reply of `sendRequest()`, or to null after a timeout that a smaller request may avoid.
-     * `getActualSize(reply)` is for a request that can transfer less than `requestSize`.
+     * `requestSize` includes the requests that are already in flight. `getActualSize(reply)` is for a request that can
+     * transfer less than that.
      */
     async measureRequest(requestSize, sendRequest, getActualSize = () => requestSize) {
       const startMs = performance.now();
+      const initialReductionCount = reductionCount;
+      // A request that started before the last reduction says nothing about the present size.
+      const isCurrent = () => reductionCount === initialReductionCount;
       try {
         const reply = await sendRequest();
-        const isFast = performance.now() - startMs < timeoutMs * FAST_REQUEST_FRACTION;
-        // Growing straight after a timeout would return to the size that just failed.
-        if (isFast && timeoutCount === 0) size = Math.min(maxSize, Math.max(size, getActualSize(reply) * 2));
-        timeoutCount = 0;
+        if (isCurrent()) recordSuccess(getActualSize(reply), performance.now() - startMs);
         return reply;
       } catch (error) {
         if (error.kind !== 'timeout') throw error;
-
-        size = Math.min(size, Math.ceil(requestSize / 2));
-        timeoutCount += 1;
-        if (timeoutCount % MAX_CONSECUTIVE_TIMEOUTS === 0) throw error;
+        if (isCurrent()) recordTimeout(requestSize, error);
         return null;
       }
     },

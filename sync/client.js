@@ -7,7 +7,12 @@ import { ApiError } from './ApiError.js';
 import { createHttpClient } from './httpClient.js';
 import { openWorkspace } from './workspace.js';
 
-const DEFAULT_OPTIONS = { getNow: () => new Date(), requestTimeoutMs: 20_000, uploadRetryDelayMs: 2_000 };
+const DEFAULT_OPTIONS = {
+  getNow: () => new Date(),
+  maxBatchBytes: 512 * 1024,
+  requestTimeoutMs: 20_000,
+  uploadRetryDelayMs: 2_000,
+};
 
 /** The values of `signedOutReason`, which the Sign in screen shows. */
 export const SIGNED_OUT_REASONS = {
@@ -27,6 +32,7 @@ export const SIGNED_OUT_REASONS = {
  * @param {object} services
  * @param {object} [options]
  * @param {() => Date} [options.getNow] - the phone's clock
+ * @param {number} [options.maxBatchBytes] - uncompressed bytes of changes in one push request
  * @param {number} [options.requestTimeoutMs] - see `createHttpClient`
  * @param {number} [options.uploadRetryDelayMs] - an upload is retried after this delay × 2^(failed attempts)
  * @returns {{state: object, start: Function, stop: Function, signIn: Function, signOut: Function}}

@@ -1,4 +1,4 @@
-import { MAX_PULL_PAGE_SIZE, MAX_REQUEST_BYTES } from '@sedgeline/domain/records/limits.js';
+import { MAX_PULL_PAGE_SIZE } from '@sedgeline/domain/records/limits.js';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { noop, pick } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
@@ -9,9 +9,9 @@ import { pushQueue } from './push.js';
 import { getFinishedResult, getStoppedResult } from './syncResult.js';
 import { listDueUploads, uploadFiles } from './uploads.js';
 
-// Uncompressed bytes of changes, and records. The initial sizes hold a crew's day and compress to about 60 kB.
-const PUSH_LIMIT = { initialSize: 512 * 1024, maxSize: MAX_REQUEST_BYTES / 4 };
-const PULL_LIMIT = { initialSize: 200, maxSize: MAX_PULL_PAGE_SIZE };
+// Uncompressed bytes of changes in flight, and records in a page. The initial sizes hold a crew's day.
+const PUSH_LIMIT = { initialSize: 512 * 1024, maxSize: 2 * 1024 * 1024, growthFactor: 4 };
+const PULL_LIMIT = { initialSize: 200, maxSize: MAX_PULL_PAGE_SIZE, growthFactor: 2 };
 
 const MAX_CLOCK_ERROR_MS = minutesToMilliseconds(5);
 const STORED_STATE_KEYS = ['lastResult', 'lastSyncedAtByProject'];

@@ -32,12 +32,12 @@ export async function addSharedProject(simulation, store) {
 }
 
 /** Starts the real server and five real clients that share one project. */
-export async function startSimulation(storeType) {
+export async function startSimulation(storeType, clientOptions) {
   const server = await startTestServer({ storeType });
   await server.createUser(FOURTH_LOGIN);
   const phones = [];
   for (const login of PHONE_LOGINS) {
-    phones.push(await startTestClient({ apiBaseUrl: server.apiBaseUrl, login, ...CLIENT_OPTIONS }));
+    phones.push(await startTestClient({ apiBaseUrl: server.apiBaseUrl, login, ...CLIENT_OPTIONS, ...clientOptions }));
   }
 
   const simulation = {

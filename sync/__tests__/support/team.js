@@ -59,8 +59,8 @@ export function setUpServer() {
     await server.close();
   });
 
-  async function startPhone(login) {
-    const phone = await startTestClient({ apiBaseUrl: server.apiBaseUrl, login });
+  async function startPhone(login, clientOptions) {
+    const phone = await startTestClient({ apiBaseUrl: server.apiBaseUrl, login, ...clientOptions });
     phones.push(phone);
     return phone;
   }
