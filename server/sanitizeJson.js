@@ -13,49 +13,51 @@ const MAX_KEY_LENGTH = 128;
  *
  * @param {*} value - parsed JSON
  * @param {string} valueName - prefixes the field's path in a message
- * @returns {*} a copy of `value`
+ * @returns {*} `value` itself, or a copy when some text in it had to change
  * @throws {ApiError} `invalid_field` for input past a limit, a non-finite number or a `__proto__` key
  */
 export function sanitizeJson(value, valueName) {
-  return sanitizeValue(value, { path: [valueName], valueCount: 0 });
+  const traversal = { path: [valueName], valueCount: 0, isStorable: true };
+  checkValue(value, traversal);
+  return traversal.isStorable ? value : toStorableValue(value);
 }
 
-// `traversal` is the path of the current value and the number of values so far.
-function sanitizeValue(value, traversal) {
+// `traversal` is the path of the current value, the number of values so far, and whether all their text is storable.
+function checkValue(value, traversal) {
   traversal.valueCount += 1;
   checkLimit(traversal.valueCount, MAX_VALUE_COUNT, 'values in all', traversal);
 
-  if (typeof value === 'string') return sanitizeText(value, traversal);
+  if (typeof value === 'string') checkText(value, MAX_TEXT_LENGTH, 'characters', traversal);
   if (typeof value === 'number' && !Number.isFinite(value)) throw createError('expected a finite number', traversal);
-  if (typeof value !== 'object' || value === null) return value;
+  if (typeof value === 'object' && value !== null) checkMembers(value, traversal);
+}
 
+function checkMembers(container, traversal) {
   checkLimit(traversal.path.length, MAX_NESTING_DEPTH, 'nesting levels', traversal);
-  if (Array.isArray(value)) return value.map((element, index) => sanitizeMember(element, index, traversal));
-
-  const object = {};
-  for (const key of Object.keys(value)) {
-    object[sanitizeKey(key, traversal)] = sanitizeMember(value[key], key, traversal);
+  for (const key of Array.isArray(container) ? container.keys() : Object.keys(container)) {
+    if (typeof key === 'string') checkKey(key, traversal);
+    traversal.path.push(key);
+    checkValue(container[key], traversal);
+    traversal.path.pop();
   }
-  return object;
 }
 
-function sanitizeMember(value, key, traversal) {
-  traversal.path.push(key);
-  const sanitizedValue = sanitizeValue(value, traversal);
-  traversal.path.pop();
-  return sanitizedValue;
+function checkKey(key, traversal) {
+  checkText(key, MAX_KEY_LENGTH, 'characters in a key', traversal);
+  const storedKey = traversal.isStorable ? key : toStorableText(key);
+  if (storedKey === '__proto__') throw createError('expected no __proto__ key', traversal);
 }
 
-function sanitizeKey(key, traversal) {
-  checkLimit(key.length, MAX_KEY_LENGTH, 'characters in a key', traversal);
-  const sanitizedKey = toStorableText(key);
-  if (sanitizedKey === '__proto__') throw createError('expected no __proto__ key', traversal);
-  return sanitizedKey;
+function checkText(text, maxLength, unit, traversal) {
+  checkLimit(text.length, maxLength, unit, traversal);
+  if (text.includes('\0') || !text.isWellFormed()) traversal.isStorable = false;
 }
 
-function sanitizeText(text, traversal) {
-  checkLimit(text.length, MAX_TEXT_LENGTH, 'characters', traversal);
-  return toStorableText(text);
+function toStorableValue(value) {
+  if (typeof value === 'string') return toStorableText(value);
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(toStorableValue);
+  return Object.fromEntries(Object.entries(value).map(toStorableValue));
 }
 
 function toStorableText(text) {

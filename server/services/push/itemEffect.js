@@ -1,7 +1,7 @@
 import { applyChanges } from '@sedgeline/domain/records/changes.js';
 import { ENTITIES } from '@sedgeline/domain/records/entities.js';
 import { mergeEdit } from '@sedgeline/domain/records/merge.js';
-import { omit } from 'es-toolkit';
+import { attempt, omit } from 'es-toolkit';
 import { ApiError } from '../../errors.js';
 import { parseInput } from '../../validation.js';
 import { createEntry } from '../entries.js';
@@ -12,25 +12,44 @@ import { isLocked } from './itemAccess.js';
 /**
  * Calculates the effect of an authorized item.
  *
- * @param {object} item - from parseItem
+ * @param {object} item - from parseItem, with the `creation` of prepareCreation
  * @param {object|undefined} storedEntry - not mutated; undefined for a new record
  * @returns {{entry: object, conflictEntry?: object}} `entry` is `storedEntry` itself when the item changes nothing
  * @throws {ApiError} a 422 refusal
  */
 export function calculateItemEffect(item, storedEntry) {
-  if (!storedEntry) return { entry: createRecord(item) };
+  if (!storedEntry) return { entry: getCreatedEntry(item.creation) };
 
   const isStale = item.baseVersion !== storedEntry.record.version;
   if (isStale && ENTITIES[item.entity].keepsConflicts) return keepBothCopies(item, storedEntry);
   return { entry: mergeItem(item, storedEntry) };
 }
 
+/**
+ * Builds the record that an item creates if the server does not have it. This needs no stored data, and so no lock.
+ *
+ * @param {object} item - from parseItem
+ * @returns {{entry?: object, error?: Error}} `error` is the refusal for that case; both are absent for an edit
+ */
+export function prepareCreation(item) {
+  if (item.baseVersion > 0 || item.entity === 'conflict') return {};
+  const [error, entry] = attempt(() => createRecord(item));
+  return { entry, error };
+}
+
+function getCreatedEntry({ entry, error }) {
+  if (entry) return entry;
+  throw error ?? new ApiError('unknown_record');
+}
+
 function createRecord(item) {
   const { entity, entityId, projectId, changes } = item;
-  if (item.baseVersion > 0 || entity === 'conflict') throw new ApiError('unknown_record');
-
   const { schema, hasFile } = ENTITIES[entity];
-  const fields = { ...parseInput(schema, applyChanges({}, changes), 'changes'), id: entityId, projectId };
+  const fields = applyChanges({ id: entityId, projectId }, changes);
+  // parseItem has validated the fields that were sent. Each other field takes its default, or is required.
+  for (const field of Object.keys(schema.shape)) {
+    if (!(field in fields)) fields[field] = parseInput(schema.shape[field], undefined, `changes.${field}`);
+  }
   if (hasFile) fields.remoteKey = null;
   return createEntry(entity, finalizeRecord(entity, fields, changes), item);
 }

@@ -1,7 +1,8 @@
+import { copyObject } from '@sedgeline/domain/copyObject.js';
 import { flattenFields, getAnswerFieldId } from '@sedgeline/domain/records/changes.js';
 import { ENTITIES, ENTITY_NAMES } from '@sedgeline/domain/records/entities.js';
 import { idSchema } from '@sedgeline/domain/records/schemas.js';
-import { clamp, isPlainObject, mapValues, pick } from 'es-toolkit';
+import { clamp, isEqual, isPlainObject, mapValues, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { formatTime } from '../../clock.js';
 import { ApiError } from '../../errors.js';
@@ -34,38 +35,51 @@ const itemSchema = z.object({
  *
  * @param {*} rawItem - untrusted
  * @param {{authorId: string, deviceId: string, sentAt: string, receivedAtMs: number}} sender
- * @returns {object} the item as an edit (see domain/records/merge.js), with its times on the server's clock
+ * @returns {object} the item as an edit (see domain/records/merge.js), with its times on the server's clock.
+ *   `isAltered` is whether validation changed a value.
  * @throws {ApiError} `invalid_field`
  */
 export function parseItem(rawItem, { authorId, deviceId, sentAt, receivedAtMs }) {
   const item = parseInput(itemSchema, rawItem, 'item');
   const clockOffsetMs = receivedAtMs - Date.parse(sentAt);
   const correctTime = (time) => formatTime(clamp(Date.parse(time) + clockOffsetMs, 0, receivedAtMs));
-  const rawChanges = item.op === 'delete' ? { ...item.changes, deleted: true } : item.changes;
-  const changes = parseChanges(item.entity, sanitizeJson(rawChanges, 'changes'));
+  const sentChanges = getChangeSet(item);
+  const changes = parseChanges(item.entity, sanitizeJson(sentChanges, 'changes'));
 
-  return {
-    ...item,
+  return copyObject(item, {
     authorId,
     deviceId,
     changes,
-    rawChanges,
+    isAltered: !hasSameValues(changes, sentChanges),
     receivedAt: formatTime(receivedAtMs),
     updatedAt: correctTime(item.updatedAt),
     fieldUpdatedAt: mapValues(parseFieldTimes(item.fieldUpdatedAt, changes), correctTime),
-  };
+  });
+}
+
+// A client may send a sheet's answers as one object instead of by field path.
+function getChangeSet({ op, changes }) {
+  const fields = op === 'delete' ? { ...changes, deleted: true } : changes;
+  if (!('answers' in fields)) return fields;
+
+  parseInput(objectSchema, fields.answers, 'changes.answers');
+  return flattenFields(fields);
+}
+
+function hasSameValues(changes, sentChanges) {
+  const paths = Object.keys(changes);
+  const isSameValue = (path) => changes[path] === sentChanges[path] || isEqual(changes[path], sentChanges[path]);
+  return paths.length === Object.keys(sentChanges).length && paths.every(isSameValue);
 }
 
 function parseFieldTimes(rawTimes, changes) {
-  const times = pick(rawTimes, Object.keys(changes));
+  const times = pickBy(rawTimes, (time, path) => Object.hasOwn(changes, path));
   return mapValues(times, (time, path) => parseInput(phoneTimeSchema, time, `item.fieldUpdatedAt.${path}`));
 }
 
 function parseChanges(entity, rawChanges) {
-  if ('answers' in rawChanges) parseInput(objectSchema, rawChanges.answers, 'changes.answers');
-
   const changes = {};
-  for (const [path, value] of Object.entries(flattenFields(rawChanges))) {
+  for (const [path, value] of Object.entries(rawChanges)) {
     if (!IGNORED_FIELDS.has(path)) changes[path] = parseField(entity, path, value);
   }
 

@@ -1,12 +1,16 @@
-import { flattenFields } from '@sedgeline/domain/records/changes.js';
-import { compact, isEqual, uniq, uniqBy } from 'es-toolkit';
+import { setImmediate } from 'node:timers/promises';
+import { chunk, compact, uniq, uniqBy } from 'es-toolkit';
 import { keySchema } from '../../validation.js';
 import { toRefusalResult } from '../itemResults.js';
 import { isMember } from '../projectAccess.js';
 import { applyItems } from './applyItems.js';
 import { attachConflicts } from './conflicts.js';
+import { prepareCreation } from './itemEffect.js';
 import { parseItem } from './parseItem.js';
 import { WorkingSet } from './workingSet.js';
+
+// About 2 ms of work for sheets, which is how long each query of another request then waits for the event loop.
+const ITEMS_PER_TICK = 4;
 
 /**
  * Applies a phone's queued items in order, in one transaction that holds their projects' row locks.
@@ -17,9 +21,9 @@ import { WorkingSet } from './workingSet.js';
  * @returns {Promise<{results: object[], cursors: object[]}>} one result per item. `cursors` has the pull cursor past
  *   this push for each changed project, and is empty unless the phone can skip downloading what it sent.
  */
-export function pushItems({ store, clock, logger }, user, { deviceId, sentAt, items: rawItems }) {
+export async function pushItems({ store, clock, logger }, user, { deviceId, sentAt, items: rawItems }) {
   const sender = { authorId: user.id, deviceId, sentAt, receivedAtMs: clock.now() };
-  const submissions = rawItems.map((rawItem) => parseSubmission(rawItem, sender));
+  const submissions = await prepareSubmissions(rawItems, sender);
   const projectIds = uniq(compact(submissions.map(({ item }) => item?.projectId)));
 
   return store.runTransaction(async (transaction) => {
@@ -53,10 +57,21 @@ async function answerSubmissions(pushContext, submissions) {
   return { storedResults, newResults: [...refusals, ...(await applyItems(pushContext, items))] };
 }
 
+/** This is most of a push's CPU time, so it runs before any lock is taken and lets other requests proceed. */
+async function prepareSubmissions(rawItems, sender) {
+  const submissions = [];
+  for (const rawItemChunk of chunk(rawItems, ITEMS_PER_TICK)) {
+    submissions.push(...rawItemChunk.map((rawItem) => prepareSubmission(rawItem, sender)));
+    await setImmediate();
+  }
+  return submissions;
+}
+
 /** Returns `{ id, item }`, or `{ id, refusal }` for a malformed item. `id` is null when the item has no valid one. */
-function parseSubmission(rawItem, sender) {
+function prepareSubmission(rawItem, sender) {
   try {
     const item = parseItem(rawItem, sender);
+    item.creation = prepareCreation(item);
     return { id: item.id, item };
   } catch (error) {
     const id = keySchema.safeParse(rawItem?.id).data ?? null;
@@ -75,6 +90,6 @@ function isAppliedAsSent(submissions, newResults) {
     // The server clears a draft's `completedAt`, which the result does not carry. It does carry a lock.
     const returnsToDraft = item.baseVersion > 0 && status === 'draft';
     const mayClearCompletedAt = returnsToDraft || (Boolean(completedAt) && status !== 'complete');
-    return !mayClearCompletedAt && isEqual(item.changes, flattenFields(item.rawChanges));
+    return !mayClearCompletedAt && !item.isAltered;
   });
 }
