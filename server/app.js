@@ -1,4 +1,3 @@
-import { constants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -13,12 +12,8 @@ import { createProjectRoutes } from './routes/projects.js';
 import { createSyncRoutes } from './routes/sync.js';
 import { createPasswordHasher } from './services/passwordHasher.js';
 
-const COMPRESSION_OPTIONS = {
-  // Below this many bytes, the gzip header costs more than compression saves.
-  threshold: 256,
-  // A page of sheets is 6% smaller than at the default quality of 4, and higher ones gain little.
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },
-};
+// Below this many bytes, the gzip header costs more than compression saves.
+const MIN_COMPRESSED_BYTES = 256;
 
 // Helmet's other headers protect HTML pages. The API serves none, and they would outweigh the body of most replies.
 const SECURITY_HEADERS = [
@@ -59,7 +54,7 @@ export function createApp({
   app.use(createRequestLogger(logger));
   app.use(SECURITY_HEADERS);
   app.use(forbidCaching);
-  app.use(compression(COMPRESSION_OPTIONS));
+  app.use(compression({ threshold: MIN_COMPRESSED_BYTES }));
 
   // A load balancer probes each instance directly, over plain HTTP.
   app.use(createHealthRoutes(context));

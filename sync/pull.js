@@ -1,12 +1,12 @@
-import { differenceBy, intersection, isEqual, keyBy } from 'es-toolkit';
+import { differenceBy, intersection, isEqual, keyBy, noop } from 'es-toolkit';
 import { revokeProject } from '../db/projects.js';
 import { getPullCursors, savePullCursor } from '../db/pullCursors.js';
 import { listReadOnlyProjectIds, setProjectReadOnly } from '../db/readOnlyProjects.js';
 import { listSyncedProjects } from '../db/recordQueries.js';
 import { saveServerCopies } from '../db/serverCopies.js';
+import { fetchFirstPage, fetchPage } from './pullPages.js';
 
 const getId = (record) => record.id;
-const countChanges = (page) => page.changes.length;
 const buildUpdate = (entity, record) => ({ entity, id: record.id, serverCopy: record });
 
 /** Makes the phone's projects match the server's list, and returns the records that left the phone. */
@@ -31,21 +31,23 @@ function hasUnpulledChanges(project, cursor) {
   return !cursor || cursor.hasMore || Date.parse(project.changedAt) > Date.parse(cursor.since);
 }
 
-async function pullProject({ api, database, pullLimit, user }, projectId, initialCursor) {
-  let cursor = { ...initialCursor, hasMore: true };
+function savePage({ database, user }, projectId, { changes, nextCursor, hasMore }) {
+  const updates = changes.map(({ entity, record }) => buildUpdate(entity, record));
+  return database.write(async (sql) => {
+    await saveServerCopies(sql, user, updates);
+    await savePullCursor(sql, projectId, { ...nextCursor, hasMore });
+  });
+}
 
-  while (cursor.hasMore) {
-    const query = { projectId, since: cursor.since, afterId: cursor.afterId, limit: pullLimit.getSize() };
-    const page = await pullLimit.measureRequest(query.limit, () => api.pullChanges(query), countChanges);
-    if (!page) continue;
-
-    const nextCursor = { ...page.nextCursor, hasMore: page.hasMore };
-    const updates = page.changes.map(({ entity, record }) => buildUpdate(entity, record));
-    await database.write(async (sql) => {
-      await saveServerCopies(sql, user, updates);
-      await savePullCursor(sql, projectId, nextCursor);
-    });
-    cursor = nextCursor;
+/** Downloads each page while the one before it is being stored. */
+async function pullProject(context, projectId, cursor) {
+  let pageRequest = fetchFirstPage(context, projectId, cursor);
+  while (pageRequest) {
+    const page = await pageRequest;
+    pageRequest = page.hasMore ? fetchPage(context, projectId, page.nextCursor) : null;
+    // The request can fail before the next iteration observes it.
+    pageRequest?.catch(noop);
+    await savePage(context, projectId, page);
   }
 }
 

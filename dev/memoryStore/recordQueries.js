@@ -39,6 +39,9 @@ export function createRecordQueries(users, createTable) {
     },
 
     listEntries: async (entity, ids) => tables[entity].getRows(ids),
+    async listRecordJson(entity, ids) {
+      return tables[entity].getRows(ids).map(({ record }) => ({ id: record.id, json: JSON.stringify(record) }));
+    },
     async listPointDatasheets(samplePointIds) {
       return tables.datasheet.findRows(({ record }) => samplePointIds.includes(record.samplePointId));
     },
@@ -74,6 +77,7 @@ function isPastCursor({ changedAt, id }, since, afterId) {
   return changedAt === since && afterId !== null && id > afterId;
 }
 
-function toChangeKey({ entity, record }) {
-  return { entity, id: record.id, changedAt: record.changedAt, byteCount: Buffer.byteLength(JSON.stringify(record)) };
+function toChangeKey({ entity, record, patch }) {
+  const byteCount = Buffer.byteLength(JSON.stringify(record));
+  return { entity, ...pick(record, ['id', 'changedAt', 'updatedBy']), byteCount, patch };
 }

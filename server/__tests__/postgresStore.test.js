@@ -1,13 +1,22 @@
 import { ENTITIES, ENTITY_NAMES } from '@sedgeline/domain/records/entities.js';
 import { getTableColumns } from 'drizzle-orm';
-import { range } from 'es-toolkit';
+import { range, without } from 'es-toolkit';
 import pg from 'pg';
+import { createWetlandAnswers } from '../../dev/sampleAnswers.js';
 import { createTestDatabase } from '../../dev/testing/testDatabase.js';
 import { createLogger } from '../logger.js';
 import { setFields } from '../services/entries.js';
 import { openPostgresStore } from '../store/postgresStore.js';
 import { RECORD_TABLES } from '../store/schema/records.js';
-import { buildPoint, buildSheet } from './support/items.js';
+import {
+  buildEdit,
+  buildFeature,
+  buildMapLayer,
+  buildPhoto,
+  buildPoint,
+  buildSheet,
+  getTime,
+} from './support/items.js';
 import { setUpApi } from './support/testApi.js';
 
 describe('the PostgreSQL store', () => {
@@ -49,6 +58,19 @@ describe('the PostgreSQL store', () => {
     const largePushCount = await countStatements(() => lead.pushItems(buildItems(100)));
 
     expect(largePushCount).toBe(smallPushCount);
+  });
+
+  it.each(without(ENTITY_NAMES, 'project'))('writes the JSON of a %s with the values of its entry', async (entity) => {
+    const { lead, member, projectId } = await api.createTeam();
+    const point = buildPoint(projectId, { lat: 42.1 + 1e-14, accuracyM: 1e-7, note: 'A "wet" spot\n\\ 🌿' });
+    const sheet = buildSheet(point, { answers: createWetlandAnswers(), status: 'complete', completedAt: getTime(1) });
+    await lead.pushItems([point, sheet, buildFeature(projectId), buildPhoto(sheet), buildMapLayer(projectId)]);
+    await member.pushItem(buildEdit(sheet, { 'answers.county': 'Broome' }, { baseVersion: 0 }));
+
+    const [record] = await lead.pullRecords(projectId, entity);
+
+    const [entry] = await api.server.store.listEntries(entity, [record.id]);
+    expect(record).toEqual(entry.record);
   });
 
   it('never moves a record to another project', async () => {

@@ -55,6 +55,7 @@ CREATE TABLE "conflicts" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
 	"field_stamps" json NOT NULL,
+	"patch" json,
 	"record_byte_count" integer NOT NULL
 );
 --> statement-breakpoint
@@ -75,6 +76,7 @@ CREATE TABLE "datasheets" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
 	"field_stamps" json NOT NULL,
+	"patch" json,
 	"record_byte_count" integer NOT NULL
 );
 --> statement-breakpoint
@@ -103,6 +105,7 @@ CREATE TABLE "features" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
 	"field_stamps" json NOT NULL,
+	"patch" json,
 	"record_byte_count" integer NOT NULL
 );
 --> statement-breakpoint
@@ -125,6 +128,7 @@ CREATE TABLE "map_layers" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
 	"field_stamps" json NOT NULL,
+	"patch" json,
 	"record_byte_count" integer NOT NULL
 );
 --> statement-breakpoint
@@ -148,6 +152,7 @@ CREATE TABLE "photos" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
 	"field_stamps" json NOT NULL,
+	"patch" json,
 	"record_byte_count" integer NOT NULL
 );
 --> statement-breakpoint
@@ -175,6 +180,7 @@ CREATE TABLE "projects" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
 	"field_stamps" json NOT NULL,
+	"patch" json,
 	"record_byte_count" integer NOT NULL
 );
 --> statement-breakpoint
@@ -208,6 +214,7 @@ CREATE TABLE "sample_points" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
 	"field_stamps" json NOT NULL,
+	"patch" json,
 	"record_byte_count" integer NOT NULL
 );
 --> statement-breakpoint

@@ -22,6 +22,7 @@ const pullSchema = z.object({
   projectId: idSchema.optional(),
   since: timestampSchema.optional(),
   afterId: idSchema.optional(),
+  allowPatches: z.stringbool().default(false),
   limit: z.coerce
     .number()
     .int()
@@ -45,7 +46,7 @@ export function createSyncRoutes(context) {
 
   router.get('/sync/pull', requireUser(context), async (request, response) => {
     const givenParameters = omitBy(request.query, (value) => value === '');
-    response.json(await pullChanges(context, request.user, parseInput(pullSchema, givenParameters)));
+    response.type('json').send(await pullChanges(context, request.user, parseInput(pullSchema, givenParameters)));
   });
 
   return router;

@@ -9,22 +9,29 @@ const MAX_PAGE_BYTES = 8 * 1024 * 1024;
  *
  * @param {object} context
  * @param {object} user - the caller
- * @param {{projectId?: string, since?: string, afterId?: string, limit: number}} query
- * @returns {Promise<{changes: object[], nextCursor: object, hasMore: boolean}>}
+ * @param {{projectId?: string, since?: string, afterId?: string, limit: number, allowPatches: boolean}} query -
+ *   `allowPatches` says that the caller holds every record as it was at `since`
+ * @returns {Promise<string>} the JSON of `{ changes, nextCursor, hasMore }`
  */
-export function pullChanges({ store }, user, { projectId, since = null, afterId = null, limit }) {
+export function pullChanges({ store }, user, { projectId, since = null, afterId = null, limit, allowPatches }) {
+  // The phone that pushed a change no longer holds the record from before it.
+  const sendsPatch = ({ patch, updatedBy }) =>
+    allowPatches && patch && since && patch.baseChangedAt <= since && updatedBy !== user.id;
+
   return store.runTransaction(async (transaction) => {
     const projectEntries = await lockReadableProjects(transaction, user, projectId);
     const projectIds = projectEntries.map((entry) => entry.record.id);
 
     const keys = await transaction.listChangeKeys({ projectIds, since, afterId, limit: limit + 1 });
     const pageKeys = takeWithinPageBytes(keys.slice(0, limit));
+    const recordKeys = pageKeys.filter((key) => !sendsPatch(key));
+    const jsonByKey = await loadRecordJson(transaction, recordKeys, projectEntries);
+    const changes = pageKeys.map((key) => formatChange(key, jsonByKey.get(key)));
+
     const lastKey = pageKeys.at(-1);
-    return {
-      changes: await loadChanges(transaction, pageKeys, projectEntries),
-      nextCursor: lastKey ? { since: lastKey.changedAt, afterId: lastKey.id } : { since, afterId },
-      hasMore: keys.length > pageKeys.length,
-    };
+    const nextCursor = lastKey ? { since: lastKey.changedAt, afterId: lastKey.id } : { since, afterId };
+    const hasMore = keys.length > pageKeys.length;
+    return `{"changes":[${changes.join()}],"nextCursor":${JSON.stringify(nextCursor)},"hasMore":${hasMore}}`;
   });
 }
 
@@ -47,12 +54,18 @@ function takeWithinPageBytes(keys) {
   return pageKeys;
 }
 
-async function loadChanges(transaction, keys, projectEntries) {
-  const recordsByEntity = {};
+async function loadRecordJson(transaction, keys, projectEntries) {
+  const projectRows = projectEntries.map(({ record }) => ({ id: record.id, json: JSON.stringify(record) }));
+  const jsonByKey = new Map();
   for (const [entity, entityKeys] of Object.entries(groupBy(keys, (key) => key.entity))) {
     const ids = entityKeys.map((key) => key.id);
-    const entries = entity === 'project' ? projectEntries : await transaction.listEntries(entity, ids);
-    recordsByEntity[entity] = new Map(entries.map(({ record }) => [record.id, record]));
+    const rows = entity === 'project' ? projectRows : await transaction.listRecordJson(entity, ids);
+    const jsonById = new Map(rows.map(({ id, json }) => [id, json]));
+    for (const key of entityKeys) jsonByKey.set(key, jsonById.get(key.id));
   }
-  return keys.map(({ entity, id }) => ({ entity, record: recordsByEntity[entity].get(id) }));
+  return jsonByKey;
+}
+
+function formatChange({ entity, patch }, recordJson) {
+  return recordJson ? `{"entity":"${entity}","record":${recordJson}}` : JSON.stringify({ entity, patch });
 }

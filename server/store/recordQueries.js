@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
-import { matchAny, selectRows, toEntry, toRow } from './rows.js';
+import { matchAny, selectRecordJson, selectRows, toEntry, toRow } from './rows.js';
 import { itemResults } from './schema/accounts.js';
 import { conflicts, datasheets, RECORD_TABLES } from './schema/records.js';
 
@@ -40,7 +40,9 @@ export function createRecordQueries(database) {
         entity: sql`${entity}::text`,
         id: table.id,
         changedAt: table.changedAt,
+        updatedBy: table.updatedBy,
         byteCount: table.recordByteCount,
+        patch: table.patch,
       })
       .from(table)
       .where(and(isInProjects, matchPastCursor(table, since, afterId)))
@@ -53,6 +55,15 @@ export function createRecordQueries(database) {
     async listEntries(entity, ids) {
       if (ids.length === 0) return [];
       return selectEntries(entity, matchAny(RECORD_TABLES[entity].id, ids));
+    },
+
+    /** Like listEntries, but returns `{ id, json }` with each record as JSON text. */
+    async listRecordJson(entity, ids) {
+      const table = RECORD_TABLES[entity];
+      return database
+        .select({ id: table.id, json: selectRecordJson(table) })
+        .from(table)
+        .where(matchAny(table.id, ids));
     },
 
     async listPointDatasheets(samplePointIds) {
@@ -73,7 +84,7 @@ export function createRecordQueries(database) {
       }
     },
 
-    /** Returns `{ entity, id, changedAt, byteCount }` of the first `limit` records past the cursor, in pull order. */
+    /** Returns `{ entity, id, changedAt, updatedBy, byteCount, patch }` of the next `limit` records in pull order. */
     async listChangeKeys(query) {
       const selections = Object.keys(RECORD_TABLES).map((entity) => selectChangeKeys(entity, query));
       return unionAll(...selections)

@@ -29,14 +29,31 @@ export function selectRows(table, rows) {
  * @param {object} row - of the entity's table
  * @returns {{entity: string, record: object, fieldStamps: object}} an entry
  */
-export function toEntry(entity, { fieldStamps, recordByteCount, ...record }) {
+export function toEntry(entity, { fieldStamps, patch, recordByteCount, ...record }) {
   return { entity, record, fieldStamps };
 }
 
 /**
- * @param {{record: object, fieldStamps: object}} entry
+ * @param {{record: object, fieldStamps: object, patch?: object}} entry
  * @returns {object} a row of the entity's table
  */
-export function toRow({ record, fieldStamps }) {
-  return { ...record, fieldStamps, recordByteCount: Buffer.byteLength(JSON.stringify(record)) };
+export function toRow({ record, fieldStamps, patch }) {
+  return { fieldStamps, patch, recordByteCount: Buffer.byteLength(JSON.stringify(record)), ...record };
+}
+
+/**
+ * Has PostgreSQL write a record's JSON, which is several times faster than parsing its row and serializing it again.
+ *
+ * @param {import('drizzle-orm').Table} table - of an entity other than the project
+ * @returns {import('drizzle-orm').SQL} the JSON text of the record that toEntry returns
+ */
+export function selectRecordJson(table) {
+  const { fieldStamps, patch, recordByteCount, ...recordColumns } = getTableColumns(table);
+  const pairs = Object.entries(recordColumns).map(([key, column]) => sql`${key}::text, ${toJsonValue(column)}`);
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})::text`;
+}
+
+function toJsonValue(column) {
+  const isTimestamp = column.getSQLType().startsWith('timestamp');
+  return isTimestamp ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : column;
 }

@@ -1,5 +1,6 @@
 import { MAX_PUSH_ITEM_COUNT } from '@sedgeline/domain/records/limits.js';
 import { range } from 'es-toolkit';
+import { TOPICS } from '../../db/topics.js';
 import { addDatasheet, addFeature, addProject, addSamplePoint } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import {
@@ -46,11 +47,25 @@ describe('round trips', () => {
 
   it('asks for the project list with the last batch only', async () => {
     const { lead, project } = await startTeam();
-    await Promise.all(range(MAX_PUSH_ITEM_COUNT + 1).map(() => addSamplePoint(lead.store, project)));
+    const points = await Promise.all(range(MAX_PUSH_ITEM_COUNT).map(() => addSamplePoint(lead.store, project)));
+    await addDatasheet(lead.store, points[0]);
 
     await lead.startSync();
 
     expect(listRequests(lead, PUSH).map(({ body }) => body.includeProjectList)).toEqual([false, true]);
+  });
+
+  it('asks for the next page before it stores the one that it has', async () => {
+    const { lead, consultant, project } = await startTeam();
+    await Promise.all(range(250).map(() => addSamplePoint(lead.store, project)));
+    const pullCounts = [];
+    consultant.workspace.subscribeToChanges((topics) => {
+      if (topics.has(TOPICS.list('samplePoint'))) pullCounts.push(listRequests(consultant, PULL).length);
+    });
+
+    await syncInOrder(lead, consultant);
+
+    expect(pullCounts).toEqual([2, 2]);
   });
 
   it('pulls only the project that changed', async () => {

@@ -12,6 +12,7 @@ const CHILD_ENTITIES = ENTITY_NAMES.filter((entity) => entity !== 'project');
 export class WorkingSet {
   #projectEntries;
   #childEntries = new Map();
+  #storedRecords = new Map();
   #changedProjectIds = new Set();
   #changedChildIds = new Set();
 
@@ -32,7 +33,10 @@ export class WorkingSet {
     const entries = await transaction.listPointDatasheets(pointIds);
     // Every table is searched, because an id that two entities shared would break the pull order.
     for (const entity of CHILD_ENTITIES) entries.push(...(await transaction.listEntries(entity, ids)));
-    for (const entry of entries) this.#childEntries.set(entry.record.id, entry);
+    for (const entry of entries) {
+      this.#childEntries.set(entry.record.id, entry);
+      this.#storedRecords.set(entry.record.id, entry.record);
+    }
   }
 
   /** @returns {object|undefined} the entry of a locked project */
@@ -73,7 +77,7 @@ export class WorkingSet {
     for (const id of this.#changedProjectIds) {
       const projectEntry = this.#projectEntries.get(id);
       const entries = entriesByProject[id] ?? [];
-      const since = await saveProjectChanges(transaction, clock, projectEntry, entries);
+      const since = await saveProjectChanges(transaction, clock, projectEntry, entries, this.#storedRecords);
       const afterId = [id, ...entries.map((entry) => entry.record.id)].sort().at(-1);
       cursors.push({ projectId: id, previousChangedAt: projectEntry.record.changedAt, nextCursor: { since, afterId } });
     }

@@ -25,6 +25,8 @@ function defineSyncColumns() {
     changedAt: isoTimestamp().notNull(),
     // See domain/records/merge.js.
     fieldStamps: json().notNull(),
+    // See services/entries.js.
+    patch: json(),
     // The size of the record's JSON, so that a pull can bound a page before loading it.
     recordByteCount: integer().notNull(),
   };
