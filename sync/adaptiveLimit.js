@@ -4,21 +4,21 @@ import { clamp } from 'es-toolkit';
 const MAX_CONSECUTIVE_TIMEOUTS = 3;
 
 /**
- * A limit on the data in flight. It halves after a timeout, and grows after a request that was large and so fast that
- * `growthFactor` times the data would take under half of the timeout.
+ * A limit on the data in flight. It halves after a timeout, and after a fast request it grows toward the size that
+ * would take half of the timeout.
  *
- * @param {{initialSize: number, maxSize: number, growthFactor: number, timeoutMs: number}} options - sizes are in the
+ * @param {{initialSize: number, maxSize: number, maxGrowthFactor: number, timeoutMs: number}} options - sizes are in the
  *   caller's unit
  */
-export function createAdaptiveLimit({ initialSize, maxSize, growthFactor, timeoutMs }) {
+export function createAdaptiveLimit({ initialSize, maxSize, maxGrowthFactor, timeoutMs }) {
   let size = initialSize;
   let consecutiveTimeoutCount = 0;
   let reductionCount = 0;
 
   function recordSuccess(actualSize, durationMs) {
-    const isFast = durationMs * growthFactor < timeoutMs / 2;
+    const growthFactor = Math.min(maxGrowthFactor, timeoutMs / 2 / durationMs);
     // Growing straight after a timeout would return to the size that just failed.
-    if (isFast && consecutiveTimeoutCount === 0) size = clamp(actualSize * growthFactor, size, maxSize);
+    if (consecutiveTimeoutCount === 0) size = clamp(Math.floor(actualSize * growthFactor), size, maxSize);
     consecutiveTimeoutCount = 0;
   }
 

@@ -10,8 +10,8 @@ import { getFinishedResult, getStoppedResult } from './syncResult.js';
 import { listDueUploads, uploadFiles } from './uploads.js';
 
 // Uncompressed bytes of changes in flight, and records in a page. The initial sizes hold a crew's day.
-const PUSH_LIMIT = { initialSize: 512 * 1024, maxSize: 2 * 1024 * 1024, growthFactor: 4 };
-const PULL_LIMIT = { initialSize: 200, maxSize: MAX_PULL_PAGE_SIZE, growthFactor: 2 };
+const PUSH_LIMIT = { initialSize: 512 * 1024, maxSize: 2 * 1024 * 1024, maxGrowthFactor: 8 };
+const PULL_LIMIT = { initialSize: 200, maxSize: MAX_PULL_PAGE_SIZE, maxGrowthFactor: 2 };
 
 const MAX_CLOCK_ERROR_MS = minutesToMilliseconds(5);
 const STORED_STATE_KEYS = ['lastResult', 'lastSyncedAtByProject'];

@@ -1,13 +1,10 @@
-import { keyBy, noop, sortBy } from 'es-toolkit';
+import { keyBy, noop, sortBy, sumBy } from 'es-toolkit';
 import { getPullCursors, savePullCursor } from '../db/pullCursors.js';
 import { listChildIds } from '../db/records.js';
 import { ApiError } from './ApiError.js';
-import { takeNextBatch } from './pushBatches.js';
+import { isOneLargeItem, takeNextBatch } from './pushBatches.js';
 import { sendItems } from './pushRequests.js';
 import { savePushResults } from './pushResults.js';
-
-// A smaller item compresses to a few seconds of any working link, so its timeout is not due to its size.
-const MIN_LARGE_ITEM_BYTES = 64 * 1024;
 
 /** A reply lists a project when the phone can reproduce all that the push changed, so the pull can start after it. */
 async function advancePullCursors(sql, replyCursors) {
@@ -40,16 +37,18 @@ async function saveReply(context, pushState, items, { results, cursors = [], pro
   pushState.projectList = projectList;
 }
 
-async function pushBatch(context, pushState, { items, byteCount, windowByteCount, pendingCount, isLast }) {
+async function pushBatch(context, pushState, { items, windowByteCount, pendingCount, isLast }) {
   const { database, pushLimit, reportProgress } = context;
   const { completedCount, deferredRecordIds } = pushState;
   reportProgress({ phase: 'push', completedCount, totalCount: completedCount + pendingCount });
 
-  const options = { deferredRecordIds, includeProjectList: isLast };
-  const reply = await pushLimit.measureRequest(windowByteCount, () => sendItems(context, items, options));
+  const sendBatch = () => sendItems(context, items, { deferredRecordIds, includeProjectList: isLast });
+  // A deferred record's item goes without its changes.
+  const countSentBytes = () => sumBy(items, (item) => (deferredRecordIds.includes(item.entityId) ? 0 : item.byteCount));
+  const reply = await pushLimit.measureRequest(windowByteCount, sendBatch, countSentBytes);
   if (reply) {
     await saveReply(context, pushState, items, reply);
-  } else if (items.length === 1 && byteCount >= MIN_LARGE_ITEM_BYTES) {
+  } else if (isOneLargeItem(items)) {
     const [{ entityId }] = items;
     deferredRecordIds.push(entityId, ...(await database.read((sql) => listChildIds(sql, entityId))));
   }

@@ -6,6 +6,8 @@ import { countPendingItems, getItems, listSendableHeaders, markItemsSent, MEMBER
 
 // Enough to keep the phone, the link and the server busy at once. OkHttp queues a host's sixth request.
 const MAX_ACTIVE_BATCH_COUNT = 4;
+// A smaller item compresses to a few seconds of any working link, so its timeout is not due to its size.
+const MIN_LARGE_ITEM_BYTES = 64 * 1024;
 const SEND_ORDER = ['project', MEMBER_ENTITY, ...without(ENTITY_NAMES, 'project')];
 
 const getId = ({ id }) => id;
@@ -15,6 +17,14 @@ const sumBytes = (entries) => sumBy(entries, (entry) => entry.byteCount);
 export function hasDedicatedEndpoint(item) {
   return item.entity === MEMBER_ENTITY || (item.entity === 'project' && item.baseVersion === 0);
 }
+
+/** Returns whether a batch of `items` can time out because of the size of one item, which cannot be split. */
+export function isOneLargeItem(items) {
+  return items.length === 1 && items[0].byteCount >= MIN_LARGE_ITEM_BYTES;
+}
+
+// A large item is deferred after a timeout, so it must have had the whole link.
+const runsAlone = (items) => hasDedicatedEndpoint(items[0]) || isOneLargeItem(items);
 
 /** Returns the leading headers that fit in one request: at least one, whatever its size. */
 function takeWithinBytes(headers, maxByteCount) {
@@ -27,7 +37,7 @@ function takeWithinBytes(headers, maxByteCount) {
 
 function selectHeaders(headers, activeItems, maxByteCount) {
   const dedicatedHeader = headers.find(hasDedicatedEndpoint);
-  if (dedicatedHeader) return activeItems.length === 0 ? [dedicatedHeader] : [];
+  if (dedicatedHeader) return [dedicatedHeader];
 
   // Concurrent requests can arrive in any order, so a record waits for its parent's result, and so do those behind it.
   const activeRecordIds = new Set(activeItems.map((item) => item.entityId));
@@ -45,8 +55,8 @@ function selectHeaders(headers, activeItems, maxByteCount) {
  */
 export async function takeNextBatch({ database, pushLimit, maxBatchBytes }, { activeBatches, deferredRecordIds }) {
   // The last batch's reply carries the project list, which must not predate another request of the push.
-  const runsAlone = (batch) => batch.isLast || hasDedicatedEndpoint(batch.items[0]);
-  if (activeBatches.length === MAX_ACTIVE_BATCH_COUNT || activeBatches.some(runsAlone)) return null;
+  const hasExclusiveBatch = activeBatches.some(({ items, isLast }) => isLast || runsAlone(items));
+  if (hasExclusiveBatch || activeBatches.length === MAX_ACTIVE_BATCH_COUNT) return null;
 
   const activeItems = activeBatches.flatMap((batch) => batch.items);
   const query = {
@@ -59,9 +69,11 @@ export async function takeNextBatch({ database, pushLimit, maxBatchBytes }, { ac
   return database.write(async (sql) => {
     const maxByteCount = Math.min(maxBatchBytes, pushLimit.getSize());
     const headers = selectHeaders(await listSendableHeaders(sql, query), activeItems, maxByteCount);
+    if (headers.length === 0) return null;
+
     const byteCount = sumBytes(headers);
     const windowByteCount = sumBytes(activeBatches) + byteCount;
-    if (headers.length === 0 || (activeBatches.length > 0 && windowByteCount > pushLimit.getSize())) return null;
+    if (activeBatches.length > 0 && (runsAlone(headers) || windowByteCount > pushLimit.getSize())) return null;
 
     const itemIds = headers.map(getId);
     await markItemsSent(sql, itemIds);

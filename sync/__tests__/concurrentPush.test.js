@@ -12,6 +12,7 @@ import {
   PUSH,
   runInFlight,
   stallRequest,
+  trackConcurrency,
 } from './support/network.js';
 import { setUpServer } from './support/team.js';
 import { setUpTimeouts } from './support/timeouts.js';
@@ -27,20 +28,6 @@ async function startWithQueuedPoints(pointCount) {
   phone.requests = [];
   const points = await Promise.all(range(pointCount).map(() => addSamplePoint(phone.store, project)));
   return { phone, project, points };
-}
-
-/** Returns a list that receives the number of requests in flight, as each request starts. */
-function trackConcurrency(phone) {
-  const activeCounts = [];
-  let activeCount = 0;
-  phone.handleRequest = async (request, send) => {
-    activeCount += 1;
-    activeCounts.push(activeCount);
-    const response = await send();
-    activeCount -= 1;
-    return response;
-  };
-  return activeCounts;
 }
 
 const waitForUnsyncedCount = (phone, count) => waitUntil(async () => (await phone.store.countUnsynced()) === count);

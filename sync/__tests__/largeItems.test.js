@@ -1,13 +1,21 @@
 import { range } from 'es-toolkit';
 import { addFeature, addPhoto, addProject } from '../../dev/testing/sampleRecords.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { dropReply, interceptRoute, PULL, PUSH, restoreNetwork, runInFlight } from './support/network.js';
+import {
+  dropReply,
+  interceptRoute,
+  PULL,
+  PUSH,
+  restoreNetwork,
+  runInFlight,
+  trackConcurrency,
+} from './support/network.js';
 import { getAnswers, listRefusedItems, setAnswers, setUpServer, syncInOrder } from './support/team.js';
 import { setUpTimeouts } from './support/timeouts.js';
 
 const LONG_LINE = range(5000).map((index) => [-73.91 + index * 1e-5, 42.65 + (index % 2) * 1e-5]);
 
-const { startTeam } = setUpServer();
+const { startPhone, startTeam } = setUpServer();
 const { timeOutRequest } = setUpTimeouts();
 
 const addLongLine = ({ lead, project }, name = 'Long line') =>
@@ -26,6 +34,18 @@ async function listFeatureNames(phone, project) {
   const features = await phone.store.listRecords('feature', { projectId: project.id });
   return features.map((feature) => feature.name);
 }
+
+it('sends two large items one after the other, because together they might not fit the link', async () => {
+  const lead = await startPhone(TEST_LOGINS.lead, { maxBatchBytes: 1 });
+  const project = await addProject(lead.store);
+  await addLongLine({ lead, project }, 'Line 1');
+  await addLongLine({ lead, project }, 'Line 2');
+  const activeCounts = trackConcurrency(lead);
+
+  await lead.startSync();
+
+  expect(Math.max(...activeCounts)).toBe(1);
+});
 
 describe('an item that is too large for the link', () => {
   it('does not block later items', async () => {

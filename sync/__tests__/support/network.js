@@ -90,3 +90,17 @@ export function runInFlight(action, handler = forwardRequest) {
     return handler(request, send);
   };
 }
+
+/** Returns a list that receives the number of requests in flight, as each request starts. */
+export function trackConcurrency(phone) {
+  const activeCounts = [];
+  let activeCount = 0;
+  phone.handleRequest = async (request, send) => {
+    activeCount += 1;
+    activeCounts.push(activeCount);
+    const response = await send();
+    activeCount -= 1;
+    return response;
+  };
+  return activeCounts;
+}
