@@ -5,8 +5,8 @@ const MIN_SERVER_ERROR_STATUS = 500;
 // A refusal answers the request itself, so repeating the request cannot succeed.
 const REFUSAL_STATUSES = [400, 403, 404, 409, 413, 415, 422];
 
-// These 4xx replies come from a misconfigured deployment and say nothing about the items in the request.
-const DEPLOYMENT_ERROR_CODES = ['https_required', 'route_not_found'];
+// These 4xx replies come from a misconfigured deployment or a damaged body, and say nothing about the items in the request.
+const DEPLOYMENT_ERROR_CODES = ['https_required', 'malformed_request', 'route_not_found'];
 
 const USER_MESSAGES = {
   offline: 'Connect to sign in.',

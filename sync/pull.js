@@ -42,12 +42,16 @@ function savePage({ database, user }, projectId, { changes, nextCursor, hasMore 
 /** Downloads each page while the one before it is being stored. */
 async function pullProject(context, projectId, cursor) {
   let pageRequest = fetchFirstPage(context, projectId, cursor);
-  while (pageRequest) {
-    const page = await pageRequest;
-    pageRequest = page.hasMore ? fetchPage(context, projectId, page.nextCursor) : null;
-    // The request can fail before the next iteration observes it.
-    pageRequest?.catch(noop);
-    await savePage(context, projectId, page);
+  try {
+    while (pageRequest) {
+      const page = await pageRequest;
+      pageRequest = page.hasMore ? fetchPage(context, projectId, page.nextCursor) : null;
+      // The request can fail before the next iteration observes it.
+      pageRequest?.catch(noop);
+      await savePage(context, projectId, page);
+    }
+  } finally {
+    await pageRequest?.catch(noop);
   }
 }
 

@@ -28,6 +28,7 @@ describe.each([
   ['a 429', replyWithError(429)],
   ['a 500', replyWithError(500)],
   ['a 403 for a misconfigured proxy', replyWithError(403, 'https_required')],
+  ['a 400 for a body that was damaged on the way', replyWithError(400, 'malformed_request')],
   ['a proxy’s 502 page', replyWithPortalPage(502)],
   ['a captive portal’s 200', replyWithPortalPage(200)],
   ['a captive portal’s 401', replyWithPortalPage(401)],

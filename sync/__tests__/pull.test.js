@@ -144,6 +144,22 @@ describe('cursors', () => {
     expect(await consultant.store.listRecords('samplePoint')).toHaveLength(251);
   });
 
+  it('leaves no request in flight when a page cannot be stored', async () => {
+    const { lead, consultant, project } = await startTeam();
+    await Promise.all(range(250).map(() => addSamplePoint(lead.store, project)));
+    const replies = [];
+    async function recordReply(request, send) {
+      replies.push(await send());
+      return replies.at(-1);
+    }
+    interceptRoute(consultant, PULL, recordReply, Infinity);
+    consultant.disk.shouldFailWrite = (statement) => statement.includes('INTO pull_cursors');
+
+    await syncInOrder(lead, consultant);
+
+    expect(replies).toHaveLength(listRequests(consultant, PULL).length);
+  });
+
   describe.each(['INTO records', 'INTO pull_cursors'])('when the write %s fails in a pull', (statementPart) => {
     async function failPull() {
       const { lead, consultant, sheet } = await startTeam();
