@@ -79,5 +79,5 @@ function isPastCursor({ changedAt, id }, since, afterId) {
 
 function toChangeKey({ entity, record, patch }) {
   const byteCount = Buffer.byteLength(JSON.stringify(record));
-  return { entity, ...pick(record, ['id', 'changedAt', 'updatedBy']), byteCount, patch };
+  return { entity, id: record.id, changedAt: record.changedAt, byteCount, patch };
 }

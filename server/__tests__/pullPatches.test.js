@@ -51,6 +51,12 @@ describe.each(STORE_TYPES)('GET /sync/pull with allowPatches on the %s store', (
       expect(await pullChange(lead, 'datasheet')).toHaveProperty('record.version', 2);
     });
 
+    it('to the author of the previous change, whose phone calculated its copy’s results itself', async () => {
+      await member.pushItem(buildEdit(sheet, { 'answers.slopePercent': 2 }));
+
+      expect(await pullChange(lead, 'datasheet')).toHaveProperty('record.version', 2);
+    });
+
     it('when it changed twice after the cursor', async () => {
       await lead.pushItem(buildEdit(sheet, { 'answers.slopePercent': 2 }));
       await lead.pushItem(buildEdit(sheet, { 'answers.county': 'Broome' }, { baseVersion: 2 }));

@@ -65,8 +65,8 @@ export async function saveProjectChanges(transaction, clock, projectEntry, entri
 function createPatch(previousRecord, record) {
   if (!previousRecord) return null;
   const patch = {
-    id: record.id,
     baseChangedAt: previousRecord.changedAt,
+    authorIds: [previousRecord.updatedBy, record.updatedBy],
     changes: diffRecords(previousRecord, record),
   };
   return JSON.stringify(patch).length <= MAX_PATCH_LENGTH ? patch : null;

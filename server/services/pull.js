@@ -14,9 +14,9 @@ const MAX_PAGE_BYTES = 8 * 1024 * 1024;
  * @returns {Promise<string>} the JSON of `{ changes, nextCursor, hasMore }`
  */
 export function pullChanges({ store }, user, { projectId, since = null, afterId = null, limit, allowPatches }) {
-  // The phone that pushed a change no longer holds the record from before it.
-  const sendsPatch = ({ patch, updatedBy }) =>
-    allowPatches && patch && since && patch.baseChangedAt <= since && updatedBy !== user.id;
+  // An author's phone builds its own copy, whose results another release may have calculated. A whole record corrects it.
+  const sendsPatch = ({ patch }) =>
+    allowPatches && patch && since && patch.baseChangedAt <= since && !patch.authorIds.includes(user.id);
 
   return store.runTransaction(async (transaction) => {
     const projectEntries = await lockReadableProjects(transaction, user, projectId);
@@ -25,8 +25,8 @@ export function pullChanges({ store }, user, { projectId, since = null, afterId 
     const keys = await transaction.listChangeKeys({ projectIds, since, afterId, limit: limit + 1 });
     const pageKeys = takeWithinPageBytes(keys.slice(0, limit));
     const recordKeys = pageKeys.filter((key) => !sendsPatch(key));
-    const jsonByKey = await loadRecordJson(transaction, recordKeys, projectEntries);
-    const changes = pageKeys.map((key) => formatChange(key, jsonByKey.get(key)));
+    const jsonByEntity = await loadRecordJson(transaction, recordKeys, projectEntries);
+    const changes = pageKeys.map((key) => (sendsPatch(key) ? formatPatch(key) : formatRecord(key, jsonByEntity)));
 
     const lastKey = pageKeys.at(-1);
     const nextCursor = lastKey ? { since: lastKey.changedAt, afterId: lastKey.id } : { since, afterId };
@@ -56,16 +56,19 @@ function takeWithinPageBytes(keys) {
 
 async function loadRecordJson(transaction, keys, projectEntries) {
   const projectRows = projectEntries.map(({ record }) => ({ id: record.id, json: JSON.stringify(record) }));
-  const jsonByKey = new Map();
+  const jsonByEntity = {};
   for (const [entity, entityKeys] of Object.entries(groupBy(keys, (key) => key.entity))) {
     const ids = entityKeys.map((key) => key.id);
     const rows = entity === 'project' ? projectRows : await transaction.listRecordJson(entity, ids);
-    const jsonById = new Map(rows.map(({ id, json }) => [id, json]));
-    for (const key of entityKeys) jsonByKey.set(key, jsonById.get(key.id));
+    jsonByEntity[entity] = new Map(rows.map(({ id, json }) => [id, json]));
   }
-  return jsonByKey;
+  return jsonByEntity;
 }
 
-function formatChange({ entity, patch }, recordJson) {
-  return recordJson ? `{"entity":"${entity}","record":${recordJson}}` : JSON.stringify({ entity, patch });
+function formatRecord({ entity, id }, jsonByEntity) {
+  return `{"entity":"${entity}","record":${jsonByEntity[entity].get(id)}}`;
+}
+
+function formatPatch({ entity, id, patch: { baseChangedAt, changes } }) {
+  return JSON.stringify({ entity, patch: { id, baseChangedAt, changes } });
 }

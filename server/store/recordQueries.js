@@ -40,7 +40,6 @@ export function createRecordQueries(database) {
         entity: sql`${entity}::text`,
         id: table.id,
         changedAt: table.changedAt,
-        updatedBy: table.updatedBy,
         byteCount: table.recordByteCount,
         patch: table.patch,
       })
@@ -84,7 +83,7 @@ export function createRecordQueries(database) {
       }
     },
 
-    /** Returns `{ entity, id, changedAt, updatedBy, byteCount, patch }` of the next `limit` records in pull order. */
+    /** Returns `{ entity, id, changedAt, byteCount, patch }` of the first `limit` records past the cursor, in pull order. */
     async listChangeKeys(query) {
       const selections = Object.keys(RECORD_TABLES).map((entity) => selectChangeKeys(entity, query));
       return unionAll(...selections)
