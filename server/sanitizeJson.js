@@ -44,24 +44,29 @@ function checkMembers(container, traversal) {
 
 function checkKey(key, traversal) {
   checkText(key, MAX_KEY_LENGTH, 'characters in a key', traversal);
-  const storedKey = traversal.isStorable ? key : toStorableText(key);
-  if (storedKey === '__proto__') throw createError('expected no __proto__ key', traversal);
+  if (toStorableText(key) === '__proto__') throw createError('expected no __proto__ key', traversal);
 }
 
 function checkText(text, maxLength, unit, traversal) {
   checkLimit(text.length, maxLength, unit, traversal);
-  if (text.includes('\0') || !text.isWellFormed()) traversal.isStorable = false;
+  if (!isStorableText(text)) traversal.isStorable = false;
 }
 
 function toStorableValue(value) {
   if (typeof value === 'string') return toStorableText(value);
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map(toStorableValue);
-  return Object.fromEntries(Object.entries(value).map(toStorableValue));
+  return Object.fromEntries(
+    Object.entries(value).map(([key, member]) => [toStorableText(key), toStorableValue(member)]),
+  );
+}
+
+function isStorableText(text) {
+  return !text.includes('\0') && text.isWellFormed();
 }
 
 function toStorableText(text) {
-  return text.replaceAll('\0', '').toWellFormed();
+  return isStorableText(text) ? text : text.replaceAll('\0', '').toWellFormed();
 }
 
 function checkLimit(count, maxCount, unit, traversal) {

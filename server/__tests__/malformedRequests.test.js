@@ -81,6 +81,7 @@ const INVALID_ITEMS = [
 // Each case is [description, the field that the message must name, changes to a datasheet].
 const INVALID_ANSWERS = [
   ['answers that are not an object', 'changes.answers', { answers: null }],
+  ['answers under a key with NUL', 'changes.answers', { 'answers\0': { slope: 2 } }],
   ['overlong text', 'answers.remarks', { 'answers.remarks': 'x'.repeat(MAX_TEXT_LENGTH + 1) }],
   ['too many values', 'answers.list', { 'answers.list': range(MAX_VALUE_COUNT) }],
   ['overlong text under a key with NUL', 'answers.remarks', { 'answers.remarks\0': 'x'.repeat(MAX_TEXT_LENGTH + 1) }],

@@ -29,17 +29,18 @@ export function calculateItemEffect(item, storedEntry) {
  * Builds the record that an item creates if the server does not have it. This needs no stored data, and so no lock.
  *
  * @param {object} item - from parseItem
- * @returns {{entry?: object, error?: Error}} `error` is the refusal for that case; both are absent for an edit
+ * @returns {{entry: ?object, error: ?Error}|null} `error` is the refusal for that case; null when the item creates nothing
  */
 export function prepareCreation(item) {
-  if (item.baseVersion > 0 || item.entity === 'conflict') return {};
+  if (item.baseVersion > 0 || item.entity === 'conflict') return null;
   const [error, entry] = attempt(() => createRecord(item));
   return { entry, error };
 }
 
-function getCreatedEntry({ entry, error }) {
-  if (entry) return entry;
-  throw error ?? new ApiError('unknown_record');
+function getCreatedEntry(creation) {
+  if (!creation) throw new ApiError('unknown_record');
+  if (creation.error) throw creation.error;
+  return creation.entry;
 }
 
 function createRecord(item) {

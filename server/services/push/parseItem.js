@@ -92,7 +92,9 @@ function parseChanges(entity, rawChanges) {
 
 function parseField(entity, path, value) {
   const fieldSchemas = ENTITIES[entity].schema.shape;
-  if (Object.hasOwn(fieldSchemas, path)) return parseInput(fieldSchemas[path], value, `changes.${path}`);
+  // Answers are written one path at a time, so that an edit never replaces those that it does not name.
+  const isRecordField = path !== 'answers' && Object.hasOwn(fieldSchemas, path);
+  if (isRecordField) return parseInput(fieldSchemas[path], value, `changes.${path}`);
 
   const fieldId = getAnswerFieldId(path);
   if (fieldId && fieldId !== '__proto__' && 'answers' in fieldSchemas) return value;
