@@ -31,7 +31,9 @@ const SPACES_AND_COMMAS = /[\s,]+/g;
 const SLASH_VARIANTS = / ?[/\\⁄] ?/g;
 
 function normalizeText(text) {
+  // Stored colors are already in this form, and every calculation reads each of them.
   if (CHROMATIC_PATTERN.test(text)) return text;
+
   return text
     .normalize('NFKC')
     .toUpperCase()

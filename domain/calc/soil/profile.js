@@ -8,6 +8,7 @@
  * @property {object} observations - see observations.js
  * @property {{depth: number, label: string}} datum - depth zero of the indicator being evaluated
  */
+import { copyObject } from '../../copyObject.js';
 import { createUnknown } from './checks/findings.js';
 import { readEntries, readLayer, roundAmount } from './layers.js';
 
@@ -134,7 +135,7 @@ export function buildProfile({ layers: rows, depthUnit, observations }) {
     if (layer.top > depth) {
       layers.push(createUndescribedLayer(depth, layer.top, `Describe the soil from ${depth} to ${layer.top} ${unit}.`));
     }
-    layers.push({ label, ...layer });
+    layers.push(copyObject(layer, { label }));
     depth = layer.bottom;
   }
 

@@ -56,6 +56,7 @@ export function evaluateSoilBoxes(answers, boxes) {
  * @returns {object[]} the boxes whose indicator the profile meets
  */
 export function listSupportedSoilBoxes(answers, boxes) {
+  // An upland profile meets nothing, which spares describing the area of each box.
   if (!evaluateSoilAnswers(answers, boxes).some(isIndicatorMet)) return [];
 
   const context = createBoxContext(answers, boxes);
