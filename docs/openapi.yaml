@@ -239,6 +239,10 @@ paths:
         - { name: since, in: query, description: From `nextCursor`, schema: { type: string, format: date-time } }
         - { name: afterId, in: query, description: From `nextCursor`, schema: { type: string, format: uuid } }
         - { name: limit, in: query, description: Capped at 1000, schema: { type: integer, minimum: 1, default: 1000 } }
+        - name: allowPatches
+          in: query
+          description: The client holds every record as it was at `since`, so a change may have a `patch` and no `record`
+          schema: { type: boolean, default: false }
       responses:
         '200':
           description: >-
@@ -256,6 +260,7 @@ paths:
                       properties:
                         entity: { $ref: '#/components/schemas/Entity' }
                         record: { $ref: '#/components/schemas/AnyRecord' }
+                        patch: { $ref: '#/components/schemas/Patch' }
                   nextCursor: { $ref: '#/components/schemas/Cursor' }
                   hasMore: { type: boolean }
         '401': { $ref: '#/components/responses/InvalidToken' }
@@ -480,6 +485,16 @@ components:
       properties:
         since: { type: [string, 'null'], format: date-time }
         afterId: { type: [string, 'null'], format: uuid }
+
+    Patch:
+      type: object
+      description: A record's latest change. Apply it only to a copy whose `changedAt` equals `baseChangedAt`.
+      properties:
+        id: { type: string, format: uuid }
+        baseChangedAt: { type: string, format: date-time }
+        changes:
+          type: object
+          description: New values by field path, the server's fields included. A null answer is removed.
 
     Entity: { type: string, enum: [project, samplePoint, datasheet, feature, photo, mapLayer, conflict] }
 
