@@ -12,7 +12,7 @@ let projectId;
 let requests;
 
 beforeEach(async () => {
-  requests = makePausable(app.phone.services, 'fetch');
+  requests = makePausable(app.phone.services, 'postGzipped');
   ({ projectId } = await openSheet(app, {}, consultant));
   await enterText('Landform', 'Floodplain');
   await pressControl('Save draft');
