@@ -9,6 +9,7 @@ import PromptDialog from '../../components/ui/PromptDialog.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { selectErrors, selectWarnings } from './formMessages.js';
 import { useFormState, useFormStore, useIsReadOnly } from './formState.js';
+import { selectIsReadOnly } from './formStore.js';
 
 /** Save draft and Mark complete. Errors block completion; warnings ask first. */
 export default function FormActions({ pointLabel }) {
@@ -38,7 +39,6 @@ export default function FormActions({ pointLabel }) {
   }
 
   function reviewSheet({ acceptsWarnings }) {
-    Keyboard.dismiss();
     setWarnings([]);
     const errors = selectErrors(formStore.getState());
     const openWarnings = acceptsWarnings ? [] : selectWarnings(formStore.getState());
@@ -46,6 +46,13 @@ export default function FormActions({ pointLabel }) {
     if (errors.length > 0) showErrors(errors);
     else if (openWarnings.length > 0) setWarnings(openWarnings);
     else completeSheet();
+  }
+
+  // The sheet locks when it syncs, so its review must not miss a photo just taken or a lookup that is still running.
+  async function startReview() {
+    Keyboard.dismiss();
+    formStore.setState({ reviewContext: await formStore.getState().loadReviewContext() });
+    if (!selectIsReadOnly(formStore.getState())) reviewSheet({ acceptsWarnings: false });
   }
 
   function showWarnings() {
@@ -63,7 +70,7 @@ export default function FormActions({ pointLabel }) {
           label="Save draft"
           onPress={() => leaveOnceSaved(formStore.getState().saveChanges(), `${pointLabel} is saved on this phone.`)}
         />
-        <Button label="Mark complete" onPress={() => reviewSheet({ acceptsWarnings: false })} />
+        <Button label="Mark complete" onPress={startReview} />
       </EqualColumns>
       {warnings.length > 0 && (
         <PromptDialog

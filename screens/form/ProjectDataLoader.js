@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useRecentSheets } from '../../hooks/useRecentSheets.js';
 import { useProjectAccess } from '../../hooks/useRecords.js';
 import { useFormStore } from './formState.js';
@@ -12,11 +12,16 @@ export default function ProjectDataLoader({ datasheetId, samplePoint }) {
   const formStore = useFormStore();
   const { isReadOnly } = useProjectAccess(samplePoint.projectId);
   const { data: recentSheets } = useRecentSheets(samplePoint.projectId, datasheetId);
-  const reviewContext = useReviewContext(samplePoint);
+  const { reviewContext, loadReviewContext } = useReviewContext(samplePoint);
 
-  useEffect(() => {
-    formStore.setState({ isProjectReadOnly: isReadOnly, recentSheets: recentSheets ?? [], reviewContext });
-  }, [formStore, isReadOnly, recentSheets, reviewContext]);
+  useLayoutEffect(() => {
+    formStore.setState({
+      isProjectReadOnly: isReadOnly,
+      recentSheets: recentSheets ?? [],
+      reviewContext,
+      loadReviewContext,
+    });
+  }, [formStore, isReadOnly, loadReviewContext, recentSheets, reviewContext]);
 
   return null;
 }

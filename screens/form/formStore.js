@@ -127,6 +127,7 @@ export function createFormStore({ datasheet, recordStore }) {
     saveError: null,
     isProjectReadOnly: false,
     reviewContext: {},
+    loadReviewContext: async () => get().reviewContext,
     recentSheets: [],
     sectionId: derivedState.template.sections[0].id,
     scrollRequest: null,

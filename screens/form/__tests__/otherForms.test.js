@@ -179,3 +179,20 @@ it("duplicates a state form without the first point's conclusion", async () => {
 
   expect(await screen.findByLabelText('Wetland: Yes')).toBeOnTheScreen();
 });
+
+it('reviews the stored photos on Mark complete, also when the screen has not refreshed yet', async () => {
+  await app.seed(async (store, services) => {
+    const samplePoint = await addSamplePoint(store, await addProject(store));
+    await addPhoto({ store, services }, await addDatasheet(store, samplePoint, SAMPLE_SHEETS.ohwm));
+  });
+  await app.signIn();
+  await navigateToSheet();
+  await openTab('Photos');
+  await screen.findByText(/^Photos · 1$/i);
+  // A write that reports no topic leaves the screen's queries as they are just after any other write.
+  await app.phone.disk.connection.runAsync("DELETE FROM records WHERE entity = 'photo'", []);
+
+  await pressControl('Mark complete');
+
+  expect(await screen.findByText('The photo log is empty.')).toBeOnTheScreen();
+});
